@@ -1,0 +1,40 @@
+const LOGIC_DIRECTORIES = 'src/domain,src/services,src/content,src/utils,dev,scripts,modules,bench';
+const UI_DIRECTORIES = 'src/components,src/screens,src/hooks,src/adapters,e2e/acceptance';
+
+// These packages publish only ES modules or untranspiled React Native source.
+const TRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@exodus',
+  'lucide-react-native',
+  'standard-navigation',
+  'recyclerlistview',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`];
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/{${UI_DIRECTORIES}}/**/*.test.js`],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: [`<rootDir>/{${LOGIC_DIRECTORIES}}/**/*.test.js`],
+      transformIgnorePatterns,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
