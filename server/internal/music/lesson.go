@@ -1,0 +1,27 @@
+package music
+
+// Lesson is the result of arranging a Source.
+type Lesson struct {
+	Song         Song          `json:"song"`
+	Arrangements []Arrangement `json:"arrangements"`
+}
+
+// Song holds the fields that all levels share.
+type Song struct {
+	Title     *string       `json:"title"`
+	Composer  *string       `json:"composer"`
+	Bars      int           `json:"bars"`
+	BPM       float64       `json:"bpm"`
+	TimeSig   string        `json:"timeSig"`
+	KeySig    string        `json:"keySig"`
+	BarTable  []Bar         `json:"barTable"`
+	TempoMap  []TempoChange `json:"tempoMap"`
+	PlayOrder []int         `json:"playOrder"`
+}
+
+// Arrangement is one level of a song: "easy", "medium" or "pro".
+type Arrangement struct {
+	Level      string `json:"level"`
+	Difficulty int    `json:"difficulty"`
+	Notes      []Note `json:"notes"`
+}
