@@ -1,0 +1,37 @@
+/**
+ * Maps clock time to a position in score time. The position is computed from one anchor and never
+ * accumulated, so it cannot drift. It stops at `limitMs`, which is how wait mode holds playback.
+ */
+export function createTransport({ positionMs, rate }) {
+  let state = { anchorPositionMs: positionMs, anchorTimeMs: null, rate, limitMs: Infinity };
+
+  function getPosition(timeMs) {
+    const { anchorPositionMs, anchorTimeMs, limitMs } = state;
+    if (anchorTimeMs === null) return anchorPositionMs;
+    return Math.min(limitMs, anchorPositionMs + (timeMs - anchorTimeMs) * state.rate);
+  }
+
+  function update(patch) {
+    state = { ...state, ...patch };
+  }
+
+  function updateAt(timeMs, patch) {
+    const anchorTimeMs = state.anchorTimeMs === null ? null : timeMs;
+    update({ anchorPositionMs: getPosition(timeMs), anchorTimeMs, ...patch });
+  }
+
+  return {
+    getPosition,
+    /** Returns an immutable snapshot, whose identity changes whenever the motion does. */
+    getState: () => state,
+    /** Returns the clock time at which a running transport passes `targetMs`, ignoring the limit. */
+    getTime: (targetMs) => state.anchorTimeMs + (targetMs - state.anchorPositionMs) / state.rate,
+    /** Runs so that the position is `anchorPositionMs` at `anchorTimeMs`. */
+    runFrom: (anchorPositionMs, anchorTimeMs) => update({ anchorPositionMs, anchorTimeMs }),
+    stopAt: (anchorPositionMs) => update({ anchorPositionMs, anchorTimeMs: null }),
+    setRate: (nextRate, timeMs) => updateAt(timeMs, { rate: nextRate }),
+    setLimit(limitMs, timeMs) {
+      if (limitMs !== state.limitMs) updateAt(timeMs, { limitMs });
+    },
+  };
+}
