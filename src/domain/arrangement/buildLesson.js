@@ -1,0 +1,97 @@
+import { ImportError } from '../ImportError';
+import { getKeyName } from '../music/key';
+import { compareNotes } from '../music/notes';
+import { scaleProgress } from '../steps';
+import { applyCorrections, applyLevelCorrections } from './corrections';
+import { rateDifficulty } from './difficulty';
+import { assignFingers } from './fingering/assignFingers';
+import { createFingeringModel } from './fingering/fingeringModel';
+import { assignHands } from './hands/assignHands';
+import { buildLevels, LEVELS } from './levels/buildLevels';
+import { prepareScore } from './prepareScore';
+import { transposeScore } from './transposeScore';
+import { mergeUnisons } from './unisons';
+import { toLessonNote } from './workingNotes';
+
+const PROGRESS = { score: 0.3, hands: 0.55, levels: 0.65 };
+
+function describeSong(source, { barTable, tempoMap, playOrder, keyMode }) {
+  return {
+    title: source.title ?? null,
+    composer: source.composer ?? null,
+    bars: barTable.length,
+    bpm: tempoMap[0].bpm,
+    timeSig: barTable[0].timeSig,
+    keySig: getKeyName(barTable[0].keyFifths, keyMode),
+    barTable,
+    tempoMap,
+    playOrder,
+  };
+}
+
+function requireNotes(notes) {
+  if (notes.length === 0) {
+    throw new ImportError('no_notes', 'No notes remain after the part selection and corrections.');
+  }
+}
+
+function* buildArrangements(notesByLevel, score, corrections) {
+  const fingeringModel = createFingeringModel();
+  const arrangements = [];
+  let difficulty = 1;
+  for (const [index, level] of LEVELS.entries()) {
+    const notes = applyLevelCorrections(notesByLevel[level], level, corrections);
+    const fingers = yield* scaleProgress(
+      assignFingers(notes, fingeringModel),
+      index / LEVELS.length,
+      (index + 1) / LEVELS.length
+    );
+    // A level is never rated below the level that simplifies it.
+    difficulty = Math.max(difficulty, rateDifficulty(notes));
+    yield (index + 1) / LEVELS.length;
+    arrangements.push({
+      level,
+      difficulty,
+      notes: notes.map((note, noteIndex) => toLessonNote(note, fingers[noteIndex], score)),
+    });
+  }
+  return arrangements;
+}
+
+/**
+ * Arranges a Score or a Performance into Easy, Medium and Pro. See docs/data-model.md.
+ * Yields progress from 0 to 1 and never modifies `source`.
+ *
+ * @returns {Generator<number, {song: object, arrangements: object[]}>}
+ * @throws {ImportError} With errorCode 'no_notes' if no note is left to arrange.
+ */
+export function* buildLesson(source, { adjustments = {}, corrections = [] } = {}) {
+  requireNotes(source.notes);
+  const prepared = yield* scaleProgress(prepareScore(source, adjustments), 0, PROGRESS.score);
+  requireNotes(prepared.notes);
+
+  const notesWithHands = yield* scaleProgress(
+    assignHands(prepared, adjustments),
+    PROGRESS.score,
+    PROGRESS.hands
+  );
+  const score = transposeScore(
+    { ...prepared, notes: notesWithHands },
+    adjustments.transposeSemitones ?? 0
+  );
+  const notes = mergeUnisons(applyCorrections(score.notes, corrections).sort(compareNotes));
+  requireNotes(notes);
+  yield PROGRESS.hands;
+
+  const notesByLevel = yield* scaleProgress(
+    buildLevels(notes, score),
+    PROGRESS.hands,
+    PROGRESS.levels
+  );
+  const arrangements = yield* scaleProgress(
+    buildArrangements(notesByLevel, score, corrections),
+    PROGRESS.levels,
+    1
+  );
+  return { song: describeSong(source, score), arrangements };
+}

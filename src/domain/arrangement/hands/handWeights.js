@@ -1,0 +1,42 @@
+/** Costs of the hand separation. Distances are in semitones. See docs/arrangement.md. */
+export const HAND_WEIGHTS = {
+  // Where a note lies.
+  register: 0.04,
+  belowLocalTop: 0.05,
+  aboveLocalBottom: 0.05,
+  underHeldNote: 0.5,
+  overHeldNote: 0.5,
+  leftNote: 0.1,
+  // The notes that one hand strikes together.
+  leftChordNote: 0.3,
+  rightChordNote: 0.3,
+  fourthNote: 0.5,
+  beyondOctave: 1.5,
+  beyondSixth: 0.1,
+  innerGap: 0.15,
+  octaveBonus: 1,
+  mixedDurations: 3,
+  mixedVelocities: 1,
+  oneHandedChord: 1,
+  // The boundary between the hands.
+  narrowBoundary: 0.3,
+  equalDurationBoundary: 0.5,
+  handsCollide: 0.3,
+  handsCross: 1,
+  // A hand's move from its previous notes.
+  leftLeap: 0.3,
+  rightLeap: 0.4,
+  leapSpeed: 0.1,
+  returnLeap: 0.2,
+  outOfPosition: 0.1,
+  fromCentre: 0.05,
+  centreInertia: 0.7,
+  sizeChange: 0.3,
+  durationChange: 1,
+  rhythmChange: 0.5,
+  overlap: 1,
+  heldBeyondOctave: 0.3,
+  reentry: 0.7,
+  longRest: 0.3,
+  firstStroke: 3,
+};

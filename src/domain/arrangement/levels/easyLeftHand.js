@@ -1,0 +1,120 @@
+import { BEAT_EPSILON } from '../../music/meter';
+import { roundBeats } from '../../music/notes';
+import { getRootNoteId } from '../corrections';
+import { mapInSteps } from '../mapInSteps';
+import { getEndBeat, groupByBar } from '../onsetGroups';
+import { changeNote } from '../workingNotes';
+import { getBarPositions } from './barPositions';
+import { findRoot, measurePitchClasses } from './harmony';
+
+const BARS_PER_STEP = 64;
+const LOWEST_ROOT_PITCH = 36; // C2
+const HIGHEST_ROOT_PITCH = 60; // C4
+const HOME_ROOT_PITCH = 48.5; // Between C3 and C♯3
+const MELODY_CLEARANCE_SEMITONES = 3;
+const MAX_CLASH_SHARE = 0.2;
+
+function findLowestNote(notes) {
+  return notes.reduce((lowest, note) => (note.pitch < lowest.pitch ? note : lowest));
+}
+
+/** Chooses the octave of a root: below the melody, near the previous root and near C3. */
+function chooseRootPitch(pitchClass, previousPitch, lowestMelodyPitch) {
+  let bestPitch = LOWEST_ROOT_PITCH + pitchClass;
+  const getDistance = (pitch) =>
+    Math.abs(pitch - previousPitch) + 1.5 * Math.abs(pitch - HOME_ROOT_PITCH);
+  const highestPitch = Math.min(HIGHEST_ROOT_PITCH, lowestMelodyPitch - MELODY_CLEARANCE_SEMITONES);
+  for (let pitch = bestPitch + 12; pitch <= highestPitch; pitch += 12) {
+    if (getDistance(pitch) < getDistance(bestPitch)) bestPitch = pitch;
+  }
+  return bestPitch;
+}
+
+/** True if the harmony has moved on and a semitone neighbour of `root` now sounds. */
+function clashesWith(shares, root) {
+  if (shares === null) return false;
+  const neighbourShare = shares[(root + 1) % 12] + shares[(root + 11) % 12];
+  return neighbourShare > Math.max(MAX_CLASH_SHARE, 2 * shares[root]);
+}
+
+/** Returns the pitch class of the bar's opening harmony, and the beat until which it fits. */
+function analyseBar(soundingNotes, bassNote, { startBeat, endBeat, secondaryBeat }) {
+  const changeBeat = Math.min(secondaryBeat, endBeat);
+  const harmonyEndBeat = bassNote.startBeat < changeBeat - BEAT_EPSILON ? changeBeat : endBeat;
+  const shares = measurePitchClasses(soundingNotes, startBeat, harmonyEndBeat);
+  const bassPitchClass = bassNote.pitch % 12;
+  // The user has just chosen a corrected pitch, so Easy shows it.
+  const root =
+    shares === null || bassNote.isPitchCorrected
+      ? bassPitchClass
+      : findRoot(shares, bassPitchClass);
+  const laterShares = measurePitchClasses(soundingNotes, harmonyEndBeat, endBeat);
+  return { root, rootEndBeat: clashesWith(laterShares, root) ? harmonyEndBeat : endBeat };
+}
+
+function createRootNote({ bassNote, spellingNote, pitch, startBeat, endBeat }) {
+  const secPerBeat = bassNote.durationSec / bassNote.durationBeats;
+  const isSourceNote = pitch === bassNote.pitch && bassNote.startBeat - startBeat < BEAT_EPSILON;
+  const durationBeats = roundBeats(endBeat - startBeat);
+  return changeNote(bassNote, {
+    id: isSourceNote ? bassNote.id : getRootNoteId(bassNote.id),
+    pitch,
+    startBeat,
+    durationBeats,
+    onsetSec: Math.max(0, bassNote.onsetSec - (bassNote.startBeat - startBeat) * secPerBeat),
+    durationSec: durationBeats * secPerBeat,
+    spelling: spellingNote.spelling,
+    finger: isSourceNote ? bassNote.finger : undefined,
+    sourceOnsetSec: isSourceNote ? bassNote.sourceOnsetSec : undefined,
+    voice: undefined,
+    graceNotes: undefined,
+  });
+}
+
+/** A lone bass note on the downbeat, in a comfortable register, is already as easy as can be. */
+function isPlainBass(leftNotes, { startBeat }) {
+  const { pitch, startBeat: noteStartBeat } = leftNotes[0];
+  return (
+    leftNotes.length === 1 &&
+    noteStartBeat - startBeat < BEAT_EPSILON &&
+    pitch >= LOWEST_ROOT_PITCH &&
+    pitch <= HIGHEST_ROOT_PITCH
+  );
+}
+
+/**
+ * Returns Easy's left hand: the root of the harmony on beat 1 of each bar. It rests in a pickup
+ * and in a bar where the piece's own left hand starts no note.
+ */
+export function* buildRoots({ notes, melody, leftBars, barTable }) {
+  const noteBars = groupByBar(notes, barTable.length);
+  const melodyBars = groupByBar(melody, barTable.length);
+  let heldNotes = [];
+  let previousPitch = HOME_ROOT_PITCH;
+
+  function buildRoot(leftNotes, barIndex) {
+    const positions = getBarPositions(barTable, barIndex);
+    const soundingNotes = heldNotes.concat(noteBars[barIndex]);
+    heldNotes = soundingNotes.filter((note) => getEndBeat(note) > positions.endBeat + BEAT_EPSILON);
+    if (leftNotes.length === 0 || positions.isPickup) return null;
+
+    const bassNote = leftNotes[0];
+    const { root, rootEndBeat } = analyseBar(soundingNotes, bassNote, positions);
+    const isKept = isPlainBass(leftNotes, positions) && bassNote.pitch % 12 === root;
+    const melodyNotes = melodyBars[barIndex];
+    const lowestMelodyPitch = melodyNotes.length > 0 ? findLowestNote(melodyNotes).pitch : Infinity;
+    previousPitch = isKept
+      ? bassNote.pitch
+      : chooseRootPitch(root, previousPitch, lowestMelodyPitch);
+    return createRootNote({
+      bassNote,
+      spellingNote: soundingNotes.find((note) => note.pitch % 12 === root),
+      pitch: previousPitch,
+      startBeat: positions.startBeat,
+      endBeat: isKept ? getEndBeat(bassNote) : rootEndBeat,
+    });
+  }
+
+  const roots = yield* mapInSteps(leftBars, buildRoot, BARS_PER_STEP);
+  return roots.filter((root) => root !== null);
+}

@@ -1,0 +1,66 @@
+import { estimateKey } from '../music/estimateKey';
+import { compareNotes } from '../music/notes';
+import { resolvePlayOrder } from '../music/playOrder';
+import { createTimeMap } from '../music/tempo';
+import { buildScore } from '../rhythm/buildScore';
+import { rebarScore } from '../rhythm/rebarScore';
+import { scaleProgress } from '../steps';
+import { mapInSteps } from './mapInSteps';
+import { getEndBeat } from './onsetGroups';
+import { createWorkingNote } from './workingNotes';
+
+/** Returns the ids of the parts to arrange: the chosen ones, else the defaults, else all. */
+export function getSelectedPartIds(parts, partIds) {
+  const chosenParts = parts.filter((part) => partIds?.includes(part.id));
+  const defaultParts = parts.filter((part) => part.isDefault);
+  const selectedParts = [chosenParts, defaultParts].find((list) => list.length > 0) ?? parts;
+  return selectedParts.map((part) => part.id);
+}
+
+function selectParts(notes, parts, partIds) {
+  if (parts.length <= 1) return [...notes];
+  const selectedPartIds = new Set(getSelectedPartIds(parts, partIds));
+  return notes.filter((note) => selectedPartIds.has(note.partId));
+}
+
+/** Returns a function that converts a Score's note to a working note. */
+function createNoteConverter(tempoMap) {
+  const { toSeconds } = createTimeMap(tempoMap);
+  return (note) => {
+    const onsetSec = toSeconds(note.startBeat);
+    return createWorkingNote(note, onsetSec, toSeconds(getEndBeat(note)) - onsetSec);
+  };
+}
+
+function* readScore(source, { timeSig, pickupBeats, tempoFactor }) {
+  const rhythmAdjustments = { timeSig, pickupBeats, tempoFactor };
+  if (source.kind === 'performance') return yield* buildScore(source, rhythmAdjustments);
+  const notes = yield* mapInSteps(source.notes, (note, id) =>
+    note.id === id ? note : { ...note, id }
+  );
+  return rebarScore({ ...source, notes }, rhythmAdjustments);
+}
+
+/**
+ * Applies the rhythm and part adjustments to a source. Returns a Score of sorted working notes
+ * with a known `keyMode` and `playOrder`, and `performedNotes` if the source is a Performance.
+ */
+export function* prepareScore(source, adjustments) {
+  const score = yield* scaleProgress(readScore(source, adjustments), 0, 0.9);
+  const { barTable, tempoMap } = score;
+  const selectedNotes = selectParts(score.notes, source.parts ?? [], adjustments.partIds);
+  selectedNotes.sort(compareNotes);
+  const notes = yield* scaleProgress(
+    mapInSteps(selectedNotes, createNoteConverter(tempoMap)),
+    0.9,
+    1
+  );
+  return {
+    notes,
+    barTable,
+    tempoMap,
+    playOrder: score.playOrder?.length > 0 ? score.playOrder : resolvePlayOrder(barTable),
+    keyMode: score.keyMode ?? estimateKey(notes, barTable[0].keyFifths).keyMode,
+    performedNotes: source.kind === 'performance' ? source.notes : null,
+  };
+}
