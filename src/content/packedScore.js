@@ -23,7 +23,8 @@ export function unpackScore(packedScore) {
   const score = JSON.parse(packedScore);
   const partId = score.parts[0].id;
   const notes = score.notes.map((tuple, id) => {
-    const [pitch, startBeat, durationBeats, bar, hand, voice, step, alter, finger, graceNotes] = tuple;
+    const [pitch, startBeat, durationBeats, bar, hand, voice, step, alter, finger, graceNotes] =
+      tuple;
     const spelling = { step, alter };
     const note = { id, pitch, startBeat, durationBeats, bar, hand, voice, spelling, partId };
     if (finger) note.finger = finger;

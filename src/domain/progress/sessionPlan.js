@@ -67,3 +67,8 @@ export function classifyTake(course, take) {
   const isRevision = lesson.completed && lesson.id !== lessonStep.lesson.id;
   return take.loopA || isRevision ? 'review' : 'lesson';
 }
+
+/** Returns the seconds spent on each step on `date`, given the last stored `session`. */
+export function getStepSeconds(session, date) {
+  return session?.date === date ? session.secondsByStep : {};
+}
