@@ -14,16 +14,21 @@ const UI_CODE = {
 };
 const DEVICE_LIBRARIES = {
   regex:
-    '^(expo-(?!linear-gradient|status-bar|font)|react-native-ble-plx|@react-native-async-storage|@react-native-community/netinfo)',
+    '^(expo-(?!linear-gradient|status-bar|font)|react-native-ble-plx|@react-native-async-storage|@react-native-community/(netinfo|datetimepicker))',
   message: 'Only src/adapters imports a device library.',
 };
 const PACKAGES = { regex: '^[^.]', message: 'The server embeds this code: import no package.' };
+
+const ICON_BARREL = {
+  name: 'lucide-react-native',
+  message: 'Import lucide-react-native/icons/<name>; the index bundles every icon.',
+};
 
 function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { patterns, paths: [ICON_BARREL] }] },
   };
 }
 

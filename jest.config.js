@@ -19,6 +19,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/{${UI_DIRECTORIES}}/**/*.test.js`],
+    transform: { '\\.mjs$': 'babel-jest' },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
     transformIgnorePatterns,

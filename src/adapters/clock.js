@@ -1,0 +1,5 @@
+export const clock = {
+  /** Monotonic milliseconds. */
+  now: () => performance.now(),
+  getDate: () => new Date(),
+};

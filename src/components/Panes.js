@@ -1,0 +1,25 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/tokens';
+import { useLayout } from '../hooks/useLayout';
+
+/** Lays its children side by side on a tablet, and one above the other on a phone. */
+export default function Panes({ children }) {
+  const { isTablet } = useLayout();
+
+  return (
+    <View style={isTablet ? styles.row : styles.stack}>
+      {Children.toArray(children).map((pane) => (
+        <View key={pane.key} style={isTablet && styles.pane}>
+          {pane}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.lg },
+  stack: { gap: spacing.md },
+  pane: { flex: 1 },
+});

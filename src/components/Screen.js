@@ -1,0 +1,72 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../constants/tokens';
+import { useTheme } from '../contexts/PaletteContext';
+
+/**
+ * A page inside the safe area: a fixed `header`, a scrolling body and a fixed `footer` row.
+ * `isTab` leaves the bottom inset to the tab bar. `isWide` suits two panes on a tablet. A body that
+ * scrolls by itself sets `isScrollable` to false, and applies the page margin itself.
+ */
+export default function Screen({
+  header,
+  footer,
+  isTab,
+  isWide,
+  isScrollable = true,
+  contentStyle,
+  children,
+}) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const column = [styles.column, { maxWidth: isWide ? sizes.wideContentWidth : sizes.contentWidth }];
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const frame = {
+    backgroundColor: colors.background,
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, frame]}>
+      {header && <View style={[column, styles.header]}>{header}</View>}
+      {isScrollable ? (
+        <ScrollView
+          style={styles.scroll}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            column,
+            styles.body,
+            { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill, contentStyle]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.column, styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scroll: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
+  footer: {
+    maxWidth: sizes.contentWidth,
+    flexDirection: 'row',
+    gap: 12,
+    paddingHorizontal: spacing.page,
+    paddingTop: 12,
+  },
+});

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing } from '../constants/tokens';
+import { useThemedStyles } from '../contexts/PaletteContext';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+const INSET = spacing.xs;
+
+/** `options` are `{value, title, label?, color?}`, where `color` names a colour token. */
+export default function SegmentedControl({ label, options, value, onChange, style }) {
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            label={option.label ?? option.title}
+            aria-checked={isSelected}
+            hitSlop={{ top: INSET, bottom: INSET }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              variant="secondaryStrong"
+              color={isSelected ? 'background' : (option.color ?? 'textMuted')}
+              align="center"
+            >
+              {option.title}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    group: {
+      flexDirection: 'row',
+      padding: INSET,
+      borderRadius: radii.pill,
+      backgroundColor: colors.surfaceElevated,
+    },
+    segment: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: 44,
+      minHeight: sizes.touchTarget - 2 * INSET,
+      paddingHorizontal: 10,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.pill,
+    },
+    selected: { backgroundColor: colors.text },
+  });

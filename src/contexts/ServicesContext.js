@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+const ServicesContext = createContext(null);
+
+export function ServicesProvider({ services, children }) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices() {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices must be called inside a ServicesProvider');
+  return services;
+}
