@@ -1,0 +1,17 @@
+const MAX_LABEL_LENGTH = 120;
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+// What editors and sequencers write when the user has typed nothing.
+const PLACEHOLDER =
+  /^(untitled( score)?|title|subtitle|score|composer( \/ arranger)?|unknown|music21( fragment)?|musicxml part|(control|tempo|conductor)( track)?|(track|staff|part|sequence|seq|midi|channel)?[\s\d:_-]*)$/i;
+
+/** Returns `text` as one line for display, or null if it is a placeholder or was not decodable. */
+export function cleanLabel(text) {
+  if (!text || text.includes(REPLACEMENT_CHARACTER)) return null;
+  const label = text
+    .replace(/[^ -~\u00a1-\uffff]+/g, ' ')
+    .replace(/ +/g, ' ')
+    .trim()
+    .slice(0, MAX_LABEL_LENGTH);
+  return PLACEHOLDER.test(label) ? null : label;
+}

@@ -1,0 +1,65 @@
+import JSZip from 'jszip';
+
+import { ImportError } from '../../ImportError';
+import { assertWithinLimit } from '../../music/limits';
+import { MAX_FILE_BYTES } from '../fileTypes';
+import { decodeXml, findChild, getAttribute, parseElement } from './xml';
+
+const CONTAINER_PATH = /(^|\/)META-INF\/container\.xml$/i;
+const SCORE_PATH = /\.(musicxml|xml)$/i;
+const METADATA_PATH = /(^|\/)(META-INF|__MACOSX)\//i;
+
+export function isZip(bytes) {
+  return bytes[0] === 0x50 && bytes[1] === 0x4b;
+}
+
+function concatenateChunks(chunks, byteCount) {
+  const bytes = new Uint8Array(byteCount);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Inflates `entry`, counting the output because the size that an archive declares may be false. */
+function inflateEntry(entry) {
+  return new Promise((resolve, reject) => {
+    const stream = entry.internalStream('uint8array');
+    const chunks = [];
+    let byteCount = 0;
+    stream
+      .on('data', (chunk) => {
+        byteCount += chunk.length;
+        try {
+          assertWithinLimit('Unzipped size', byteCount, MAX_FILE_BYTES);
+          chunks.push(chunk);
+        } catch (error) {
+          stream.pause();
+          reject(error);
+        }
+      })
+      .on('error', reject)
+      .on('end', () => resolve(concatenateChunks(chunks, byteCount)))
+      .resume();
+  });
+}
+
+async function findDeclaredEntry(zip) {
+  const [containerEntry] = zip.file(CONTAINER_PATH);
+  if (!containerEntry) return null;
+  const container = parseElement(decodeXml(await inflateEntry(containerEntry)));
+  const path = getAttribute(findChild(findChild(container, 'rootfiles'), 'rootfile'), 'full-path');
+  return path ? zip.file(path) : null;
+}
+
+/** Returns the bytes of the score in an MXL archive. */
+export async function extractScoreBytes(bytes) {
+  const zip = await JSZip.loadAsync(bytes);
+  const entry =
+    (await findDeclaredEntry(zip)) ??
+    zip.file(SCORE_PATH).find(({ name }) => !METADATA_PATH.test(name));
+  if (!entry) throw new ImportError('unreadable', 'The archive has no MusicXML entry');
+  return inflateEntry(entry);
+}

@@ -1,0 +1,63 @@
+import { getBarBeats } from '../music/meter';
+import { createTimeMap } from '../music/tempo';
+import { getMean } from './statistics';
+import { findDownbeatOffset, inferGridMeter } from './tracking/gridMeter';
+
+const SLOT_COUNTS = [1, 2, 3, 4, 6];
+const EXACT_SLOT_COUNT = 24;
+const EXACT_TOLERANCE_SLOTS = 0.07;
+const MIN_EXACT_SHARE = 0.6;
+const MIN_ALIGNMENT = 0.2;
+
+function getSlotDistance(beat, slotCount) {
+  return Math.abs(beat * slotCount - Math.round(beat * slotCount));
+}
+
+/** True if onsets gather at the grid by more than chance, as when played to the click. */
+function isAligned(beats) {
+  const minAlignment = MIN_ALIGNMENT + 1.5 / Math.sqrt(beats.length);
+  return SLOT_COUNTS.some(
+    (slotCount) => 1 - 4 * getMean(beats.map((b) => getSlotDistance(b, slotCount))) > minAlignment
+  );
+}
+
+function isQuantised(beats) {
+  const isOnGrid = (beat) => getSlotDistance(beat, EXACT_SLOT_COUNT) < EXACT_TOLERANCE_SLOTS;
+  return beats.filter(isOnGrid).length >= MIN_EXACT_SHARE * beats.length;
+}
+
+/** Keeps the last meter at each beat, and starts with 4/4, as the MIDI standard does. */
+function completeMeters(meters) {
+  const timeSigByBeat = new Map([[0, '4/4']]);
+  for (const { startBeat, timeSig } of meters) timeSigByBeat.set(startBeat, timeSig);
+  return Array.from(timeSigByBeat, ([startBeat, timeSig]) => ({ startBeat, timeSig }));
+}
+
+/** Files cannot mark a pickup. Editors write it as one short meter, or just start it at tick 0. */
+function* placePickup(meters, onsets, timeMap) {
+  const [first, second] = meters;
+  const firstBarBeats = getBarBeats(first.timeSig);
+  if (second) {
+    const fullBarBeats = getBarBeats(second.timeSig);
+    const isPickup = second.startBeat <= firstBarBeats && second.startBeat < fullBarBeats;
+    if (!isPickup) return meters;
+    return [{ ...second, startBeat: second.startBeat - fullBarBeats }, ...meters.slice(1)];
+  }
+  if (timeMap.toBeat(onsets[0].timeSec) > 0.05) return meters;
+  const offsetBeats = yield* findDownbeatOffset(onsets, timeMap, first.timeSig);
+  return offsetBeats > 0 ? [{ ...first, startBeat: offsetBeats - firstBarBeats }] : meters;
+}
+
+/** Returns the timing that a MIDI file's `grid` gives, or null if the notes do not follow it. */
+export function* readSequencedTiming(onsets, grid) {
+  const timeMap = createTimeMap(grid.tempoMap);
+  const beats = onsets.map((onset) => timeMap.toBeat(onset.notes[0].onsetSec));
+  const isExact = isQuantised(beats);
+  if (!isExact && !isAligned(beats)) return null;
+  yield 0;
+  const meters =
+    grid.meters.length > 0
+      ? yield* placePickup(completeMeters(grid.meters), onsets, timeMap)
+      : [yield* inferGridMeter(onsets, timeMap)];
+  return { timeMap, meters, keys: grid.keys, declaredTempoMap: grid.tempoMap, isExact };
+}

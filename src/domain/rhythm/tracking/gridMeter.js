@@ -1,0 +1,55 @@
+import { getBarBeats, parseTimeSig } from '../../music/meter';
+import { getMean, mixSeries } from '../statistics';
+import { measureAccentCues } from './accents';
+import { describePulses } from './describePulses';
+import { getDownbeatEvidence } from './downbeats';
+import { GROUPINGS } from './groupings';
+import { findBestCandidate, scoreMeters } from './scoreMeters';
+import { DOWNBEAT_ACCENT_WEIGHTS } from './weights';
+
+const MIN_BAR_COUNT = 6;
+const MAX_PULSE_COUNT = 600;
+const MAX_ONSET_COUNT = 800;
+// How much more evidence than tick 0 another downbeat needs before it overrules the file.
+const MIN_PICKUP_ADVANTAGE = 1;
+
+/** Describes the opening of a sequenced piece in pulses of `pulseBeats`. */
+function* describeGrid(allOnsets, timeMap, pulseBeats) {
+  const onsets = allOnsets.slice(0, MAX_ONSET_COUNT);
+  const lastBeat = timeMap.toBeat(onsets[onsets.length - 1].timeSec);
+  const length = Math.min(MAX_PULSE_COUNT, Math.floor(lastBeat / pulseBeats + 0.1) + 2);
+  const pulseTimes = Array.from({ length }, (_, index) => timeMap.toSeconds(index * pulseBeats));
+  const cues = yield* measureAccentCues(onsets);
+  const accents = mixSeries(cues, DOWNBEAT_ACCENT_WEIGHTS, onsets.length);
+  return { pulseTimes, pulses: describePulses(onsets, accents, pulseTimes) };
+}
+
+/** Returns the pulse of the bar that has clearly the most downbeat evidence, or 0. */
+function findDownbeatPhase(pulses, barPulseCount) {
+  if (pulses.count < MIN_BAR_COUNT * barPulseCount) return 0;
+  const evidence = getDownbeatEvidence(pulses, barPulseCount);
+  const means = Array.from({ length: barPulseCount }, (_, phase) =>
+    getMean(evidence.filter((value, index) => index % barPulseCount === phase))
+  );
+  const bestMean = Math.max(...means);
+  return bestMean - means[0] > MIN_PICKUP_ADVANTAGE ? means.indexOf(bestMean) : 0;
+}
+
+/** Returns the beat of the first downbeat in a file of known meter: the length of its pickup. */
+export function* findDownbeatOffset(onsets, timeMap, timeSig) {
+  const pulseBeats = Math.min(0.5, 4 / parseTimeSig(timeSig).denominator);
+  const { pulses } = yield* describeGrid(onsets, timeMap, pulseBeats);
+  return findDownbeatPhase(pulses, getBarBeats(timeSig) / pulseBeats) * pulseBeats;
+}
+
+/** Returns `{startBeat, timeSig}` for a sequenced file that declares no meter: 3/4 or 4/4. */
+export function* inferGridMeter(onsets, timeMap) {
+  const { pulseTimes, pulses } = yield* describeGrid(onsets, timeMap, 1);
+  if (pulses.count < MIN_BAR_COUNT * 4) return { startBeat: 0, timeSig: '4/4' };
+  const groupings = GROUPINGS.filter(({ name }) => ['2', '3', '4'].includes(name));
+  const track = { pulseTimes, isTernary: false, score: 0 };
+  const { grouping } = findBestCandidate(yield* scoreMeters(track, pulses, groupings));
+  const barBeats = grouping.name === '3' ? 3 : 4;
+  const phase = findDownbeatPhase(pulses, barBeats);
+  return { startBeat: phase > 0 ? phase - barBeats : 0, timeSig: `${barBeats}/4` };
+}
