@@ -5,17 +5,10 @@ import { createTimeMap } from '../music/tempo';
 import { buildScore } from '../rhythm/buildScore';
 import { rebarScore } from '../rhythm/rebarScore';
 import { scaleProgress } from '../steps';
+import { getSelectedPartIds } from './adjustments';
 import { mapInSteps } from './mapInSteps';
 import { getEndBeat } from './onsetGroups';
 import { createWorkingNote } from './workingNotes';
-
-/** Returns the ids of the parts to arrange: the chosen ones, else the defaults, else all. */
-export function getSelectedPartIds(parts, partIds) {
-  const chosenParts = parts.filter((part) => partIds?.includes(part.id));
-  const defaultParts = parts.filter((part) => part.isDefault);
-  const selectedParts = [chosenParts, defaultParts].find((list) => list.length > 0) ?? parts;
-  return selectedParts.map((part) => part.id);
-}
 
 function selectParts(notes, parts, partIds) {
   if (parts.length <= 1) return [...notes];

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../constants/tokens';
+import { useThemedStyles } from '../../contexts/PaletteContext';
+import { formatCount, joinDetails } from '../../utils/format';
+import AppText from '../AppText';
+import PianoRoll from './PianoRoll';
+
+/** Shows the effect of the adjustments on the opening bars. */
+export default function AdjustPreview({ lesson, isRebuilding }) {
+  const styles = useThemedStyles(createStyles);
+  const { timeSig, bpm, bars } = lesson.song;
+
+  return (
+    <View aria-busy={isRebuilding} style={styles.preview}>
+      <View style={isRebuilding && styles.stale}>
+        <PianoRoll lesson={lesson} />
+      </View>
+      <View style={styles.caption}>
+        <AppText variant="secondary" tabular aria-live="polite" style={styles.summary}>
+          {isRebuilding
+            ? 'Rebuilding the levels…'
+            : joinDetails([timeSig, `${Math.round(bpm)} bpm`, formatCount(bars, 'bar')])}
+        </AppText>
+        <AppText variant="secondaryStrong" color="leftHand">
+          Left
+        </AppText>
+        <AppText variant="secondaryStrong" color="rightHand">
+          Right
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    preview: {
+      borderRadius: radii.card,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.background,
+      overflow: 'hidden',
+    },
+    stale: { opacity: 0.5 },
+    caption: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 12,
+      paddingHorizontal: 12,
+      paddingVertical: spacing.sm,
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+    },
+    summary: { flex: 1 },
+  });

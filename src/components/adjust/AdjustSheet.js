@@ -1,0 +1,99 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../contexts/ServicesContext';
+import { useLesson } from '../../hooks/useLesson';
+import { useStore } from '../../hooks/useStore';
+import { createAdjustmentEditor } from '../../services/songs/createAdjustmentEditor';
+import Banner from '../Banner';
+import Button from '../Button';
+import LoadingState from '../LoadingState';
+import Sheet from '../Sheet';
+import AdjustPanels from './AdjustPanels';
+import AdjustPreview from './AdjustPreview';
+
+/** Puts right what the import guessed wrongly. Every change rebuilds the levels at once. */
+export default function AdjustSheet({ songId, visible, onClose }) {
+  const { songs } = useServices();
+  const editor = useMemo(() => createAdjustmentEditor({ songs, songId }), [songs, songId]);
+  const { status, parts, adjustments, history } = useStore(editor.store, (state) => state);
+  const { lesson, error: lessonError } = useLesson(songId, 'pro');
+
+  useEffect(() => {
+    if (visible) editor.load();
+  }, [editor, visible]);
+
+  function renderBody() {
+    if (status === 'loadFailed' || lessonError) {
+      return (
+        <Banner
+          icon={TriangleAlert}
+          tone="danger"
+          title="We couldn’t open this song"
+          message="Close this and try again. If it keeps happening, import the file again."
+        />
+      );
+    }
+    if (status === 'loading' || !lesson) {
+      return <LoadingState message="Opening the song…" style={styles.loading} />;
+    }
+    return (
+      <>
+        <AdjustPreview lesson={lesson} isRebuilding={status === 'saving'} />
+        {status === 'saveFailed' && (
+          <Banner
+            icon={TriangleAlert}
+            tone="danger"
+            title="That change wasn’t saved"
+            message="The song is as it was. Try another setting, or free up some space."
+          />
+        )}
+        <AdjustPanels
+          song={lesson.song}
+          parts={parts}
+          adjustments={adjustments}
+          onChange={editor.change}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title="Adjust"
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            title="Undo"
+            icon={Undo2}
+            variant="secondary"
+            isCompact
+            disabled={history.length === 0}
+            onPress={editor.undo}
+          />
+          <Button
+            title="Reset"
+            label="Reset all adjustments"
+            icon={RotateCcw}
+            variant="secondary"
+            isCompact
+            disabled={Object.keys(adjustments).length === 0}
+            onPress={editor.reset}
+          />
+          <Button title="Done" isCompact onPress={onClose} style={styles.done} />
+        </>
+      }
+    >
+      {renderBody()}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { minHeight: 420 },
+  done: { flex: 1 },
+});
