@@ -1,5 +1,7 @@
 package music
 
+import "encoding/json"
+
 // Lesson is the result of arranging a Source.
 type Lesson struct {
 	Song         Song          `json:"song"`
@@ -24,4 +26,14 @@ type Arrangement struct {
 	Level      string `json:"level"`
 	Difficulty int    `json:"difficulty"`
 	Notes      []Note `json:"notes"`
+}
+
+// Conversion is everything that converting an upload produces.
+type Conversion struct {
+	Lesson
+	// Source is the JSON encoding of the Source that Lesson was arranged from.
+	Source json.RawMessage `json:"source"`
+	// Confidence is in the range 0-1.
+	Confidence        float64 `json:"confidence"`
+	LowConfidenceBars []int   `json:"lowConfidenceBars"`
 }

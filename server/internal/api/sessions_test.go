@@ -1,0 +1,210 @@
+package api_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"fermata/server/internal/openapi"
+	"fermata/server/internal/testenv"
+)
+
+func sendRefresh(client *testenv.Client, refreshToken string) testenv.Response {
+	return client.Send(http.MethodPost, "/auth/refresh", testenv.JSON{"refreshToken": refreshToken})
+}
+
+func refreshSession(client *testenv.Client, refreshToken string) (nextToken string) {
+	sendRefresh(client, refreshToken).Expect(http.StatusOK).Decode(&client.SessionTokens)
+	return client.RefreshToken
+}
+
+func expectUnauthorized(client *testenv.Client) {
+	client.Send(http.MethodGet, "/files", nil).ExpectError(http.StatusUnauthorized, openapi.ErrorCodeUnauthorized)
+}
+
+func expectRevoked(client *testenv.Client) {
+	expectUnauthorized(client)
+	sendRefresh(client, client.RefreshToken).ExpectError(http.StatusUnauthorized, openapi.ErrorCodeUnauthorized)
+}
+
+func TestEverySecuredOperationRequiresAToken(t *testing.T) {
+	client := testenv.New(t).NewClient()
+	spec, err := openapi.GetSpec()
+	require.NoError(t, err)
+	operationCount := 0
+	for path, item := range spec.Paths.Map() {
+		for method, operation := range item.Operations() {
+			if operation.Security == nil {
+				client.Send(method, strings.ReplaceAll(path, "{id}", "any"), nil).Expect(http.StatusUnauthorized)
+				operationCount++
+			}
+		}
+	}
+	assert.NotZero(t, operationCount)
+}
+
+func TestTokenWithAnotherSignatureIsRejected(t *testing.T) {
+	client := testenv.New(t).NewGuest()
+	token, _, err := jwt.NewParser().ParseUnverified(client.AccessToken, jwt.MapClaims{})
+	require.NoError(t, err)
+	for method, key := range map[jwt.SigningMethod]any{
+		jwt.SigningMethodHS256: []byte("the signing key of another deployment"),
+		jwt.SigningMethodNone:  jwt.UnsafeAllowNoneSignatureType,
+	} {
+		client.AccessToken, err = jwt.NewWithClaims(method, token.Claims).SignedString(key)
+		require.NoError(t, err)
+		expectUnauthorized(client)
+	}
+}
+
+func TestRefreshReplacesExpiredAccessToken(t *testing.T) {
+	env := testenv.New(t)
+	client := env.NewClient().SignIn(email)
+	env.AdvanceClock(16 * time.Minute)
+	expectUnauthorized(client)
+	refreshSession(client, client.RefreshToken)
+	assert.Empty(t, client.ListFiles())
+	assert.Equal(t, new(email), client.Email)
+}
+
+func TestRefreshCanBeRepeatedAfterLostResponse(t *testing.T) {
+	client := testenv.New(t).NewGuest()
+	firstToken := client.RefreshToken
+	secondToken := refreshSession(client, firstToken)
+	assert.NotEqual(t, firstToken, secondToken)
+	assert.Equal(t, secondToken, refreshSession(client, firstToken))
+}
+
+func TestRefreshTokenExpiresWhenItsSuccessorIsUsed(t *testing.T) {
+	client := testenv.New(t).NewGuest()
+	firstToken := client.RefreshToken
+	refreshSession(client, refreshSession(client, firstToken))
+	sendRefresh(client, firstToken).Expect(http.StatusUnauthorized)
+}
+
+func TestSessionExpiresAfterAYearWithoutRefresh(t *testing.T) {
+	env := testenv.New(t)
+	client := env.NewGuest()
+	for range 2 {
+		env.AdvanceClock(300 * 24 * time.Hour)
+		refreshSession(client, client.RefreshToken)
+	}
+	env.AdvanceClock(366 * 24 * time.Hour)
+	expectRevoked(client)
+}
+
+func TestSignOutRevokesOnlyThatSession(t *testing.T) {
+	env := testenv.New(t)
+	phone, tablet := env.NewClient().SignIn(email), env.NewClient().SignIn(email)
+	phone.Send(http.MethodPost, "/auth/sign-out", testenv.JSON{"refreshToken": phone.RefreshToken}).Expect(http.StatusNoContent)
+	expectRevoked(phone)
+	assert.Empty(t, tablet.ListFiles())
+}
+
+func TestSignInAdoptsGuestFiles(t *testing.T) {
+	env := testenv.New(t)
+	client := env.NewGuest()
+	formerGuest := *client
+	fileID := client.UploadFile("recording")
+	client.SignIn(email)
+
+	files := env.NewClient().SignIn(email).ListFiles()
+	require.Len(t, files, 1)
+	assert.Equal(t, fileID, files[0].RemoteFileID)
+	expectRevoked(&formerGuest)
+}
+
+func TestAdoptionKeepsBothFilesOfOneIdempotencyKey(t *testing.T) {
+	env := testenv.New(t)
+	env.NewClient().SignIn(email).UploadFile("recording")
+	guest := env.NewGuest()
+	guest.UploadFile("recording")
+	assert.Len(t, guest.SignIn(email).ListFiles(), 2)
+}
+
+func TestSignInDoesNotAdoptAnotherRegisteredAccount(t *testing.T) {
+	env := testenv.New(t)
+	client := env.NewClient().SignIn(email)
+	client.UploadFile("recording")
+	assert.Empty(t, client.SignIn("other@example.com").ListFiles())
+	assert.Len(t, env.NewClient().SignIn(email).ListFiles(), 1)
+}
+
+func TestExpiredGuestTokenDoesNotConsumeTheCode(t *testing.T) {
+	env := testenv.New(t)
+	guest := env.NewGuest()
+	env.AdvanceClock(time.Hour)
+	code := guest.RequestCode(email)
+	guest.VerifyCode(email, code).Expect(http.StatusUnauthorized)
+	refreshSession(guest, guest.RefreshToken)
+	guest.VerifyCode(email, code).Expect(http.StatusOK)
+}
+
+func TestDeleteAccountRemovesRowsBlobsAndTasks(t *testing.T) {
+	env := testenv.New(t)
+	phone, tablet := env.NewClient().SignIn(email), env.NewClient().SignIn(email)
+	stopWorker := env.StartWorker(testenv.ConvertToMiddleC)
+	phone.WaitForOutcome(phone.UploadFile("converted recording"))
+	stopWorker()
+	phone.UploadFile("pending recording")
+	phone.RequestCode(email)
+
+	phone.Send(http.MethodDelete, "/account", nil).Expect(http.StatusNoContent)
+
+	for _, table := range []string{"accounts", "sessions", "sign_in_codes", "files", "documents"} {
+		assert.Zero(t, env.MySQL.CountRows(table), table)
+	}
+	assert.Empty(t, env.ListBlobs())
+	assert.Zero(t, env.KeySpace.CountTasks())
+	expectRevoked(phone)
+	expectRevoked(tablet)
+}
+
+func TestDeleteAccountLeavesOtherAccounts(t *testing.T) {
+	env := testenv.New(t)
+	other := env.NewGuest()
+	fileID := other.UploadFile("recording")
+	env.NewGuest().Send(http.MethodDelete, "/account", nil).Expect(http.StatusNoContent)
+	assert.Len(t, other.ListFiles(), 1)
+	assert.Equal(t, []string{fileID}, env.ListBlobs())
+}
+
+func TestMySQLOutageIsNotReportedAsUnauthorized(t *testing.T) {
+	env := testenv.New(t)
+	client := env.NewGuest()
+	env.MySQL.StartOutage()
+	client.Send(http.MethodGet, "/files", nil).Expect(http.StatusInternalServerError)
+	sendRefresh(client, client.RefreshToken).Expect(http.StatusInternalServerError)
+	env.MySQL.EndOutage()
+	assert.Empty(t, client.ListFiles())
+}
+
+func TestReadinessFollowsBackends(t *testing.T) {
+	env := testenv.New(t)
+	client := env.NewClient()
+	for _, backend := range []*testenv.Proxy{env.MySQL.Proxy, env.KeySpace.Proxy} {
+		client.Send(http.MethodGet, "/health/ready", nil).Expect(http.StatusNoContent)
+		backend.StartOutage()
+		client.Send(http.MethodGet, "/health/ready", nil).Expect(http.StatusServiceUnavailable)
+		client.Send(http.MethodGet, "/health/live", nil).Expect(http.StatusNoContent)
+		backend.EndOutage()
+	}
+}
+
+func TestConfiguredOriginPassesCORS(t *testing.T) {
+	client := testenv.New(t, "CORS_ORIGINS=http://localhost:8081").NewClient()
+	client.Header.Set("Origin", "http://localhost:8081")
+	response := client.Send(http.MethodGet, "/health/live", nil)
+	assert.Equal(t, "http://localhost:8081", response.Header.Get("Access-Control-Allow-Origin"))
+}
+
+func TestNoOriginPassesCORSByDefault(t *testing.T) {
+	client := testenv.New(t).NewClient()
+	client.Header.Set("Origin", "http://localhost:8081")
+	assert.Empty(t, client.Send(http.MethodGet, "/health/live", nil).Header.Get("Access-Control-Allow-Origin"))
+}
