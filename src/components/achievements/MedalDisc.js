@@ -1,0 +1,40 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import Lock from 'lucide-react-native/icons/lock';
+import { StyleSheet, View } from 'react-native';
+import { radii } from '../../constants/tokens';
+import { useTheme, useThemedStyles } from '../../contexts/PaletteContext';
+import { MEDAL_DETAILS } from './medalDetails';
+
+export default function MedalDisc({ kind, isEarned, size }) {
+  const { colors } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const Icon = MEDAL_DETAILS[kind].icon;
+  const frame = [styles.disc, { width: size, height: size }];
+
+  if (!isEarned) {
+    return (
+      <View style={[frame, styles.locked]}>
+        <Lock size={size * 0.38} color={colors.textMuted} />
+      </View>
+    );
+  }
+  return (
+    <LinearGradient
+      colors={colors.medalGradient}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={frame}
+    >
+      <View style={[styles.disc, styles.rim]}>
+        <Icon size={size * 0.42} color={colors.onMedal} />
+      </View>
+    </LinearGradient>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    disc: { borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
+    locked: { backgroundColor: colors.surfaceElevated },
+    rim: { width: '100%', height: '100%', borderWidth: 3, borderColor: colors.onHeroTrack },
+  });

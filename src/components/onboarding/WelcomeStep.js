@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/tokens';
+import AppText from '../AppText';
+import Button from '../Button';
+import FermataMark from '../FermataMark';
+import Screen from '../Screen';
+import WelcomeIllustration from './WelcomeIllustration';
+
+export default function WelcomeStep({ onContinue }) {
+  const navigation = useNavigation();
+
+  return (
+    <Screen
+      contentStyle={styles.content}
+      footer={
+        <View style={styles.actions}>
+          <Button title="Get started" onPress={onContinue} />
+          <Button
+            title="Sign in (optional)"
+            variant="text"
+            isCompact
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </View>
+      }
+    >
+      <View style={styles.brand}>
+        <FermataMark size={44} />
+        <AppText variant="title" color="accentText">
+          Fermata
+        </AppText>
+      </View>
+      <WelcomeIllustration />
+      <View style={styles.text}>
+        <AppText variant="title" align="center" role="heading">
+          Piano lessons that wait for you
+        </AppText>
+        <AppText color="textMuted" align="center">
+          Start from your very first note, or turn your own music into a lesson.
+        </AppText>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: spacing.lg, maxWidth: 520 },
+  brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  text: { gap: spacing.sm },
+  actions: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,56 @@
+import Store from 'lucide-react-native/icons/store';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, View } from 'react-native';
+import { FREE_UNIT_COUNT } from '../../domain/progress/course';
+import { FREE_SONG_LIMIT } from '../../domain/progress/entitlement';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import LoadingState from '../LoadingState';
+import OptionCard from '../onboarding/OptionCard';
+import { describeBillingResult } from './billingMessages';
+
+const PLAN_NAMES = { year: 'Yearly', month: 'Monthly' };
+
+/** The products to choose from, or why there are none. */
+export default function PlanPicker({ status, products, selectedProduct, onSelect, onRetry }) {
+  if (status === 'loading') return <LoadingState message="Getting prices…" />;
+  if (status === 'failed') {
+    return (
+      <Banner
+        icon={WifiOff}
+        {...describeBillingResult('network')}
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    );
+  }
+  if (products.length === 0) {
+    return (
+      <Banner
+        icon={Store}
+        title="Purchases are not available yet"
+        message={`For now, enjoy units 1–${FREE_UNIT_COUNT}, every classic and ${FREE_SONG_LIMIT} songs of your own. Delete a song to make room for another.`}
+      />
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+      {products.map((product) => (
+        <OptionCard
+          key={product.id}
+          title={PLAN_NAMES[product.period]}
+          detail={`${product.displayPrice} a ${product.period}`}
+          isSelected={product === selectedProduct}
+          onPress={() => onSelect(product)}
+        />
+      ))}
+      <AppText variant="secondary" align="center">
+        Renews until you cancel in your store account. Your songs stay yours if it ends.
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: 12 },
+});

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import { useServices } from '../contexts/ServicesContext';
+import { findResumeTarget, listPractisedSongs } from '../domain/progress/history';
+import { useCourse } from './useCourse';
+import { useStore } from './useStore';
+
+/** See `listPractisedSongs`. */
+export function usePractisedSongs() {
+  const services = useServices();
+  const songs = useStore(services.songs.store, (state) => state.songs);
+  const summaries = useStore(services.takes.store, (state) => state.summaries);
+  return useMemo(() => listPractisedSongs(songs, summaries), [songs, summaries]);
+}
+
+/** See `findResumeTarget`. */
+export function useResumeTarget() {
+  const songs = useStore(useServices().songs.store, (state) => state.songs);
+  return findResumeTarget(usePractisedSongs(), songs, useCourse());
+}
