@@ -1,0 +1,103 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/tokens';
+import { createStrip } from '../../domain/notation/layout/createStrip';
+import { getFrameHeight } from '../../domain/notation/layout/estimateVerticalFrame';
+import { createCursorTrack } from './cursorGeometry';
+import PracticeBars from './PracticeBars';
+import ScoreCursor from './ScoreCursor';
+import ScoreLine from './ScoreLine';
+import StripTile from './StripTile';
+import { useDerivedFromPrevious } from './useDerivedFromPrevious';
+import { useStripScroll } from './useStripScroll';
+
+const MAX_SCALE = 1.15;
+// A narrow screen still shows this many drawing units: the clefs and about two bars.
+const MIN_WIDTH_UNITS = 520;
+
+function listTileBars(tiles) {
+  return tiles.map(
+    ({
+      left,
+      line: {
+        bars: [bar],
+      },
+    }) => ({
+      ...bar,
+      right: left + bar.right,
+      columnXs: bar.columnXs.map((x) => left + x),
+    })
+  );
+}
+
+/** One endless system that slides past fixed clefs, with repeats and long loops unrolled. */
+export default function ScrollingScore({
+  notation,
+  verticalFrame,
+  size,
+  scoreBeat,
+  currentBar,
+  upcomingBars,
+  loop,
+  getLabel,
+  getNoteStyle,
+  dimmedHand,
+  onBarPress,
+}) {
+  const width = size.width - spacing.sm;
+  const heightScale = (size.height - spacing.xs) / getFrameHeight(verticalFrame);
+  const scale = Math.max(0.2, Math.min(MAX_SCALE, width / MIN_WIDTH_UNITS, heightScale));
+  const strip = useMemo(
+    () => createStrip(notation, { width: width / scale, verticalFrame, getLabel }),
+    [notation, width, scale, verticalFrame, getLabel]
+  );
+  const view = useDerivedFromPrevious(
+    strip,
+    `${currentBar} ${upcomingBars} ${loop}`,
+    (previousView) => strip.getView(previousView, { currentBar, upcomingBars, loop })
+  );
+  const headerBar = view.isStill ? loop[0] : currentBar;
+  const header = useMemo(() => strip.getHeader(headerBar), [strip, headerBar]);
+  const track = useMemo(() => createCursorTrack(listTileBars(view.tiles)), [view]);
+  const scrollX = useStripScroll({ scoreBeat, view, track, viewWidth: strip.viewWidth, loop });
+
+  return (
+    <View testID="scrolling-score" style={styles.row}>
+      <View style={styles.header}>
+        <ScoreLine line={header} scale={scale} />
+      </View>
+      <View style={styles.viewport}>
+        {view.tiles.map(({ bar, left, line }, index) => (
+          <StripTile key={`${bar} ${Math.round(left)}`} left={left} scale={scale} scrollX={scrollX}>
+            <PracticeBars
+              line={line}
+              scale={scale}
+              barTable={notation.barTable}
+              loop={loop}
+              onBarPress={onBarPress}
+            />
+            <ScoreLine
+              line={line}
+              scale={scale}
+              dimmedHand={dimmedHand}
+              getNoteStyle={index <= view.currentIndex ? getNoteStyle : undefined}
+            />
+          </StripTile>
+        ))}
+        <ScoreCursor
+          scoreBeat={scoreBeat}
+          track={track}
+          currentIndex={view.currentIndex}
+          scale={scale}
+          scrollX={scrollX}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', inset: 0, left: spacing.sm, flexDirection: 'row' },
+  header: { justifyContent: 'center' },
+  viewport: { flex: 1, overflow: 'hidden' },
+});

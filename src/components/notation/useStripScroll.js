@@ -1,0 +1,56 @@
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { MOTION_DURATION_MS } from '../../constants/tokens';
+import { findTrackBar, getSteadyX } from './cursorGeometry';
+
+// The cursor stays at this share of the view, which leaves most of it for reading ahead.
+const CURSOR_SHARE = 0.25;
+// A larger move in one frame is a seek, which glides.
+const MAX_FRAME_DISTANCE = 40;
+const END_MARGIN = 12;
+
+/** Returns the scroll range that keeps the ends of the piece, or all of a still loop, in view. */
+function getScrollRange({ tiles, isStill }, viewWidth, loop) {
+  const minScrollX = tiles[0].previousBar ? -Infinity : tiles[0].left;
+  const getRight = (tile) => tile.left + tile.line.width + END_MARGIN;
+  if (!isStill) {
+    return [minScrollX, Math.max(minScrollX, getRight(tiles[tiles.length - 1]) - viewWidth * 0.75)];
+  }
+  const [first, last] = loop.map((bar) => tiles.find((tile) => tile.bar === bar));
+  const scrollX = Math.max(
+    minScrollX,
+    first.left - viewWidth * CURSOR_SHARE,
+    getRight(last) - viewWidth
+  );
+  return [scrollX, scrollX];
+}
+
+/** Returns a shared value: the x, in drawing units, of the strip's left edge. */
+export function useStripScroll({ scoreBeat, view, track, viewWidth, loop }) {
+  const { currentIndex } = view;
+  const [minScrollX, maxScrollX] = getScrollRange(view, viewWidth, loop);
+  const targetX = useDerivedValue(() => {
+    const x = getSteadyX(findTrackBar(track, currentIndex, scoreBeat.value), scoreBeat.value);
+    return Math.min(maxScrollX, Math.max(minScrollX, x - viewWidth * CURSOR_SHARE));
+  });
+  const scrollX = useSharedValue(0);
+  const glideOffset = useSharedValue(0);
+
+  useAnimatedReaction(
+    () => ({ x: targetX.value, offset: glideOffset.value }),
+    (current, previous) => {
+      const distance = previous ? previous.x - current.x : 0;
+      if (Math.abs(distance) > MAX_FRAME_DISTANCE && Math.abs(distance) < viewWidth) {
+        glideOffset.value = current.offset + distance;
+        glideOffset.value = withTiming(0, { duration: MOTION_DURATION_MS });
+      } else {
+        scrollX.value = current.x + current.offset;
+      }
+    }
+  );
+  return scrollX;
+}

@@ -1,0 +1,89 @@
+import { getGlyph, measureText, MUSIC_FONT_SIZE } from './glyphs';
+import { ABOVE, createSkyline } from './skyline';
+
+const SKYLINE_STEP = 6;
+
+export function roundCoordinate(value) {
+  return Math.round(value * 100) / 100;
+}
+
+/**
+ * Collects the ink of one staff. `glyphs` are `{glyph, x, y, role?, noteIds?}`, `lines` are
+ * `{x1, y1, x2, y2, thickness}` and `shapes` are filled SVG paths.
+ */
+export function createDrawing(width) {
+  const skyline = createSkyline(width);
+  const ink = { glyphs: [], lines: [], shapes: [] };
+
+  function addGlyph(glyph, x, y, tag) {
+    ink.glyphs.push({ glyph, x, y, ...tag });
+    skyline.addBox(x + glyph.left, y + glyph.top, x + glyph.right, y + glyph.bottom);
+  }
+
+  function addText(text, x, y, fontSize = MUSIC_FONT_SIZE, tag) {
+    let glyphX = x;
+    for (let index = 0; index < text.length; index++) {
+      const glyph = getGlyph(text[index], fontSize);
+      if (text[index] !== ' ') addGlyph(glyph, glyphX, y, tag);
+      glyphX += glyph.advance;
+    }
+    return glyphX;
+  }
+
+  function addEdgeToSkyline(x1, y1, x2, y2, margin) {
+    const stepCount = y1 === y2 ? 1 : Math.max(1, Math.ceil(Math.abs(x2 - x1) / SKYLINE_STEP));
+    const [stepX, stepY] = [(x2 - x1) / stepCount, (y2 - y1) / stepCount];
+    for (let index = 0; index < stepCount; index++) {
+      const left = x1 + stepX * index + Math.min(0, stepX);
+      const top = y1 + stepY * index + Math.min(0, stepY);
+      skyline.addBox(left, top - margin, left + Math.abs(stepX), top + Math.abs(stepY) + margin);
+    }
+  }
+
+  function addLine(x1, y1, x2, y2, thickness) {
+    ink.lines.push({ x1, y1, x2, y2, thickness });
+    addEdgeToSkyline(x1, y1, x2, y2, thickness / 2);
+  }
+
+  return {
+    ink,
+    skyline,
+    addGlyph,
+    addText,
+    addLine,
+
+    addPolygon(points) {
+      ink.shapes.push(`M${points.map((point) => point.map(roundCoordinate).join(' ')).join('L')}Z`);
+      points.forEach(([x, y], index) => {
+        const [nextX, nextY] = points[(index + 1) % points.length];
+        addEdgeToSkyline(x, y, nextX, nextY, 0);
+      });
+    },
+
+    /** Adds a tie or slur that bulges to `side`. */
+    addCurve(x1, y1, x2, y2, side) {
+      const length = x2 - x1;
+      const height = side * Math.min(11, 3 + length * 0.07);
+      const inset = Math.min(length / 4, 24);
+      const format = (...values) => values.map(roundCoordinate).join(' ');
+      const inner = height - side * Math.min(2.6, 1.2 + length * 0.04);
+      ink.shapes.push(
+        `M${format(x1, y1)}C${format(x1 + inset, y1 + height, x2 - inset, y2 + height, x2, y2)}` +
+          `C${format(x2 - inset, y2 + inner, x1 + inset, y1 + inner, x1, y1)}Z`
+      );
+      addEdgeToSkyline(x1 + inset / 2, y1 + height * 0.75, x2 - inset / 2, y2 + height * 0.75, 0);
+    },
+
+    /** Returns the baseline at which `text`, starting at `x`, clears the ink on `side`. */
+    findBaseline(text, x, fontSize, side, padding) {
+      const { width: textWidth, top, bottom } = measureText(text, fontSize);
+      const edge = skyline.getEdge(side, x, x + textWidth) + side * padding;
+      return edge - (side === ABOVE ? bottom : top);
+    },
+
+    /** Copies the ink of another drawing, `offsetX` to the right. */
+    addInk({ glyphs }, offsetX) {
+      for (const { glyph, x, y } of glyphs) addGlyph(glyph, x + offsetX, y);
+    },
+  };
+}

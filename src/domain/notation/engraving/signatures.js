@@ -1,0 +1,77 @@
+import { createDrawing } from './drawing';
+import { getGlyph, GLYPHS } from './glyphs';
+import { createRenderContext, Stave } from './vexflow';
+
+const KEY_NAMES = 'Cb Gb Db Ab Eb Bb F C G D A E B F# C#'.split(' ');
+const CLEF_LINE_YS = { treble: 30, bass: 10 };
+const CLEF_CHANGE_FONT_SIZE = 30;
+const CLEF_WIDTH = 34;
+const SIGNATURE_PADDING = 7;
+
+export const CLEF_CHANGE_WIDTH = getGlyph(GLYPHS.bass, CLEF_CHANGE_FONT_SIZE).advance + 4;
+
+const signatureCache = new Map();
+
+/** Returns a stave whose top line is at y = 0 and which draws no lines of its own. */
+export function createStave() {
+  const stave = new Stave(0, 0, 0, { spaceAboveStaffLn: 0, leftBar: false, rightBar: false });
+  stave.setDefaultLedgerLineStyle({ lineWidth: 1.5 });
+  return stave;
+}
+
+/** Draws the one modifier that `addModifier` puts on a stave, at x = 0, and caches the result. */
+function getSignature(cacheKey, addModifier) {
+  if (!signatureCache.has(cacheKey)) {
+    const drawing = createDrawing(0);
+    const stave = createStave().setContext(createRenderContext(drawing));
+    const modifier = addModifier(stave).getModifiers().pop();
+    modifier.setX(0).draw();
+    const width = Math.max(0, ...drawing.ink.glyphs.map(({ glyph, x }) => x + glyph.right));
+    signatureCache.set(cacheKey, { ink: drawing.ink, width });
+  }
+  return signatureCache.get(cacheKey);
+}
+
+function getKeySignature(clef, keyFifths, cancelledFifths) {
+  // Naturals cancel the old key only where the new one has no signature to replace it.
+  const cancelledKey = keyFifths === 0 ? KEY_NAMES[cancelledFifths + 7] : undefined;
+  const key = KEY_NAMES[keyFifths + 7];
+  return getSignature(`${clef} ${key} ${cancelledKey}`, (stave) =>
+    stave.addClef(clef).addKeySignature(key, cancelledKey)
+  );
+}
+
+/**
+ * Lays out what opens a bar on each staff: any of clefs, a key signature and a time signature.
+ * Returns `{width, draw(drawing, staffIndex, x)}`.
+ */
+export function layOutSignatures({ clefs, hasClef, keyFifths, cancelledFifths, timeSig }) {
+  const items = [];
+  if (keyFifths !== undefined) {
+    items.push(clefs.map((clef) => getKeySignature(clef, keyFifths, cancelledFifths)));
+  }
+  if (timeSig) {
+    items.push(clefs.map(() => getSignature(timeSig, (stave) => stave.addTimeSignature(timeSig))));
+  }
+  let width = hasClef ? CLEF_WIDTH : 0;
+  const placedItems = items
+    .filter(([signature]) => signature.width > 0)
+    .map((signatures) => {
+      const offset = width + SIGNATURE_PADDING;
+      width = offset + signatures[0].width;
+      return { offset, signatures };
+    });
+
+  function draw(drawing, staffIndex, x) {
+    const clef = clefs[staffIndex];
+    if (hasClef) drawing.addText(GLYPHS[clef], x + SIGNATURE_PADDING, CLEF_LINE_YS[clef]);
+    for (const { offset, signatures } of placedItems) {
+      drawing.addInk(signatures[staffIndex].ink, x + offset);
+    }
+  }
+  return { width, draw };
+}
+
+export function drawClefChange(drawing, clef, x) {
+  drawing.addText(GLYPHS[clef], x, CLEF_LINE_YS[clef], CLEF_CHANGE_FONT_SIZE);
+}

@@ -1,0 +1,61 @@
+import { getKeyAlter, spellPitch } from '../../music/key';
+import { getOctave, getPitch, getPitchClass } from '../../music/pitch';
+
+const STEPS = 'CDEFGAB';
+
+function matchesPitch(spelling, pitch) {
+  return Boolean(spelling) && getPitchClass(getPitch(spelling, 0) - pitch) === 0;
+}
+
+/** Spells `pitch` on the step below `resolution`, as D♯ before E, if that needs no double sign. */
+function spellAsLeadingNote(pitch, resolution) {
+  const step = STEPS[(STEPS.indexOf(resolution.step) + 6) % 7];
+  return [0, 1].map((alter) => ({ step, alter })).find((spelling) => matchesPitch(spelling, pitch));
+}
+
+/**
+ * Returns `{step, alter, diatonicIndex}` for a note. The source's spelling is kept. Otherwise the
+ * key decides, except that a chromatic note that `risesBySemitone` is a leading note.
+ */
+export function spellNote({ pitch, spelling: sourceSpelling }, key, risesBySemitone = false) {
+  let spelling = sourceSpelling;
+  if (!matchesPitch(spelling, pitch)) {
+    spelling = spellPitch(pitch, key.fifths, key.mode);
+    if (risesBySemitone && spelling.alter < getKeyAlter(spelling.step, key.fifths)) {
+      const resolution = spellPitch(pitch + 1, key.fifths, key.mode);
+      spelling = spellAsLeadingNote(pitch, resolution) ?? spelling;
+    }
+  }
+  const diatonicIndex = 7 * getOctave(pitch, spelling) + STEPS.indexOf(spelling.step);
+  return { step: spelling.step, alter: spelling.alter, diatonicIndex };
+}
+
+/**
+ * Sets `accidental` (-2 to 2) on the heads of one staff that need one. `chords` holds the heads
+ * struck together, in time order. A note that `previousSpellings`, those of the bar before, left
+ * altered gets a courtesy accidental.
+ */
+export function markAccidentals(chords, keyFifths, previousSpellings) {
+  const alters = new Map();
+  for (const { diatonicIndex, step, alter } of previousSpellings) {
+    if (alter === getKeyAlter(step, keyFifths)) alters.delete(diatonicIndex);
+    else alters.set(diatonicIndex, null);
+  }
+  for (const heads of chords) {
+    const marked = [];
+    for (const head of heads) {
+      const { diatonicIndex, step, alter } = head.spelling;
+      const isOnSameLine = (other) => other.spelling.diatonicIndex === diatonicIndex;
+      const currentAlter = alters.has(diatonicIndex)
+        ? alters.get(diatonicIndex)
+        : getKeyAlter(step, keyFifths);
+      const hasClash = heads.some((other) => isOnSameLine(other) && other.spelling.alter !== alter);
+      const isMarked = marked.some((other) => isOnSameLine(other) && other.accidental === alter);
+      if ((alter !== currentAlter || hasClash) && !isMarked) {
+        head.accidental = alter;
+        marked.push(head);
+      }
+      alters.set(diatonicIndex, hasClash ? null : alter);
+    }
+  }
+}
