@@ -413,7 +413,7 @@ components:
         id: { type: integer }
         pitch: { type: integer, minimum: 21, maximum: 108 }
         startBeat: { type: number, minimum: 0 }
-        durationBeats: { type: number, minimum: 0, exclusiveMinimum: true }
+        durationBeats: { type: number, minimum: 0 }
         hand: { type: string, enum: [L, R] }
         finger: { type: integer, minimum: 1, maximum: 5 }
         bar: { type: integer, minimum: 1 }
