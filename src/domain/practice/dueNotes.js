@@ -38,15 +38,22 @@ export function listExpectedNotes(run, timeMs) {
   const { anchorTimeMs, rate } = run.transport.getState();
   const notes = run.getNotes();
   if (run.waitMode || anchorTimeMs === null) {
-    const chord = findPendingChord(notes, -Infinity);
-    if (chord.length === 0) return [];
-    const nextChord = findPendingChord(notes, chord[0].startMs + CHORD_TOLERANCE_MS);
-    return [...chord, ...nextChord].map((note) => ({
-      pitch: note.pitch,
-      timeMs: null,
-      isScored: true,
-      isNext: nextChord.includes(note),
-    }));
+    const [first] = findPendingChord(notes, -Infinity);
+    if (!first) return [];
+    const nextMs = first.startMs + CHORD_TOLERANCE_MS;
+    const lastMs = findPendingChord(notes, nextMs)[0]?.startMs ?? first.startMs;
+    const fromMs = Math.min(first.startMs, run.transport.getPosition(timeMs)) - CHORD_TOLERANCE_MS;
+    return notes
+      .filter(
+        (note) =>
+          !note.result && note.startMs > fromMs && note.startMs < lastMs + CHORD_TOLERANCE_MS
+      )
+      .map(({ pitch, isScored, startMs }) => ({
+        pitch,
+        timeMs: null,
+        isScored,
+        isNext: startMs >= nextMs,
+      }));
   }
   const positionMs = run.transport.getPosition(timeMs);
   const fromMs = positionMs - 2 * NEAR_MISS_WINDOW_MS * rate;

@@ -129,3 +129,10 @@ export function getWidestChordSpan(notes) {
   }
   return widestSpan;
 }
+
+/** Returns the distinct pitches of `notes`, most frequent first. */
+export function listPitchesByFrequency(notes) {
+  const counts = new Map();
+  notes.forEach(({ pitch }) => counts.set(pitch, (counts.get(pitch) ?? 0) + 1));
+  return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
+}

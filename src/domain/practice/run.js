@@ -13,6 +13,9 @@ export const LOOK_AHEAD_MS = 6000;
 const COUNT_IN_DELAY_MS = 400;
 const SILENT_LEAD_IN_MS = 1500;
 
+/** Real time before the first note where the player has nothing to play: the first chunk is mixed in it. */
+const LISTEN_LEAD_IN_MS = 700;
+
 const POSITION_EPSILON_MS = 0.01;
 
 /**
@@ -116,7 +119,10 @@ export function createRun({
       hasCountIn && !waitMode ? listCountInClicks(lesson, getCurrentBar(timeMs), resumeMs) : [];
     if (countInClicks.length > 0) {
       transport.runFrom(countInClicks[0].startMs, timeMs + COUNT_IN_DELAY_MS);
-    } else transport.runFrom(resumeMs, timeMs + (waitMode ? 0 : SILENT_LEAD_IN_MS));
+    } else {
+      const leadInMs = rules.hands === 'none' ? LISTEN_LEAD_IN_MS : SILENT_LEAD_IN_MS;
+      transport.runFrom(resumeMs, timeMs + (waitMode ? 0 : leadInMs));
+    }
   }
 
   /** Starts with the first pending note at `timeMs`, for a player who begins by playing it. */
@@ -177,6 +183,8 @@ export function createRun({
     getNotes: noteWindow.getNotes,
     getCountInClicks: () => countInClicks,
     getResumePosition: () => resumeMs,
+    /** False for a loop pass that the run joined after its first bar. */
+    isWholePass: (passIndex) => passIndex > 0 || startBarIndex === 0,
     isFinished: () => openBar === null,
     setTempo: (nextTempoPct, timeMs) => transport.setRate(nextTempoPct / 100, timeMs),
     skipChord: (timeMs) => waitMode && matcher.skipChord(timeMs),

@@ -1,4 +1,4 @@
-import { findLastIndexAtMost } from './lessonBars';
+import { findFloorIndex } from '../music/tempo';
 
 function listLoopBars([firstBar, lastBar]) {
   return Array.from({ length: lastBar - firstBar + 1 }, (_, index) => firstBar + index);
@@ -16,6 +16,7 @@ export function createTimeline(lesson, loop = null) {
     passDurationMs += lesson.bars[bar - 1].durationMs;
     return { bar, startMs };
   });
+  const barStartsMs = passBars.map(({ startMs }) => startMs);
   const barCount = loop ? Infinity : passBars.length;
 
   /** Returns `{barIndex, bar, passIndex, startMs, endMs}`, or `null` past the end. */
@@ -31,7 +32,7 @@ export function createTimeline(lesson, loop = null) {
   function findBarIndex(positionMs) {
     const passIndex = loop ? Math.max(0, Math.floor(positionMs / passDurationMs)) : 0;
     const offsetMs = positionMs - passIndex * passDurationMs;
-    return passIndex * passBars.length + findLastIndexAtMost(passBars, 'startMs', offsetMs);
+    return passIndex * passBars.length + findFloorIndex(barStartsMs, offsetMs);
   }
 
   /** Returns the index at which the written `bar` is first played, or 0 if it never is. */
@@ -77,7 +78,6 @@ export function createTimeline(lesson, loop = null) {
   }
 
   return {
-    passBarCount: passBars.length,
     durationMs: loop ? Infinity : passDurationMs,
     getPlayedBar,
     findBarIndex,

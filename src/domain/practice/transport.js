@@ -1,3 +1,9 @@
+/** Returns the position at `timeMs` of a transport's state. `anchorTimeMs` is `null` while it is stopped. */
+export function getMotionPosition({ anchorPositionMs, anchorTimeMs, rate, limitMs }, timeMs) {
+  if (anchorTimeMs === null) return anchorPositionMs;
+  return Math.min(limitMs, anchorPositionMs + (timeMs - anchorTimeMs) * rate);
+}
+
 /**
  * Maps clock time to a position in score time. The position is computed from one anchor and never
  * accumulated, so it cannot drift. It stops at `limitMs`, which is how wait mode holds playback.
@@ -5,11 +11,7 @@
 export function createTransport({ positionMs, rate }) {
   let state = { anchorPositionMs: positionMs, anchorTimeMs: null, rate, limitMs: Infinity };
 
-  function getPosition(timeMs) {
-    const { anchorPositionMs, anchorTimeMs, limitMs } = state;
-    if (anchorTimeMs === null) return anchorPositionMs;
-    return Math.min(limitMs, anchorPositionMs + (timeMs - anchorTimeMs) * state.rate);
-  }
+  const getPosition = (timeMs) => getMotionPosition(state, timeMs);
 
   function update(patch) {
     state = { ...state, ...patch };

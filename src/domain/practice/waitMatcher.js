@@ -1,6 +1,9 @@
 import { CHORD_TOLERANCE_MS } from './noteRoles';
 import { createUnscoredNotes } from './unscoredNotes';
 
+/** After this many wrong keys, the awaited keys are emphasised and named. */
+export const WRONG_KEYS_BEFORE_HINT = 2;
+
 /** Real time within which the presses of one chord arrive. */
 const CHORD_SPREAD_MS = 150;
 

@@ -12,7 +12,6 @@ export function createSound({ audioOutput, clock, toasts }) {
   const samplesByName = new Map();
   const cueTimeouts = new Set();
   let userCount = 0;
-  let configuration = null;
 
   function showError() {
     toasts.show('The sound stopped working. Close this screen and try again.', { tone: 'danger' });
@@ -20,7 +19,6 @@ export function createSound({ audioOutput, clock, toasts }) {
 
   /** Returns a release function. Every player is freed once the last user has released. */
   function acquire() {
-    configuration ??= audioOutput.configure().catch(showError);
     userCount += 1;
     return function release() {
       userCount -= 1;
@@ -85,6 +83,8 @@ export function createSound({ audioOutput, clock, toasts }) {
   }
 
   return {
+    /** Sets the audio mode at launch, so that it never overrides the microphone's. */
+    load: () => audioOutput.configure().catch(showError),
     acquire,
     preparePitches,
     playCue,

@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useThemedStyles } from '../../contexts/PaletteContext';
+import { getBarNumber } from '../../utils/formatBars';
+import AppText from '../AppText';
+
+const LINE_BOX_HEIGHT = 28;
+
+/** A numbered line at the start of each of `bars`, among the falling notes. */
+function BarLines({ song, bars, pixelsPerMs }) {
+  const styles = useThemedStyles(createStyles);
+
+  return bars.map(({ barIndex, bar, startMs }) => (
+    <View key={barIndex} style={[styles.line, { top: -startMs * pixelsPerMs - LINE_BOX_HEIGHT }]}>
+      <AppText variant="secondary" tabular>
+        {getBarNumber(song, bar) || ''}
+      </AppText>
+    </View>
+  ));
+}
+
+export default memo(BarLines);
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    line: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      height: LINE_BOX_HEIGHT,
+      justifyContent: 'flex-end',
+      paddingLeft: 5,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.track,
+    },
+  });

@@ -1,0 +1,72 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/tokens';
+import { useServices } from '../../contexts/ServicesContext';
+import { mergeBarAccuracy } from '../../domain/practice/barHistory';
+import { findWeakestBars } from '../../domain/practice/coach';
+import { useLesson } from '../../hooks/useLesson';
+import { useStore } from '../../hooks/useStore';
+import { formatBarRange } from '../../utils/formatBars';
+import AppText from '../AppText';
+import Card from '../Card';
+import BarChart from './BarChart';
+
+const MAX_TAKE_COUNT = 100;
+
+/** Bar-by-bar accuracy across the recent takes of one level. Nothing shows before the first take. */
+export default function BarHistory({ songId, level, onBarPress }) {
+  const { takes } = useServices();
+  const { lesson } = useLesson(songId, level);
+  const summary = useStore(takes.store, (state) => state.summaries[songId]);
+  const [recentTakes, setRecentTakes] = useState([]);
+
+  useEffect(() => {
+    if (!summary) return;
+    takes
+      .listTakes(songId, { limit: MAX_TAKE_COUNT })
+      .then(setRecentTakes, (error) => console.warn(`Reading takes of ${songId} failed`, error));
+  }, [songId, summary, takes]);
+
+  // A take from before the song was re-barred has other bars.
+  const barCount = lesson?.song.barTable.length;
+  const levelTakes = recentTakes.filter(
+    (take) => take.level === level && take.perBarAccuracy.length === barCount
+  );
+  if (levelTakes.length === 0) return null;
+
+  const perBarAccuracy = mergeBarAccuracy(levelTakes, barCount);
+  const weakestBars = findWeakestBars(perBarAccuracy);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="strong" role="heading">
+          Your bars
+        </AppText>
+        <AppText variant="secondary">
+          {weakestBars
+            ? `Work on ${formatBarRange(lesson.song, weakestBars)}`
+            : 'Tap a bar to loop it'}
+        </AppText>
+      </View>
+      <BarChart
+        song={lesson.song}
+        perBarAccuracy={perBarAccuracy}
+        range={[1, barCount]}
+        height={32}
+        onBarPress={onBarPress}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,3 @@
+export const HAND_COLORS = { L: 'leftHand', R: 'rightHand' };
+
+export const HAND_NAMES = { L: 'Left hand', R: 'Right hand', both: 'Both hands' };

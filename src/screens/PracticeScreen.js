@@ -1,0 +1,47 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { StyleSheet } from 'react-native';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import LoadingState from '../components/LoadingState';
+import PracticeRoom from '../components/practice/PracticeRoom';
+import Screen from '../components/Screen';
+import { useLesson } from '../hooks/useLesson';
+import { useMusicStand } from '../hooks/useMusicStand';
+import { useRememberedOptions } from '../hooks/useRememberedOptions';
+import { useSong } from '../hooks/useSong';
+
+export default function PracticeScreen({ navigation, route }) {
+  const { songId, level } = route.params;
+  const isReady = useSong(songId)?.status === 'ready';
+  const { lesson, error: lessonError } = useLesson(songId, level);
+  const { options, error: optionsError } = useRememberedOptions(songId);
+
+  useMusicStand();
+
+  if (!isReady || lessonError || optionsError) {
+    return (
+      <Screen contentStyle={styles.centred}>
+        <EmptyState
+          icon={FileX}
+          tone="danger"
+          title="We couldn’t open this song"
+          message="Go back and try again. If it still won’t open, import it again."
+        >
+          <Button title="Go back" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (!lesson || !options) {
+    return (
+      <Screen>
+        <LoadingState message="Opening your lesson…" />
+      </Screen>
+    );
+  }
+  return <PracticeRoom {...lesson} rememberedOptions={options} request={route.params} />;
+}
+
+const styles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
+});

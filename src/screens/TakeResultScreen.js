@@ -1,0 +1,91 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+import Banner from '../components/Banner';
+import Button from '../components/Button';
+import LessonOutcome from '../components/course/LessonOutcome';
+import LoadingState from '../components/LoadingState';
+import Panes from '../components/Panes';
+import AccuracySummary from '../components/result/AccuracySummary';
+import BarByBarCard from '../components/result/BarByBarCard';
+import { getCoachAdvice } from '../components/result/coachAdvice';
+import CoachCard from '../components/result/CoachCard';
+import TakeFigures from '../components/result/TakeFigures';
+import Screen from '../components/Screen';
+import { useServices } from '../contexts/ServicesContext';
+import { getTakeOptions } from '../domain/practice/coach';
+import { useLayout } from '../hooks/useLayout';
+import { useLesson } from '../hooks/useLesson';
+
+export default function TakeResultScreen({ navigation, route }) {
+  const { take, previousBest, requiredHands, isSaved } = route.params;
+  const { takes, toasts } = useServices();
+  const { isTablet } = useLayout();
+  const { lesson, error } = useLesson(take.songId, take.level);
+  const advice = lesson && getCoachAdvice(lesson, take, requiredHands);
+
+  function handlePractise(options) {
+    const lessonParams = take.lessonId && { lessonId: take.lessonId, lessonHands: requiredHands };
+    navigation.replace('Practice', { songId: take.songId, ...lessonParams, ...options });
+  }
+
+  function handleSaveRetry() {
+    navigation.setParams({ isSaved: true });
+    takes.saveTake(take).catch(() => {
+      navigation.setParams({ isSaved: false });
+      toasts.showSaveError();
+    });
+  }
+
+  const footer = (
+    <>
+      <Button title="Done" variant="secondary" onPress={navigation.goBack} style={styles.done} />
+      {advice && (
+        <Button
+          title={advice.actionTitle}
+          onPress={() => handlePractise(advice.options)}
+          style={styles.action}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen isWide footer={footer} contentStyle={isTablet && styles.centred}>
+      {!isSaved && (
+        <Banner
+          icon={CircleAlert}
+          tone="danger"
+          message="We couldn’t save this take. Free up some space and try again."
+          action={{ label: 'Try again', onPress: handleSaveRetry }}
+        />
+      )}
+      {error && <TakeFigures take={take} />}
+      {!lesson && !error && <LoadingState message="Scoring your take…" />}
+      {lesson && (
+        <Panes>
+          <View style={styles.pane}>
+            <AccuracySummary song={lesson.song} take={take} previousBest={previousBest} />
+            <TakeFigures take={take} />
+          </View>
+          <View style={[styles.pane, isTablet && styles.centredPane]}>
+            {isSaved && <LessonOutcome take={take} />}
+            <CoachCard title={advice.title} lines={advice.lines} />
+            <BarByBarCard
+              song={lesson.song}
+              take={take}
+              onBarPress={(bar) => handlePractise({ ...getTakeOptions(take), loop: [bar, bar] })}
+            />
+          </View>
+        </Panes>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
+  pane: { gap: 12 },
+  centredPane: { flexGrow: 1, justifyContent: 'center' },
+  done: { flex: 1 },
+  action: { flex: 2 },
+});

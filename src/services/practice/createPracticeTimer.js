@@ -1,0 +1,38 @@
+const IDLE_TIMEOUT_MS = 60000;
+const REPORT_INTERVAL_MS = 5000;
+
+/** Measures a take's running time, and reports the part within 60 s of a played note as practised. */
+export function createPracticeTimer({ practiceTime }) {
+  let previousTimeMs = null;
+  let idleTimeMs = 0;
+  let unreportedMs = 0;
+  let runningMs = 0;
+
+  function report() {
+    if (unreportedMs > 0) practiceTime.addSeconds(unreportedMs / 1000);
+    unreportedMs = 0;
+  }
+
+  function update(timeMs) {
+    if (previousTimeMs === null) return;
+    runningMs += timeMs - previousTimeMs;
+    unreportedMs += Math.max(0, Math.min(timeMs, idleTimeMs) - previousTimeMs);
+    previousTimeMs = timeMs;
+    if (unreportedMs >= REPORT_INTERVAL_MS || timeMs >= idleTimeMs) report();
+  }
+
+  /** Starts the timer if it is stopped, and restarts the idle timeout. */
+  function registerActivity(timeMs) {
+    update(timeMs);
+    previousTimeMs = timeMs;
+    idleTimeMs = timeMs + IDLE_TIMEOUT_MS;
+  }
+
+  function stop(timeMs) {
+    update(timeMs);
+    previousTimeMs = null;
+    report();
+  }
+
+  return { registerActivity, update, stop, getDurationSec: () => Math.round(runningMs / 1000) };
+}

@@ -1,0 +1,71 @@
+import { createTakeLog } from '../../domain/practice/takeLog';
+import { createPracticeTimer } from './createPracticeTimer';
+
+const MAX_MARK_COUNT = 8;
+
+/**
+ * Records one take from a run's events, and keeps the feedback that the screen shows of it: `marks` (the
+ * latest result on each of a few keys), `wrongKeyCount` (since the last judged note) and `perBarAccuracy`.
+ */
+export function createTakeRecorder({ lesson, requiredHands, clock, haptics, practiceTime }) {
+  const log = createTakeLog(lesson, requiredHands);
+  const timer = createPracticeTimer({ practiceTime });
+  let feedback = { marks: [], wrongKeyCount: 0, perBarAccuracy: lesson.bars.map(() => null) };
+  let markCount = 0;
+  let startedAt = null;
+
+  const update = (patch) => {
+    feedback = { ...feedback, ...patch };
+  };
+  const listOtherMarks = (pitch) => feedback.marks.filter((mark) => mark.pitch !== pitch);
+
+  function addMark(pitch, result, hand) {
+    markCount += 1;
+    const mark = { key: markCount, pitch, result, hand };
+    update({ marks: [...listOtherMarks(pitch), mark].slice(-MAX_MARK_COUNT) });
+  }
+
+  function addJudgement(judgement, conditions) {
+    const { note, result } = judgement;
+    log.addJudgement(judgement, conditions);
+    // An early, late or wrong press was marked when it happened.
+    if (result === 'hit' || result === 'missed') addMark(note.pitch, result, note.hand);
+    update({ wrongKeyCount: 0 });
+  }
+
+  function addExtra(extra, playedBar) {
+    log.addExtra(extra, playedBar);
+    addMark(extra.pitch, extra.reason, null);
+    update({ wrongKeyCount: feedback.wrongKeyCount + 1 });
+    if (extra.reason === 'wrongKey') haptics.play('error');
+  }
+
+  function addPlayedBar(bar, hands) {
+    log.addPlayedBar(bar, hands);
+    const perBarAccuracy = feedback.perBarAccuracy.slice();
+    perBarAccuracy[bar - 1] = log.getBarAccuracy(bar);
+    update({ perBarAccuracy });
+  }
+
+  function registerActivity() {
+    startedAt ??= clock.getDate().toISOString();
+    timer.registerActivity(clock.now());
+  }
+
+  return {
+    timer,
+    addJudgement,
+    addExtra,
+    addPlayedBar,
+    registerActivity,
+    closePass: log.closePass,
+    getFeedback: () => feedback,
+    hasScoredNotes: log.hasScoredNotes,
+    clearMark: (pitch) => update({ marks: listOtherMarks(pitch) }),
+    startRun() {
+      log.resetPasses();
+      update({ marks: [], wrongKeyCount: 0 });
+    },
+    summarise: () => ({ ...log.summarise(), startedAt, durationSec: timer.getDurationSec() }),
+  };
+}
