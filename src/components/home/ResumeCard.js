@@ -17,11 +17,11 @@ export default function ResumeCard() {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { song, options, hasHistory } = useResumeTarget();
+  const { song, options, hasHistory, displayNumber } = useResumeTarget();
   if (!song) return null;
 
   const startBar = options.startBar ?? 1;
-  const actionText = hasHistory ? `Resume at bar ${startBar}` : song.composer;
+  const actionText = hasHistory ? `Resume at bar ${displayNumber}` : song.composer;
 
   return (
     <View>

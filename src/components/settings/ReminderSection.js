@@ -27,7 +27,7 @@ export default function ReminderSection({ title }) {
     },
     scheduling: {
       message: 'We couldn’t set your reminder.',
-      action: { label: 'Try again', onPress: reminder.reschedule },
+      action: { label: 'Try again', onPress: reminder.retry },
     },
   };
 

@@ -19,7 +19,13 @@ export function findResumeTarget(practisedSongs, songs, course) {
     if (song.status === 'ready' && (lesson || song.collection !== 'course')) {
       const lessonOptions = lesson && getLessonPracticeOptions(lesson);
       const startBar = Math.min(summary.resumeBar ?? 1, song.bars);
-      return { song, hasHistory: true, options: { ...lessonOptions, ...options, startBar } };
+      const displayNumber = summary.resumeDisplayNumber ?? 1;
+      return {
+        song,
+        hasHistory: true,
+        displayNumber,
+        options: { ...lessonOptions, ...options, startBar },
+      };
     }
   }
   const song = songs.find(({ collection }) => collection === 'classics');

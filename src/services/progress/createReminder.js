@@ -31,33 +31,39 @@ export function createReminder({ records, toasts, clock, appState, notifications
   const enqueue = createTaskQueue();
   let unsubscribers = [];
 
-  function isGoalMet() {
+  /** Returns today's date once its goal is met, and otherwise `null`. */
+  function getMetGoalDate() {
     const today = formatLocalDate(moment(clock.getDate()));
-    return getDailySession(practiceTime.store.getState().secondsByDate, today).goalMet;
+    const { goalMet } = getDailySession(practiceTime.store.getState().secondsByDate, today);
+    return goalMet ? today : null;
   }
 
-  async function replaceNotifications() {
+  async function replaceNotifications(shouldRequestPermission) {
+    if (shouldRequestPermission) await notifications.requestPermission();
+    const isGoalMet = getMetGoalDate() !== null;
     const { isEnabled, ...time } = record.store.getState();
     const isBlocked = isEnabled && !(await notifications.hasPermission());
     const times =
-      isEnabled && !isBlocked ? planReminders(moment(clock.getDate()), time, isGoalMet()) : [];
+      isEnabled && !isBlocked ? planReminders(moment(clock.getDate()), time, isGoalMet) : [];
     await notifications.replaceAll(times.map((at) => ({ ...MESSAGE, date: at.toDate() })));
     return isBlocked ? 'permission' : null;
   }
 
-  async function reschedule() {
-    const problem = await enqueue(replaceNotifications).catch(() => 'scheduling');
+  async function reschedule(shouldRequestPermission = false) {
+    const problem = await enqueue(() => replaceNotifications(shouldRequestPermission)).catch(
+      () => 'scheduling'
+    );
     statusStore.setState({ problem });
   }
 
   async function load() {
     await record.load();
-    let wasGoalMet = isGoalMet();
+    let metGoalDate = getMetGoalDate();
     unsubscribers = [
       appState.subscribe((isActive) => isActive && reschedule()),
       practiceTime.store.subscribe(() => {
-        if (isGoalMet() === wasGoalMet) return;
-        wasGoalMet = !wasGoalMet;
+        if (getMetGoalDate() === metGoalDate) return;
+        metGoalDate = getMetGoalDate();
         reschedule();
       }),
     ];
@@ -68,8 +74,7 @@ export function createReminder({ records, toasts, clock, appState, notifications
   /** Applies a patch of `isEnabled`, `hour` and `minute`. Enabling asks for the permission. */
   async function update(patch) {
     await record.update(patch);
-    if (patch.isEnabled) await notifications.requestPermission();
-    await reschedule();
+    await reschedule(patch.isEnabled);
   }
 
   return {
@@ -77,7 +82,7 @@ export function createReminder({ records, toasts, clock, appState, notifications
     statusStore,
     load,
     update,
-    reschedule,
+    retry: () => reschedule(true),
     dispose: () => unsubscribers.forEach((unsubscribe) => unsubscribe()),
   };
 }
