@@ -1,0 +1,86 @@
+package assemble
+
+import (
+	"regexp"
+	"strconv"
+	"strings"
+
+	"fermata/server/internal/music"
+	"fermata/server/internal/sheet/symbol"
+)
+
+const (
+	minBPM, maxBPM = 20, 300
+	maxNameLength  = 120
+)
+
+var (
+	metronomePattern = regexp.MustCompile(`=\s*(?:ca?\.\s*)?(\d{2,3})\b`)
+	namePattern      = regexp.MustCompile(`\p{Lu}\p{L}{2}`)
+	tempoPattern     = regexp.MustCompile(`\pL+`)
+	tempoWords       = map[string]float64{
+		"grave": 40, "largo": 50, "lento": 54, "larghetto": 60, "adagio": 66, "andante": 80, "andantino": 88,
+		"moderato": 104, "allegretto": 112, "allegro": 126, "vivace": 144, "vivo": 144, "presto": 168,
+	}
+)
+
+// ApplyHeading sets the title, composer and tempo from the text above the first staff of page.
+// The title is the largest centred line, and the composer the first line that is flush right.
+func ApplyHeading(score *music.Score, page symbol.Page) {
+	if len(page.Staves) == 0 {
+		return
+	}
+	first, last := page.Staves[0], page.Staves[len(page.Staves)-1]
+	width := first.Right - min(first.Left, last.Left)
+	titleHeight, wordBPM, markBPM := 0.0, 0.0, 0.0
+	for _, text := range page.Texts {
+		if (text.Top+text.Bottom)/2 > first.Top {
+			continue
+		}
+		fromRight := (first.Right - (text.Left+text.Right)/2) / width
+		isName := namePattern.MatchString(text.Content) && len(text.Content) <= maxNameLength
+		isAtStaff := text.Bottom > first.Top-9
+		switch {
+		case isAtStaff && metronomePattern.MatchString(text.Content) && markBPM == 0:
+			markBPM = readMetronomeMark(text.Content)
+		case isAtStaff && text.Left < first.Left+0.25*width && wordBPM == 0:
+			wordBPM = readTempoWord(text.Content)
+		case isName && text.Right > first.Right-3 && fromRight < 0.3 && score.Composer == nil:
+			score.Composer = &text.Content
+		case isName && fromRight > 0.38 && fromRight < 0.62 && text.Bottom-text.Top > titleHeight:
+			score.Title, titleHeight = &text.Content, text.Bottom-text.Top
+		}
+	}
+	for _, bpm := range []float64{wordBPM, markBPM * getBeatUnit(score.BarTable[0].TimeSig)} {
+		if bpm >= minBPM && bpm <= maxBPM {
+			score.TempoMap[0].BPM = bpm
+		}
+	}
+}
+
+func readMetronomeMark(content string) float64 {
+	bpm, err := strconv.Atoi(metronomePattern.FindStringSubmatch(content)[1])
+	if err != nil {
+		return 0
+	}
+	return float64(bpm)
+}
+
+// getBeatUnit returns the note value, in quarter notes, that a metronome mark in timeSig usually counts.
+func getBeatUnit(timeSig string) float64 {
+	switch timeSig {
+	case "6/8", "9/8", "12/8":
+		return 1.5
+	default:
+		return 1
+	}
+}
+
+func readTempoWord(content string) float64 {
+	for _, word := range tempoPattern.FindAllString(strings.ToLower(content), -1) {
+		if bpm, ok := tempoWords[word]; ok {
+			return bpm
+		}
+	}
+	return 0
+}

@@ -1,0 +1,125 @@
+// Package detect finds the notation symbols on a straightened page with a small
+// U-Net, which training/sheet trains on synthetic pages.
+package detect
+
+import (
+	"cmp"
+	"context"
+	"math"
+	"slices"
+
+	"fermata/server/internal/sheet/dewarp"
+	"fermata/server/internal/sheet/symbol"
+)
+
+const (
+	minHeadProbability       = 0.3
+	minAccidentalProbability = 0.3
+	minDotProbability        = 0.12
+	minGlyphProbability      = 0.25
+
+	headWidth, wholeHeadWidth, graceHeadWidth = 1.18, 1.7, 0.85
+
+	// The coarse classes are the kinds from RestWhole to Digit9, then the tuplet digits from 2 to 7.
+	plainGlyphCount, tupletDigitCount = int(symbol.Digit9-symbol.RestWhole) + 1, 6
+)
+
+// ReadPage returns the symbols of page.
+func ReadPage(ctx context.Context, page dewarp.Page) (symbol.Page, error) {
+	output, err := computeMaps(ctx, page.Ink)
+	if err != nil {
+		return symbol.Page{}, err
+	}
+	result := symbol.Page{Staves: slices.Clone(page.Staves)}
+	headPeaks := selectPeaks(output.peaks[headChannel], minHeadProbability, 0.45)
+	for _, p := range headPeaks {
+		result.Heads = append(result.Heads, newHead(p))
+	}
+	result.Stems = buildStems(result.Heads, headPeaks, output)
+	result.Glyphs = listGlyphs(output)
+	result.BarLines = findBarLines(output.masks[barLineChannel], result.Staves)
+	result.Ledgers = findLedgers(page, result.Heads)
+	result.DashedLines = findHorizontals(output.masks[octaveLineChannel])
+	for _, line := range findHorizontals(output.masks[voltaLineChannel]) {
+		result.Voltas = append(result.Voltas, symbol.Volta{Horizontal: line})
+	}
+	refineStaffEnds(&result)
+	return result, nil
+}
+
+// selectPeaks keeps the probable peaks that have no stronger one within radius.
+func selectPeaks(peaks []peak, minProbability, radius float64) []peak {
+	const maxPeakCount = 8000
+	slices.SortStableFunc(peaks, func(a, b peak) int { return cmp.Compare(b.probability, a.probability) })
+	var kept []peak
+	for _, p := range peaks[:min(len(peaks), maxPeakCount)] {
+		if p.probability >= minProbability && !slices.ContainsFunc(kept, func(other peak) bool {
+			return math.Abs(other.x-p.x) < radius && math.Abs(other.y-p.y) < radius
+		}) {
+			kept = append(kept, p)
+		}
+	}
+	return kept
+}
+
+func newHead(p peak) symbol.Head {
+	kinds, best := p.getClasses(headKindChannels, 3)
+	head := symbol.Head{
+		Kind: symbol.HeadBlack + symbol.Kind(best), X: p.x, Y: p.y, Width: headWidth,
+		IsGrace: p.getFlag(isGraceChannel) > 0.5, Probability: p.probability,
+		OtherFill: min(kinds[0], 1-kinds[0]), OnLine: p.getFlag(isOnLineChannel),
+		StartsTie: p.getFlag(startsTieChannel), EndsTie: p.getFlag(endsTieChannel),
+	}
+	if head.IsGrace {
+		head.Width = graceHeadWidth
+	} else if head.Kind == symbol.HeadWhole {
+		head.Width = wholeHeadWidth
+	}
+	return head
+}
+
+func listGlyphs(output *maps) []symbol.Glyph {
+	var glyphs []symbol.Glyph
+	for _, p := range selectPeaks(output.peaks[accidentalChannel], minAccidentalProbability, 0.55) {
+		_, best := p.getClasses(accidentalKindChannels, 5)
+		glyphs = append(glyphs, symbol.Glyph{Kind: symbol.Sharp + symbol.Kind(best), X: p.x, Y: p.y, Probability: p.probability})
+	}
+	for _, p := range selectPeaks(output.peaks[dotChannel], minDotProbability, 0.35) {
+		glyphs = append(glyphs, symbol.Glyph{Kind: symbol.Dot, X: p.x, Y: p.y, Probability: p.probability})
+	}
+	for _, p := range selectPeaks(output.glyphPeaks, minGlyphProbability, 0.95) {
+		_, best := p.getClasses(1, plainGlyphCount+tupletDigitCount)
+		// Only its height tells a time signature's digit from a tuplet's.
+		glyph := symbol.Glyph{Kind: symbol.RestWhole + symbol.Kind(best), X: p.x, Y: p.y, Height: 2, Probability: p.probability}
+		if best >= plainGlyphCount {
+			glyph.Kind, glyph.Height = symbol.Digit0+2+symbol.Kind(best-plainGlyphCount), 1
+		}
+		glyphs = append(glyphs, glyph)
+	}
+	return glyphs
+}
+
+// refineStaffEnds moves the traced ends, which are coarse and stop where lines fade, to the
+// outermost symbols on the staff.
+func refineStaffEnds(page *symbol.Page) {
+	const clefOffset, reach = 2.2, 3
+	for i := range page.Staves {
+		staff := &page.Staves[i]
+		for _, glyph := range page.Glyphs {
+			if glyph.Kind.IsClef() && staff.GetDistance(glyph.Y) == 0 && glyph.X < staff.Left+clefOffset+reach {
+				staff.Left = glyph.X - clefOffset
+			}
+		}
+		for _, head := range page.Heads {
+			if staff.GetDistance(head.Y) < 1 && head.Probability > 0.7 {
+				staff.Right = max(staff.Right, head.X+1.5)
+			}
+		}
+		right := staff.Right
+		for _, line := range page.BarLines {
+			if line.Top <= staff.Top && line.Bottom >= staff.GetBottom() && line.X > right-1.5 {
+				staff.Right = max(line.X, min(staff.Right, line.X+0.5))
+			}
+		}
+	}
+}

@@ -1,0 +1,145 @@
+package detect
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"fermata/server/internal/sheet/symbol"
+)
+
+const (
+	minTipProbability = 0.08
+	minStemEvidence   = 0.4
+	// tipInset is the distance from a stem's end to its labelled tip.
+	tipInset = 0.3
+)
+
+// stemDraft is a stem and the tip that it was built from.
+type stemDraft struct {
+	symbol.Stem
+	tip peak
+}
+
+// buildStems links each head to the tips of its stems. peaks is parallel to heads.
+func buildStems(heads []symbol.Head, peaks []peak, output *maps) []symbol.Stem {
+	tips := selectPeaks(output.peaks[tipChannel], minTipProbability, 0.45)
+	var drafts []stemDraft
+	draftIndexes := map[int]int{}
+	var orphans []int
+	for i, head := range heads {
+		isLinked := head.Kind == symbol.HeadWhole
+		up, down := peaks[i].getFlag(hasStemUpChannel), peaks[i].getFlag(hasStemDownChannel)
+		for direction, flag := range [2]float64{down, up} {
+			if head.Kind == symbol.HeadWhole || flag < min(0.3, max(up, down)) {
+				continue
+			}
+			tipIndex := findTip(head, direction == 1, tips, output.masks[stemChannel])
+			if tipIndex < 0 {
+				continue
+			}
+			if _, ok := draftIndexes[tipIndex]; !ok {
+				draftIndexes[tipIndex] = len(drafts)
+				drafts = append(drafts, newDraft(tips[tipIndex], direction == 1))
+			}
+			drafts[draftIndexes[tipIndex]].extendTo(head)
+			isLinked = true
+		}
+		if !isLinked {
+			orphans = append(orphans, i)
+		}
+	}
+	groupByBeams(drafts, output.masks[beamChannel])
+	var stems []symbol.Stem
+	for _, draft := range drafts {
+		stems = append(stems, draft.Stem)
+	}
+	for _, i := range orphans {
+		head := heads[i]
+		if head.Probability > 0.6 && !slices.ContainsFunc(stems, func(s symbol.Stem) bool { return s.GetSide(head) != 0 }) {
+			stems = append(stems, assumeStem(head, peaks[i].getFlag(hasStemUpChannel) > peaks[i].getFlag(hasStemDownChannel)))
+		}
+	}
+	return stems
+}
+
+// findTip returns the index of the tip that the stem mask best joins to head, or -1.
+func findTip(head symbol.Head, isUp bool, tips []peak, stems mask) int {
+	const minLength, maxLength = 1.0, 16
+	side := -1.0
+	if isUp {
+		side = 1
+	}
+	best, bestScore := -1, 0.0
+	for i, tip := range tips {
+		length := (head.Y - tip.y) * side
+		offset := math.Abs(tip.x - head.X - side*head.Width/2)
+		if length < minLength || length > maxLength || offset > 0.42+0.025*length {
+			continue
+		}
+		direction := 0.5 + side*(tip.getFlag(isUpChannel)-0.5)
+		rootX := (head.X + side*head.Width/2 + tip.x) / 2
+		evidence := stems.measureLine(rootX, head.Y-side*0.3, tip.x, tip.y)
+		score := evidence * direction * (0.3 + tip.probability) * math.Exp(-0.08*length-offset)
+		if evidence > minStemEvidence && direction > 0.2 && score > bestScore {
+			best, bestScore = i, score
+		}
+	}
+	return best
+}
+
+func newDraft(tip peak, isUp bool) stemDraft {
+	const smoothing = 0.004
+	draft := stemDraft{tip: tip, Stem: symbol.Stem{
+		Vertical: symbol.Vertical{X: tip.x, Top: tip.y - tipInset, Bottom: tip.y + tipInset}, IsUp: isUp,
+	}}
+	counts, _ := tip.getClasses(beamCountChannels, len(draft.BeamCounts))
+	for i, probability := range counts {
+		// Real print is harder than the training data, so the distribution is flattened.
+		draft.BeamCounts[i] = math.Pow(probability, 0.6) + smoothing
+	}
+	return draft
+}
+
+// extendTo lengthens the stem to head, and moves it to the side of its outermost head.
+func (d *stemDraft) extendTo(head symbol.Head) {
+	if d.IsUp && head.Y > d.Bottom {
+		d.Bottom, d.X = head.Y, head.X+head.Width/2
+	} else if !d.IsUp && head.Y < d.Top {
+		d.Top, d.X = head.Y, head.X-head.Width/2
+	}
+}
+
+// assumeStem stands in for a stem whose tip was not found, and leaves its value to the rhythm.
+func assumeStem(head symbol.Head, isUp bool) symbol.Stem {
+	const length = 3.3
+	stem := symbol.Stem{IsUp: isUp, BeamCounts: [...]float64{0.45, 0.3, 0.2, 0.05, 0}}
+	stem.Vertical = symbol.Vertical{X: head.X - head.Width/2, Top: head.Y, Bottom: head.Y + length}
+	if isUp {
+		stem.Vertical = symbol.Vertical{X: head.X + head.Width/2, Top: head.Y - length, Bottom: head.Y}
+	}
+	return stem
+}
+
+// groupByBeams joins each stem to the next one whose tip the beam mask reaches.
+func groupByBeams(drafts []stemDraft, beams mask) {
+	const maxGap, maxSlope, minEvidence = 14, 0.7, 0.72
+	slices.SortFunc(drafts, func(a, b stemDraft) int { return cmp.Compare(a.tip.x, b.tip.x) })
+	for i := range drafts {
+		left := &drafts[i]
+		for j := i + 1; j < len(drafts) && drafts[j].tip.x-left.tip.x < maxGap; j++ {
+			right := &drafts[j]
+			gap := right.tip.x - left.tip.x
+			if gap < 0.6 || math.Abs(right.tip.y-left.tip.y) > maxSlope*gap+0.3 ||
+				beams.measureLine(left.tip.x, left.tip.y, right.tip.x, right.tip.y) < minEvidence {
+				continue
+			}
+			left.BeamGroup = cmp.Or(left.BeamGroup, i+1)
+			right.BeamGroup = left.BeamGroup
+			break
+		}
+		if left.BeamGroup != 0 {
+			left.BeamCounts[0] *= 0.05
+		}
+	}
+}

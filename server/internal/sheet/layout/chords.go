@@ -1,0 +1,196 @@
+package layout
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"fermata/server/internal/sheet/symbol"
+)
+
+const minValueProbability = 0.02
+
+// buildChords joins the heads to their stems. Event.Staff and Note.Staff index page.Staves.
+func buildChords(page symbol.Page) []*Event {
+	notes := make([]*Note, len(page.Heads))
+	for i, head := range page.Heads {
+		notes[i] = locateHead(page, head)
+	}
+	notes = slices.DeleteFunc(notes, func(note *Note) bool { return note == nil })
+	members := make([][]*Note, len(page.Stems))
+	isAttached := map[*Note]bool{}
+	for i, stem := range page.Stems {
+		members[i] = findMainNotes(stem, notes)
+	}
+	releaseForeignNotes(page.Stems, members)
+	for _, chord := range members {
+		for _, note := range chord {
+			isAttached[note] = true
+		}
+	}
+	var events []*Event
+	for i, stem := range page.Stems {
+		if len(members[i]) == 0 {
+			continue
+		}
+		event := newStemmedEvent(stem, members[i][0])
+		for _, note := range members[i] {
+			event.Notes = append(event.Notes, *note)
+		}
+		// The upper or lower note of a second is displaced to the stem's other side.
+		for _, note := range notes {
+			if !isAttached[note] && stem.GetSide(note.Head) == event.StemDirection &&
+				slices.ContainsFunc(members[i], func(main *Note) bool { return math.Abs(main.Y-note.Y) < 0.8 }) {
+				event.Notes = append(event.Notes, *note)
+				isAttached[note] = true
+			}
+		}
+		events = append(events, event)
+	}
+	for _, note := range notes {
+		if !isAttached[note] && note.Kind == symbol.HeadWhole {
+			events = addWholeNote(events, *note)
+		}
+	}
+	return events
+}
+
+// findMainNotes returns the notes on the usual side of the stem, starting at its root.
+func findMainNotes(stem symbol.Stem, notes []*Note) []*Note {
+	const minTipClearance = 1.2
+	var main []*Note
+	for _, note := range notes {
+		side := stem.GetSide(note.Head)
+		if (stem.IsUp && side < 0 && note.Y > stem.Top+minTipClearance) ||
+			(!stem.IsUp && side > 0 && note.Y < stem.Bottom-minTipClearance) {
+			main = append(main, note)
+		}
+	}
+	slices.SortFunc(main, func(a, b *Note) int { return cmp.Compare(a.Y, b.Y) })
+	if stem.IsUp {
+		slices.Reverse(main)
+	}
+	return main
+}
+
+// releaseForeignNotes resolves heads that touch two stems. Two voices share a head only if it is
+// the root of both stems; otherwise it belongs to the stem whose root it is.
+func releaseForeignNotes(stems []symbol.Stem, members [][]*Note) {
+	rootStems := map[*Note]int{}
+	for i, chord := range members {
+		if len(chord) > 0 {
+			rootStems[chord[0]] = i
+		}
+	}
+	for i, chord := range members {
+		if len(chord) < 2 {
+			continue
+		}
+		root := chord[0]
+		members[i] = slices.DeleteFunc(chord, func(note *Note) bool {
+			owner, isRoot := rootStems[note]
+			isDifferent := note.Kind != root.Kind || math.Abs(note.X-root.X) > 0.25
+			return note != root && isRoot && stems[owner].IsUp != stems[i].IsUp && isDifferent
+		})
+	}
+}
+
+func newStemmedEvent(stem symbol.Stem, root *Note) *Event {
+	event := &Event{
+		X: root.X, Y: root.Y, Staff: root.Staff, StemDirection: -1, TipY: stem.Bottom,
+		BeamGroup: stem.BeamGroup, IsGrace: root.IsGrace, Probability: root.Probability,
+	}
+	if stem.IsUp {
+		event.StemDirection, event.TipY = 1, stem.Top
+	}
+	hollow := root.OtherFill
+	if root.Kind == symbol.HeadHalf {
+		hollow = 1 - hollow
+	}
+	values := []Value{{2, stem.BeamCounts[0] * hollow}, {1, stem.BeamCounts[0] * (1 - hollow)}}
+	for count := 1; count <= symbol.MaxBeamCount; count++ {
+		values = append(values, Value{1 / float64(int(1)<<count), stem.BeamCounts[count]})
+	}
+	slices.SortStableFunc(values, func(a, b Value) int { return cmp.Compare(b.Probability, a.Probability) })
+	event.Values = append(values[:1], slices.DeleteFunc(values[1:], func(v Value) bool {
+		return v.Probability < minValueProbability
+	})...)
+	return event
+}
+
+// addWholeNote adds note to the stemless chord in its column, or starts one.
+func addWholeNote(events []*Event, note Note) []*Event {
+	for _, event := range events {
+		if event.StemDirection == 0 && event.Staff == note.Staff && math.Abs(event.X-note.X) < 1.25*note.Width {
+			event.Notes = append(event.Notes, note)
+			event.X = min(event.X, note.X)
+			return events
+		}
+	}
+	return append(events, &Event{
+		X: note.X, Y: note.Y, Staff: note.Staff, Notes: []Note{note}, IsGrace: note.IsGrace,
+		Values: []Value{{4, 1}}, Probability: note.Probability,
+	})
+}
+
+// locateHead finds the head's staff and position. It returns nil for a head that no ledger line
+// ties to a staff, such as that of a metronome mark.
+func locateHead(page symbol.Page, head symbol.Head) *Note {
+	const maxDistance, maxCost = 9, 6
+	var best *Note
+	lowestCost := float64(maxCost)
+	for index, staff := range page.Staves {
+		distance := staff.GetDistance(head.Y)
+		if distance > maxDistance || head.X < staff.Left || head.X > staff.Right {
+			continue
+		}
+		position, cost := snapPosition(staff, head)
+		expected, found := countLedgers(page.Ledgers, staff, head, position)
+		cost += 0.25*distance + 1.5*float64(expected-found)
+		if expected >= 2 && found == 0 {
+			cost += maxCost
+		}
+		if cost < lowestCost {
+			best, lowestCost = &Note{Head: head, Staff: index, Position: position}, cost
+		}
+	}
+	return best
+}
+
+// snapPosition rounds the head to a line or space, and returns the cost of the mismatch. Ledger
+// lines are often unevenly spaced, so further from the staff, OnLine counts for more.
+func snapPosition(staff symbol.Staff, head symbol.Head) (position int, cost float64) {
+	exact := staff.GetPosition(head.Y)
+	distance := staff.GetDistance(head.Y)
+	sigma := 0.22 + 0.07*distance
+	cost = math.Inf(1)
+	for _, candidate := range []int{int(math.Floor(exact)), int(math.Floor(exact)) + 1} {
+		parity := head.OnLine
+		if candidate%2 != 0 {
+			parity = 1 - parity
+		}
+		deviation := (exact - float64(candidate)) / sigma
+		if c := deviation*deviation/2 - math.Log(max(parity, 0.02)); c < cost {
+			position, cost = candidate, c
+		}
+	}
+	return position, min(cost, 2)
+}
+
+// countLedgers returns how many ledger lines a head at position needs, and how many are there.
+func countLedgers(ledgers []symbol.Horizontal, staff symbol.Staff, head symbol.Head, position int) (expected, found int) {
+	edge, direction := staff.GetBottom(), 1.0
+	expected = max(0, -position/2)
+	if position > 8 {
+		edge, direction, expected = staff.Top, -1, (position-8)/2
+	}
+	for line := 1; line <= expected; line++ {
+		y := edge + direction*float64(line)*staff.Space
+		if slices.ContainsFunc(ledgers, func(ledger symbol.Horizontal) bool {
+			return math.Abs(ledger.Y-y) < 0.22+0.05*float64(line) && ledger.Left < head.X+0.7 && ledger.Right > head.X-0.7
+		}) {
+			found++
+		}
+	}
+	return expected, found
+}

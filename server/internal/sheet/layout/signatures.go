@@ -1,0 +1,150 @@
+package layout
+
+import (
+	"math"
+	"slices"
+
+	"fermata/server/internal/sheet/symbol"
+)
+
+const middleCStep = 4 * 7
+
+// The order of sharps and of flats, in diatonic steps above C.
+var signatureSteps = map[symbol.Kind][7]int{
+	symbol.Sharp: {3, 0, 4, 1, 5, 2, 6},
+	symbol.Flat:  {6, 2, 5, 1, 4, 0, 3},
+}
+
+// GetKeyAlteration returns the semitones by which the key of fifths alters a diatonic step.
+func GetKeyAlteration(fifths, step int) int {
+	sharps, flats := signatureSteps[symbol.Sharp], signatureSteps[symbol.Flat]
+	switch letter := (step%7 + 7) % 7; {
+	case fifths > 0 && slices.Contains(sharps[:fifths], letter):
+		return 1
+	case fifths < 0 && slices.Contains(flats[:-fifths], letter):
+		return -1
+	default:
+		return 0
+	}
+}
+
+func readClefs(staff staffContent) []Clef {
+	var clefs []Clef
+	for _, glyph := range staff.glyphs {
+		if !glyph.Kind.IsClef() || staff.GetDistance(glyph.Y) > 0.3 {
+			continue
+		}
+		clef := Clef{X: glyph.X, BottomStep: TrebleBottomStep}
+		switch glyph.Kind {
+		case symbol.ClefF:
+			clef.BottomStep = BassBottomStep
+		case symbol.ClefC:
+			clef.BottomStep = middleCStep - 2*int(math.Round(staff.GetPosition(glyph.Y)/2))
+		}
+		clefs = append(clefs, clef)
+	}
+	return clefs
+}
+
+// GetBottomStep returns the pitch of the bottom line at x, or initial before the first clef.
+func (s Staff) GetBottomStep(x float64, initial int) int {
+	for _, clef := range s.Clefs {
+		if clef.X < x {
+			initial = clef.BottomStep
+		}
+	}
+	return initial
+}
+
+// takeKeySignature removes the run of accidentals that opens a bar and belongs to no note.
+func takeKeySignature(glyphs []symbol.Glyph, events []*Event, staff Staff, left float64) (rest []symbol.Glyph, fifths int, isFound bool) {
+	const maxFirstGap, maxGap = 4.2, 2.6
+	limit := math.Inf(1)
+	if len(events) > 0 {
+		limit = events[0].X
+	}
+	previousX, reach := left, maxFirstGap
+	counts := map[symbol.Kind]int{}
+	for _, glyph := range glyphs {
+		isInRun := glyph.X < limit && glyph.X-previousX < reach && staff.GetDistance(glyph.Y) < 1.3
+		if glyph.Kind.IsClef() && glyph.X < limit && glyph.X-previousX < 7 {
+			previousX, reach = glyph.X, maxFirstGap
+		}
+		if isInRun && glyph.Kind.IsAccidental() && !precedesOwnNote(glyph, events, previousX) {
+			count, isValid := continueSignature(glyph, staff, counts[glyph.Kind])
+			if isValid {
+				counts[glyph.Kind], previousX, reach, isFound = count, glyph.X, maxGap, true
+				continue
+			}
+		}
+		rest = append(rest, glyph)
+	}
+	if counts[symbol.Sharp] > counts[symbol.Flat] {
+		return rest, counts[symbol.Sharp], isFound
+	}
+	return rest, -counts[symbol.Flat], isFound
+}
+
+// continueSignature returns the length of a signature of count accidentals once glyph is added.
+// One accidental may be missing, since a scan can lose it.
+func continueSignature(glyph symbol.Glyph, staff Staff, count int) (newCount int, isValid bool) {
+	steps, isKnown := signatureSteps[glyph.Kind]
+	if !isKnown {
+		return 0, glyph.Kind == symbol.Natural
+	}
+	step := float64(staff.GetBottomStep(glyph.X, TrebleBottomStep)) + staff.GetPosition(glyph.Y)
+	for index := count; index < min(count+2, len(steps)); index++ {
+		if math.Abs(math.Remainder(step-float64(steps[index]), 7)) < 0.85 {
+			return index + 1, true
+		}
+	}
+	return count, false
+}
+
+// precedesOwnNote reports whether the accidental is that of the bar's first note or chord.
+func precedesOwnNote(accidental symbol.Glyph, events []*Event, previousX float64) bool {
+	for _, event := range events {
+		reach := 1.85
+		if accidental.X-previousX > 1.5 || len(event.Notes) > 1 {
+			reach = min(1.2+0.8*float64(len(event.Notes)), 2.9)
+		}
+		for _, note := range event.Notes {
+			if math.Abs(note.Y-accidental.Y) < 0.3 && event.X-accidental.X < reach {
+				return true
+			}
+		}
+	}
+	return false
+}
+
+type meterReading struct {
+	Meter
+	probability float64
+}
+
+// takeMeter removes the time signature that precedes the bar's events.
+func takeMeter(glyphs []symbol.Glyph, events []*Event, staff symbol.Staff) (rest []symbol.Glyph, reading meterReading) {
+	var digits Meter
+	probability := 1.0
+	for _, glyph := range glyphs {
+		position := staff.GetPosition(glyph.Y)
+		isSignature := (len(events) == 0 || glyph.X < events[0].X) && glyph.Height > 1.3*staff.Space
+		isDigit := isSignature && glyph.Kind.IsDigit()
+		switch value := int(glyph.Kind - symbol.Digit0); {
+		case isSignature && glyph.Kind == symbol.TimeCommon && math.Abs(position-4) < 1.2:
+			reading = meterReading{Meter{4, 4}, glyph.Probability}
+		case isSignature && glyph.Kind == symbol.TimeCut && math.Abs(position-4) < 1.2:
+			reading = meterReading{Meter{2, 2}, glyph.Probability}
+		case isDigit && math.Abs(position-6) < 1.2 && digits.Count < 10:
+			digits.Count, probability = digits.Count*10+value, probability*glyph.Probability
+		case isDigit && math.Abs(position-2) < 1.2 && digits.Unit < 10:
+			digits.Unit, probability = digits.Unit*10+value, probability*glyph.Probability
+		default:
+			rest = append(rest, glyph)
+		}
+	}
+	if digits.Count >= 1 && digits.Count <= 24 && slices.Contains([]int{1, 2, 4, 8, 16, 32}, digits.Unit) {
+		reading = meterReading{digits, probability}
+	}
+	return rest, reading
+}

@@ -1,0 +1,128 @@
+package layout
+
+import (
+	"math"
+	"slices"
+
+	"fermata/server/internal/sheet/symbol"
+)
+
+// barLine is a single, double or repeat bar line.
+type barLine struct{ left, right float64 }
+
+// staffContent collects the symbols that belong to one staff of the page.
+type staffContent struct {
+	symbol.Staff
+	barLines []barLine
+	events   []*Event
+	// glyphs is sorted by X.
+	glyphs  []symbol.Glyph
+	octaves []OctaveLine
+}
+
+// ReadSystems returns the systems of page from the top.
+func ReadSystems(page symbol.Page) []System {
+	if len(page.Staves) == 0 {
+		return nil
+	}
+	staves := make([]staffContent, len(page.Staves))
+	for i, staff := range page.Staves {
+		staves[i] = staffContent{Staff: staff, barLines: findBarLines(page.BarLines, staff)}
+	}
+	distributeSymbols(page, staves)
+	groups := groupStaves(page, staves)
+	addOctaveLines(page, staves, groups)
+	var systems []System
+	for _, group := range groups {
+		first, end := selectPiano(page, staves, group)
+		system := buildSystem(staves[first:end], first)
+		addVoltas(&system, page.Voltas, page.Staves, group.first, first)
+		addMarks(&system, page, group)
+		if len(system.Bars) > 0 {
+			systems = append(systems, system)
+		}
+	}
+	return systems
+}
+
+// findBarLines returns the lines that cross the whole staff, from the left, with close ones merged.
+func findBarLines(verticals []symbol.Vertical, staff symbol.Staff) []barLine {
+	const maxDoubleBarGap = 1.3
+	var lines []barLine
+	for _, v := range verticals {
+		if v.Top < staff.Top+0.4 && v.Bottom > staff.GetBottom()-0.4 && v.X > staff.Left-0.5 && v.X < staff.Right+1 {
+			lines = append(lines, barLine{v.X - v.Width/2, v.X + v.Width/2})
+		}
+	}
+	return mergeBarLines(lines, maxDoubleBarGap)
+}
+
+// staffRange is the staves from first up to, but excluding, end.
+type staffRange struct{ first, end int }
+
+func groupStaves(page symbol.Page, staves []staffContent) []staffRange {
+	groups := []staffRange{{0, 1}}
+	for i := 1; i < len(staves); i++ {
+		group := &groups[len(groups)-1]
+		isLone := group.end-group.first == 1
+		if countJoins(page, i, math.Inf(-1)) > 0 || (isLone && resemblesGrandStaff(staves[i-1], staves[i])) {
+			group.end++
+		} else {
+			groups = append(groups, staffRange{i, i + 1})
+		}
+	}
+	return groups
+}
+
+// countJoins counts the lines right of minX that join the staff at index to the one above it.
+func countJoins(page symbol.Page, index int, minX float64) int {
+	upper, lower := page.Staves[index-1], page.Staves[index]
+	count := 0
+	for _, v := range page.BarLines {
+		if v.Top < upper.GetBottom()+0.5 && v.Bottom > lower.Top-0.5 &&
+			v.X > max(minX, lower.Left-1.5) && v.X < lower.Right+1 {
+			count++
+		}
+	}
+	return count
+}
+
+// resemblesGrandStaff recognises a pair whose joining line is cropped or faded: a staff over a
+// bass staff, with the same bar lines.
+func resemblesGrandStaff(upper, lower staffContent) bool {
+	sharedCount := 0
+	for _, line := range upper.barLines {
+		if slices.ContainsFunc(lower.barLines, func(other barLine) bool { return math.Abs(other.left-line.left) < 0.8 }) {
+			sharedCount++
+		}
+	}
+	return getFirstClef(upper) == symbol.ClefG && getFirstClef(lower) == symbol.ClefF &&
+		3*sharedCount >= 2*min(len(upper.barLines), len(lower.barLines))
+}
+
+func getFirstClef(staff staffContent) symbol.Kind {
+	for _, glyph := range staff.glyphs {
+		if glyph.Kind.IsClef() {
+			return glyph.Kind
+		}
+	}
+	return symbol.None
+}
+
+// selectPiano returns the lowest two or three staves that bar lines join, or else the lowest two.
+func selectPiano(page symbol.Page, staves []staffContent, group staffRange) (first, end int) {
+	isJoined := func(index int) bool {
+		interiorCount := countJoins(page, index, staves[index].Left+3)
+		return interiorCount > 0 && 2*interiorCount >= len(staves[index].barLines)-1
+	}
+	for end = group.end; end-group.first >= 2; end-- {
+		if !isJoined(end - 1) {
+			continue
+		}
+		if end-group.first == 3 && isJoined(end-2) && staves[end-3].Space > 0.9*staves[end-1].Space {
+			return end - 3, end
+		}
+		return end - 2, end
+	}
+	return max(group.first, group.end-2), group.end
+}

@@ -1,0 +1,116 @@
+package sheet
+
+import (
+	"context"
+	"errors"
+	"image"
+	"os"
+	"slices"
+
+	"fermata/server/internal/sheet/detect"
+	"fermata/server/internal/sheet/dewarp"
+	"fermata/server/internal/sheet/drawing"
+	"fermata/server/internal/sheet/picture"
+	"fermata/server/internal/sheet/poppler"
+	"fermata/server/internal/sheet/symbol"
+	"fermata/server/internal/sheet/vector"
+)
+
+// renderedSidePixels is the longer side of a rasterised PDF page: A4 at about 270 dpi.
+const renderedSidePixels = 3200
+
+// readPDFPage reads the page's vector content, or its pixels if that holds no readable music.
+func readPDFPage(ctx context.Context, document *poppler.Document, number int) ([]symbol.Page, error) {
+	page, err := readVectorPage(ctx, document, number)
+	if err != nil && !errors.Is(err, drawing.ErrTooComplex) {
+		return nil, err
+	}
+	if len(page.Stems) > 0 || countOpeningClefs(page) > 0 {
+		return []symbol.Page{page}, nil
+	}
+	gray, err := document.RenderPage(ctx, number, renderedSidePixels)
+	if err != nil {
+		return nil, err
+	}
+	return readImage(ctx, gray)
+}
+
+func readVectorPage(ctx context.Context, document *poppler.Document, number int) (symbol.Page, error) {
+	shapes, err := document.ReadShapes(ctx, number)
+	if err != nil {
+		return symbol.Page{}, err
+	}
+	page, spacePt, err := vector.ReadPage(shapes)
+	if err != nil || len(page.Staves) == 0 {
+		return page, err
+	}
+	texts, err := document.ReadTexts(ctx, number)
+	for _, t := range texts {
+		page.Texts = append(page.Texts, symbol.Text{
+			Content: t.Content, Left: t.Left / spacePt, Right: t.Right / spacePt, Top: t.Top / spacePt, Bottom: t.Bottom / spacePt,
+		})
+	}
+	return page, err
+}
+
+func checkImage(path string) error {
+	file, err := os.Open(path)
+	if err != nil {
+		return err
+	}
+	defer file.Close()
+	return picture.CheckHeader(file)
+}
+
+func readImageFile(ctx context.Context, path string) ([]symbol.Page, error) {
+	file, err := os.Open(path)
+	if err != nil {
+		return nil, err
+	}
+	defer file.Close()
+	gray, err := picture.Decode(file)
+	if err != nil {
+		return nil, err
+	}
+	return readImage(ctx, gray)
+}
+
+// readImage returns the pages whose staves open with clefs, which ruled paper and tables lack. If
+// there are none, the image may be upside down, so it is read again after a half turn.
+func readImage(ctx context.Context, gray *image.Gray) ([]symbol.Page, error) {
+	var pages []symbol.Page
+	straightened := dewarp.StraightenPages(gray)
+	for attempt := 0; attempt < 2 && len(pages) == 0; attempt++ {
+		for i := range straightened {
+			page, err := detect.ReadPage(ctx, straightened[i])
+			if err != nil {
+				return nil, err
+			}
+			if 3*countOpeningClefs(page) >= len(page.Staves) || len(page.Staves) <= 12 && hasTrebleOpening(page) {
+				pages = append(pages, page)
+			}
+			straightened[i].RotateHalfTurn()
+		}
+		slices.Reverse(straightened)
+	}
+	return pages, nil
+}
+
+func countOpeningClefs(page symbol.Page) int {
+	count := 0
+	for _, staff := range page.Staves {
+		if opensWithClef(page, staff) {
+			count++
+		}
+	}
+	return count
+}
+
+// hasTrebleOpening accepts a lead sheet, which may print its clef only on the first staff.
+func hasTrebleOpening(page symbol.Page) bool { return opensWithClef(page, page.Staves[0]) }
+
+func opensWithClef(page symbol.Page, staff symbol.Staff) bool {
+	return slices.ContainsFunc(page.Glyphs, func(glyph symbol.Glyph) bool {
+		return glyph.Kind.IsClef() && glyph.Probability > 0.5 && glyph.X < staff.Left+6 && staff.GetDistance(glyph.Y) == 0
+	})
+}

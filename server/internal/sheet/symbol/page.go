@@ -1,0 +1,115 @@
+// Package symbol declares the notation symbols of a page. The vector and raster
+// readers both produce them. Lengths are in staff spaces of the page's main
+// staves, y points down, and staves are horizontal.
+package symbol
+
+import "math"
+
+// MaxBeamCount is the number of beams of the shortest note, a 64th.
+const MaxBeamCount = 4
+
+// Page is an unordered collection of symbols, except that Staves is sorted from the top.
+type Page struct {
+	Staves []Staff
+	Heads  []Head
+	Stems  []Stem
+	// Glyphs holds accidentals, dots, rests, clefs, digits and signs.
+	Glyphs []Glyph
+	// BarLines are vertical; they include the line that joins a system's staves.
+	BarLines []Vertical
+	Ledgers  []Horizontal
+	// DashedLines are candidates for octave lines.
+	DashedLines []Horizontal
+	Voltas      []Volta
+	Texts       []Text
+}
+
+// Staff is five lines, Space apart, of which the first is at Top.
+type Staff struct {
+	Left, Right, Top, Space float64
+}
+
+// GetBottom returns the y of the fifth line.
+func (s Staff) GetBottom() float64 { return s.Top + 4*s.Space }
+
+// GetPosition returns the number of half spaces by which y is above the bottom line.
+func (s Staff) GetPosition(y float64) float64 { return (s.GetBottom() - y) * 2 / s.Space }
+
+// GetDistance returns the distance from y to the staff, which is 0 between its outer lines.
+func (s Staff) GetDistance(y float64) float64 { return max(s.Top-y, y-s.GetBottom(), 0) }
+
+// FindNearestStaff returns the index of the staff nearest to y. staves must not be empty.
+func FindNearestStaff(staves []Staff, y float64) int {
+	nearest := 0
+	for index, staff := range staves {
+		if staff.GetDistance(y) < staves[nearest].GetDistance(y) {
+			nearest = index
+		}
+	}
+	return nearest
+}
+
+// Glyph is a symbol centred on (X, Y), except that an accidental's Y is that of its pitch.
+type Glyph struct {
+	Kind   Kind
+	X, Y   float64
+	Height float64
+	// Probability is 1 for vector input.
+	Probability float64
+}
+
+// Head is a note head centred on (X, Y). Its other numbers are probabilities.
+type Head struct {
+	Kind        Kind
+	X, Y, Width float64
+	IsGrace     bool
+	Probability float64
+	// OtherFill is the probability that a black head is hollow, or the reverse.
+	OtherFill float64
+	// OnLine is the probability that a line crosses the head; 0.5 is unknown.
+	OnLine             float64
+	StartsTie, EndsTie float64
+}
+
+// Vertical is a vertical line.
+type Vertical struct {
+	X, Top, Bottom, Width float64
+}
+
+// Horizontal is a horizontal line.
+type Horizontal struct {
+	Left, Right, Y float64
+}
+
+// Stem is a stem with its beams or flags.
+type Stem struct {
+	Vertical
+	IsUp bool
+	// BeamCounts is the probability of each number of beams or flags.
+	BeamCounts [MaxBeamCount + 1]float64
+	// BeamGroup is shared by the stems that a beam joins, and is 0 without a beam.
+	BeamGroup int
+}
+
+// GetSide returns -1 if head touches the line from the left, 1 if from the right, and otherwise 0.
+func (v Vertical) GetSide(head Head) int {
+	const tolerance, overhang = 0.32, 0.65
+	offset := head.X - v.X
+	if head.Kind == HeadWhole || math.Abs(math.Abs(offset)-head.Width/2) > tolerance ||
+		head.Y < v.Top-overhang || head.Y > v.Bottom+overhang {
+		return 0
+	}
+	return int(math.Copysign(1, offset))
+}
+
+// Volta is the bracket of an ending. Passes is empty if its numbers were not read.
+type Volta struct {
+	Horizontal
+	Passes []int
+}
+
+// Text is a line of a PDF's text layer.
+type Text struct {
+	Content                  string
+	Left, Right, Top, Bottom float64
+}

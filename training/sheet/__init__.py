@@ -1,0 +1,1 @@
+"""Synthetic data and training for the two sheet-music networks."""
