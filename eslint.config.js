@@ -33,7 +33,7 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['build/', 'server/', '**/*.generated.*', '**/*.d.ts', '**/.expo/']),
+  globalIgnores(['**/build/', 'server/', '**/*.generated.*', '**/*.d.ts', '**/.expo/']),
   expoConfig,
   {
     rules: {

@@ -7,5 +7,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 
+// A phone has no global Buffer. Where there is one, @exodus/bytes takes Expo's UTF-8-only
+// TextDecoder for Node's, so the library is loaded without it.
+const { Buffer } = globalThis;
+delete globalThis.Buffer;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = Buffer;
+
 setUpTests();
 configure({ asyncUtilTimeout: 20000 });

@@ -21,7 +21,12 @@ export default function ConfirmDialog({
       onClose={onCancel}
       footer={
         <>
-          <Button title={cancelTitle} variant="secondary" onPress={onCancel} style={styles.action} />
+          <Button
+            title={cancelTitle}
+            variant="secondary"
+            onPress={onCancel}
+            style={styles.action}
+          />
           <Button
             title={confirmTitle}
             variant="danger"

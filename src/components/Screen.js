@@ -19,7 +19,10 @@ export default function Screen({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const column = [styles.column, { maxWidth: isWide ? sizes.wideContentWidth : sizes.contentWidth }];
+  const column = [
+    styles.column,
+    { maxWidth: isWide ? sizes.wideContentWidth : sizes.contentWidth },
+  ];
   const bottomInset = isTab ? 0 : insets.bottom;
   const frame = {
     backgroundColor: colors.background,

@@ -8,7 +8,10 @@ import { useTheme } from '../contexts/PaletteContext';
 const MIN_PITCH_SPAN = 5;
 
 function pickGradient(gradients, songId) {
-  const hash = [...songId].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 997, 0);
+  const hash = [...songId].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 997,
+    0
+  );
   return gradients[hash % gradients.length];
 }
 

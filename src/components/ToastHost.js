@@ -38,7 +38,11 @@ export default function ToastHost() {
 
   return (
     <View
-      style={[styles.host, !toast.action && styles.untouchable, { top: insets.top + HEADER_HEIGHT }]}
+      style={[
+        styles.host,
+        !toast.action && styles.untouchable,
+        { top: insets.top + HEADER_HEIGHT },
+      ]}
     >
       <Animated.View entering={FadeInUp.duration(MOTION_DURATION_MS)} style={styles.toast}>
         <Banner

@@ -36,7 +36,7 @@ const IMPORT_ERRORS = {
   },
   interrupted: {
     title: 'The import was interrupted',
-    message: 'Fermata closed before it finished. Your file is still here, so you can try again.',
+    message: 'Your file is still here, so you can try again.',
   },
   not_saved: {
     title: 'We couldn’t save this song',

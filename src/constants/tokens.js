@@ -113,7 +113,12 @@ export const typography = {
   },
 };
 
-export const sizes = { touchTarget: 48, tabletWidth: 768, contentWidth: 640, wideContentWidth: 1080 };
+export const sizes = {
+  touchTarget: 48,
+  tabletWidth: 768,
+  contentWidth: 640,
+  wideContentWidth: 1080,
+};
 
 export const MAX_FONT_SCALE = 1.5;
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { createStore } from '../utils/createStore';
-import { createTaskQueue } from '../utils/createTaskQueue';
+import { createRecordStore } from './storage/createRecordStore';
 
 const SETTINGS_KEY = 'settings';
 const inputSchema = z.enum(['mic', 'onscreen', 'midi', 'computer']);
@@ -25,20 +24,5 @@ const SETTINGS_FORMAT = {
 };
 
 export function createSettings({ records, toasts }) {
-  const store = createStore(SETTINGS_FORMAT.schema.parse({}));
-  const enqueue = createTaskQueue();
-
-  async function load() {
-    store.setState(await records.read(SETTINGS_KEY, SETTINGS_FORMAT));
-  }
-
-  /** Applies `patch` at once and saves it. A failed save shows a toast and does not reject. */
-  function update(patch) {
-    store.setState(patch);
-    return enqueue(() => records.write(SETTINGS_KEY, SETTINGS_FORMAT, store.getState())).catch(
-      toasts.showSaveError
-    );
-  }
-
-  return { store, load, update };
+  return createRecordStore({ records, toasts }, SETTINGS_KEY, SETTINGS_FORMAT);
 }

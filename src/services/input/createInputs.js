@@ -16,7 +16,7 @@ export function createInputs({ settings, clock, hardwareKeys, microphoneInput, m
   const events = createEmitter();
   const computerKeyboard = createComputerKeyboard({ hardwareKeys, emit });
   const store = createStore(describeInput());
-  let holderCount = 0;
+  const holders = new Set();
 
   function describeInput() {
     const { defaultInput } = settings.store.getState();
@@ -48,10 +48,9 @@ export function createInputs({ settings, clock, hardwareKeys, microphoneInput, m
   }
 
   function shouldSound(input) {
-    const { activeInput, midiDevice } = store.getState();
-    if (activeInput === 'mic') return false;
+    if (microphoneInput.store.getState().status === 'listening') return false;
     if (input !== 'midi') return true;
-    return settings.store.getState().soundedMidiDeviceIds.includes(midiDevice?.id);
+    return settings.store.getState().soundedMidiDeviceIds.includes(store.getState().midiDevice?.id);
   }
 
   /** `timeMs` defaults to now, and `input` to the on-screen keyboard. */
@@ -65,20 +64,32 @@ export function createInputs({ settings, clock, hardwareKeys, microphoneInput, m
     });
   }
 
+  /** Tells the microphone's detector what is due: `{pitch, timeMs}`, with `null` for "any time". */
+  function setExpectedNotes(notes) {
+    const latencyMs = getLatencyMs('mic');
+    microphoneInput.setExpectedNotes(
+      notes.map((note) =>
+        note.timeMs === null ? note : { ...note, timeMs: note.timeMs + latencyMs }
+      )
+    );
+  }
+
   function updateSources() {
     const { defaultInput } = settings.store.getState();
-    const isHeld = holderCount > 0;
+    const isHeld = holders.size > 0;
+    const needsMicrophone = [...holders].some((holder) => holder.withMicrophone);
     computerKeyboard.setEnabled(isHeld);
-    microphoneInput.setEnabled(isHeld && defaultInput === 'mic');
+    microphoneInput.setEnabled(needsMicrophone && defaultInput === 'mic');
     midiDevices.setAutoConnect(isHeld && defaultInput === 'midi');
   }
 
   /** Starts the chosen input, and returns the function that releases it. */
-  function acquire() {
-    holderCount += 1;
+  function acquire({ withMicrophone = true } = {}) {
+    const holder = { withMicrophone };
+    holders.add(holder);
     updateSources();
     return () => {
-      holderCount -= 1;
+      holders.delete(holder);
       updateSources();
     };
   }
@@ -98,8 +109,7 @@ export function createInputs({ settings, clock, hardwareKeys, microphoneInput, m
     emit,
     acquire,
     selectInput: (defaultInput) => settings.update({ defaultInput }),
-    /** Tells the microphone's detector which pitches are due. */
-    setExpectedPitches: microphoneInput.setExpectedPitches,
+    setExpectedNotes,
     setComputerOctave: computerKeyboard.setOctave,
   };
 }

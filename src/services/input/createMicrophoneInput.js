@@ -1,4 +1,4 @@
-import { createPitchDetector } from '../../domain/input/pitchDetector';
+import { createPitchDetector, selectExpectedPitches } from '../../domain/input/pitchDetector';
 import { createEmitter } from '../../utils/createEmitter';
 import { createStore } from '../../utils/createStore';
 import { createTaskQueue } from '../../utils/createTaskQueue';
@@ -16,7 +16,7 @@ export function createMicrophoneInput({ microphone, appState, clock }) {
   const heldPitches = new Set();
   let isEnabled = false;
   let isAppActive = true;
-  let expectedPitches = [];
+  let expectedNotes = [];
   let detector = null;
   let sampleClock = null;
   let stopStream = null;
@@ -24,10 +24,10 @@ export function createMicrophoneInput({ microphone, appState, clock }) {
   function handleBuffer(samples, sampleRate) {
     if (!detector) {
       detector = createPitchDetector({ sampleRate });
-      detector.setExpectedPitches(expectedPitches);
       sampleClock = createSampleClock(sampleRate);
     }
-    sampleClock.addBuffer(samples.length, clock.now());
+    const { startMs, endMs } = sampleClock.addBuffer(samples.length, clock.now());
+    detector.setExpectedPitches(selectExpectedPitches(expectedNotes, startMs, endMs));
     for (const { timeSec, ...event } of detector.pushSamples(samples)) {
       if (event.type === 'noteOn') heldPitches.add(event.pitch);
       else heldPitches.delete(event.pitch);
@@ -80,9 +80,8 @@ export function createMicrophoneInput({ microphone, appState, clock }) {
     levelStore,
     subscribe: events.subscribe,
     setEnabled,
-    setExpectedPitches(pitches) {
-      expectedPitches = pitches;
-      detector?.setExpectedPitches(pitches);
+    setExpectedNotes(notes) {
+      expectedNotes = notes;
     },
     dispose() {
       setEnabled(false);

@@ -9,12 +9,19 @@ export function createSampleClock(sampleRate) {
   let sampleCount = 0;
   let startEstimatesMs = [];
 
-  return {
-    addBuffer(bufferSampleCount, arrivalMs) {
-      sampleCount += bufferSampleCount;
-      const startMs = arrivalMs - (1000 * sampleCount) / sampleRate;
-      startEstimatesMs = [...startEstimatesMs.slice(1 - WINDOW_BUFFER_COUNT), startMs];
-    },
-    getTimeMs: (streamTimeSec) => Math.min(...startEstimatesMs) + 1000 * streamTimeSec,
-  };
+  function getTimeMs(streamTimeSec) {
+    return Math.min(...startEstimatesMs) + 1000 * streamTimeSec;
+  }
+
+  /** Counts a buffer, and returns the `{startMs, endMs}` of its sound. */
+  function addBuffer(bufferSampleCount, arrivalMs) {
+    const startSec = sampleCount / sampleRate;
+    sampleCount += bufferSampleCount;
+    const endSec = sampleCount / sampleRate;
+    const startEstimateMs = arrivalMs - 1000 * endSec;
+    startEstimatesMs = [...startEstimatesMs.slice(1 - WINDOW_BUFFER_COUNT), startEstimateMs];
+    return { startMs: getTimeMs(startSec), endMs: getTimeMs(endSec) };
+  }
+
+  return { addBuffer, getTimeMs };
 }

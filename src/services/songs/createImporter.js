@@ -67,5 +67,5 @@ export function createImporter({ songs, files, uploads, clock, toasts }) {
     for (const song of interruptedSongs) await failSong(song.id, 'interrupted');
   }
 
-  return { importFiles, retryImport, failInterruptedImports };
+  return { load: failInterruptedImports, importFiles, retryImport };
 }

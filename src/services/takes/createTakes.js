@@ -21,7 +21,8 @@ function addToSummary(summary, take) {
     lastPractisedAt: take.startedAt,
     lastLevel: level,
     lastAccuracy: accuracy,
-    resumeBar: take.resumeBar ?? null,
+    resumeBar: take.resumeBar,
+    resumeDisplayNumber: take.resumeDisplayNumber ?? take.resumeBar,
     best,
   };
 }

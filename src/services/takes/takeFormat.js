@@ -47,6 +47,7 @@ export const TAKE_SUMMARY_FORMAT = {
     lastLevel: COLUMN_SCHEMAS.level,
     lastAccuracy: z.number(),
     resumeBar: z.number().nullable(),
+    resumeDisplayNumber: z.number().nullable(),
     best: z.object({ easy: bestTakeSchema, medium: bestTakeSchema, pro: bestTakeSchema }),
   }),
 };

@@ -1,0 +1,114 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/tokens';
+import { useLayout } from '../../hooks/useLayout';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+import EmptyState from '../EmptyState';
+import ImportIllustration from './ImportIllustration';
+import SongRow from './SongRow';
+import SwipeableSongRow from './SwipeableSongRow';
+
+function splitIntoRows(songs, columnCount) {
+  return Array.from({ length: Math.ceil(songs.length / columnCount) }, (_, rowIndex) =>
+    songs.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
+  );
+}
+
+/** "Your songs" above "Classics". A search hides the sections that have no match. */
+export default function LibraryList({ songs, query, allowance, onOpen, onDelete, onImport }) {
+  const columnCount = useLayout().isTablet ? 2 : 1;
+  const sections = [
+    { key: 'import', title: 'Your songs', detail: allowance },
+    { key: 'builtin', title: 'Classics' },
+  ]
+    .map((section) => {
+      const sectionSongs = songs.filter((song) => song.source === section.key);
+      return { ...section, data: splitIntoRows(sectionSongs, columnCount) };
+    })
+    .filter((section) => section.data.length > 0 || (section.key === 'import' && !query));
+
+  function renderRow({ item: rowSongs }) {
+    return (
+      <View style={styles.row}>
+        {rowSongs.map((song) => (
+          <View key={song.id} style={{ width: `${100 / columnCount}%` }}>
+            {song.source === 'import' ? (
+              <SwipeableSongRow song={song} onPress={onOpen} onDelete={onDelete} />
+            ) : (
+              <SongRow song={song} onPress={onOpen} />
+            )}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  function renderHeader({ section }) {
+    return (
+      <View style={styles.sectionHeader}>
+        <AppText variant="label" role="heading">
+          {section.title}
+        </AppText>
+        {section.detail ? <AppText variant="secondary">{section.detail}</AppText> : null}
+      </View>
+    );
+  }
+
+  function renderFooter({ section }) {
+    if (section.data.length > 0) return null;
+    return (
+      <Card style={styles.emptyCard}>
+        <EmptyState
+          illustration={<ImportIllustration />}
+          title="Import your first song"
+          message="A MIDI file, sheet music or a recording becomes a lesson in three levels."
+        >
+          <Button title="Import" onPress={onImport} style={styles.emptyAction} />
+        </EmptyState>
+      </Card>
+    );
+  }
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={(rowSongs) => rowSongs[0].id}
+      renderItem={renderRow}
+      renderSectionHeader={renderHeader}
+      renderSectionFooter={renderFooter}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      initialNumToRender={16}
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title="No songs found"
+          message={`Nothing matches “${query}”. Check the spelling, or bring the song in yourself.`}
+          style={styles.noMatch}
+        >
+          <Button title="Import a song" variant="secondary" onPress={onImport} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  row: { flexDirection: 'row' },
+  sectionHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  emptyCard: { marginHorizontal: spacing.page, marginVertical: spacing.sm, paddingVertical: 0 },
+  emptyAction: { minWidth: 180 },
+  noMatch: { marginTop: spacing.xl, paddingHorizontal: spacing.page },
+});

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import { getImportError, SOURCE_TYPE_NAMES } from '../../constants/importMessages';
+import { LEVELS } from '../../constants/levels';
+import { spacing } from '../../constants/tokens';
+import { useServices } from '../../contexts/ServicesContext';
+import { useImportProgress } from '../../hooks/useImportProgress';
+import { useStore } from '../../hooks/useStore';
+import { formatCount, joinDetails } from '../../utils/format';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import DifficultyMeter from '../DifficultyMeter';
+import ProgressBar from '../ProgressBar';
+import SongCover from '../SongCover';
+import Touchable from '../Touchable';
+
+const STATUS_BADGES = {
+  uploading: { title: 'Processing', tone: 'accent' },
+  processing: { title: 'Processing', tone: 'accent' },
+  ready: { title: 'Ready', tone: 'success' },
+  failed: { title: 'Failed', tone: 'danger' },
+};
+
+function describeReadySong(song, bestByLevel) {
+  // The best score at the hardest level played.
+  const best = LEVELS.map((level) => bestByLevel?.[level])
+    .filter(Boolean)
+    .pop();
+  const origin =
+    song.source === 'builtin'
+      ? [song.composer]
+      : [SOURCE_TYPE_NAMES[song.sourceType], formatCount(song.bars, 'bar')];
+  return joinDetails([...origin, best && `Best ${Math.floor(best.accuracy)}%`]);
+}
+
+export default function SongRow({ song, onPress, ...touchableProps }) {
+  const { takes } = useServices();
+  const bestByLevel = useStore(takes.store, (state) => state.summaries[song.id]?.best);
+  const { progress, stage } = useImportProgress(song);
+  const isPending = song.status === 'uploading' || song.status === 'processing';
+
+  let detail = stage;
+  if (song.status === 'ready') detail = describeReadySong(song, bestByLevel);
+  if (song.status === 'failed') detail = getImportError(song.errorCode).title;
+
+  return (
+    <Touchable
+      label={song.title}
+      accessibilityHint={detail}
+      onPress={() => onPress(song)}
+      style={styles.row}
+      {...touchableProps}
+    >
+      <SongCover song={song} />
+      <View style={styles.text}>
+        <AppText variant="strong" numberOfLines={2}>
+          {song.title}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={2}>
+          {detail}
+        </AppText>
+        {isPending && <ProgressBar progress={progress} label={stage} style={styles.progress} />}
+      </View>
+      {song.source === 'builtin' ? (
+        <DifficultyMeter difficulty={song.levels.pro.difficulty} />
+      ) : (
+        <Badge {...STATUS_BADGES[song.status]} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1, gap: 2 },
+  progress: { marginTop: spacing.xs },
+});

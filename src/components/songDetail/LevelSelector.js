@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import { LEVEL_NAMES, LEVELS } from '../../constants/levels';
+import { spacing } from '../../constants/tokens';
+import { formatCount, joinDetails } from '../../utils/format';
+import AppText from '../AppText';
+import Card from '../Card';
+import DifficultyMeter from '../DifficultyMeter';
+
+const LEVEL_DESCRIPTIONS = {
+  easy: 'The melody, with one bass note a bar',
+  medium: 'The melody, the bass and light chords',
+  pro: 'Every note',
+};
+
+function describeLevel(levels, level) {
+  const { noteCount } = levels[level];
+  const equalLevels = LEVELS.filter((other) => levels[other].noteCount === noteCount);
+  if (equalLevels.length === 1 || level === 'pro') {
+    return joinDetails([LEVEL_DESCRIPTIONS[level], formatCount(noteCount, 'note')]);
+  }
+  const names = equalLevels.map((other) => LEVEL_NAMES[other]);
+  const lastName = names.pop();
+  return `${names.join(', ')} and ${lastName} are the same: there is nothing more to leave out.`;
+}
+
+function describeBest({ accuracy, tempoPct, waitMode }) {
+  return `Your best: ${accuracy}% at ${tempoPct}% tempo, wait mode ${waitMode ? 'on' : 'off'}`;
+}
+
+export default function LevelSelector({ levels, bestByLevel = {}, value, onChange }) {
+  return (
+    <View style={styles.selector}>
+      <AppText variant="label">Level</AppText>
+      <View role="radiogroup" aria-label="Level" style={styles.cards}>
+        {LEVELS.map((level) => (
+          <Card
+            key={level}
+            role="radio"
+            label={LEVEL_NAMES[level]}
+            accessibilityHint={`Difficulty ${levels[level].difficulty} of 10`}
+            aria-checked={level === value}
+            isSelected={level === value}
+            onPress={() => onChange(level)}
+            style={styles.card}
+          >
+            <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit>
+              {LEVEL_NAMES[level]}
+            </AppText>
+            <DifficultyMeter difficulty={levels[level].difficulty} />
+            <View>
+              <AppText variant="secondary">Difficulty {levels[level].difficulty}</AppText>
+              <AppText variant="secondary" color={bestByLevel[level] ? 'text' : 'textMuted'}>
+                {bestByLevel[level]
+                  ? `Best ${Math.floor(bestByLevel[level].accuracy)}%`
+                  : 'No best yet'}
+              </AppText>
+            </View>
+          </Card>
+        ))}
+      </View>
+      <View>
+        <AppText variant="secondary">{describeLevel(levels, value)}</AppText>
+        {bestByLevel[value] && (
+          <AppText variant="secondary">{describeBest(bestByLevel[value])}</AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: { gap: spacing.sm + 2 },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexGrow: 1, flexBasis: 0, minWidth: 80, gap: 6, padding: 12, paddingRight: spacing.xs },
+});

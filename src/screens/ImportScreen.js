@@ -1,0 +1,101 @@
+import { useIsFocused } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Banner from '../components/Banner';
+import Button from '../components/Button';
+import ImportStatus from '../components/import/ImportStatus';
+import PickedFileList from '../components/import/PickedFileList';
+import SourceChooser from '../components/import/SourceChooser';
+import TitleField from '../components/import/TitleField';
+import Screen from '../components/Screen';
+import ScreenHeader from '../components/ScreenHeader';
+import { getImportError } from '../constants/importMessages';
+import { useServices } from '../contexts/ServicesContext';
+import { useImportAllowance } from '../hooks/useImportAllowance';
+import { useImportDraft } from '../hooks/useImportDraft';
+import { useSong } from '../hooks/useSong';
+import { getTitleError } from '../services/songs/songFormat';
+
+export default function ImportScreen({ navigation }) {
+  const { importer, songs, systemSettings, toasts } = useServices();
+  const requestImportAllowance = useImportAllowance();
+  const isFocused = useIsFocused();
+  const draft = useImportDraft();
+  const [titleError, setTitleError] = useState(null);
+  const [isStarting, setIsStarting] = useState(false);
+  const [songId, setSongId] = useState(null);
+  const song = useSong(songId);
+  const isReady = song?.status === 'ready';
+
+  useEffect(() => {
+    if (isReady && isFocused) navigation.replace('SongDetail', { songId });
+  }, [isReady, isFocused, navigation, songId]);
+
+  async function handleStart() {
+    const error = getTitleError(draft.title);
+    setTitleError(error);
+    if (error || isStarting) return;
+    setIsStarting(true);
+    try {
+      if (await requestImportAllowance()) {
+        setSongId(await importer.importFiles(draft.pickedFiles, draft.title));
+        draft.clear();
+      }
+    } catch {
+      draft.setErrorCode('not_saved');
+    }
+    setIsStarting(false);
+  }
+
+  const header = <ScreenHeader title="Import a song" onBack={navigation.goBack} />;
+
+  if (song) {
+    return (
+      <Screen header={header}>
+        <ImportStatus song={song}>
+          <Button
+            title={song.status === 'failed' ? 'Choose another file' : 'Cancel import'}
+            variant="secondary"
+            onPress={() => songs.remove(songId).catch(toasts.showSaveError)}
+          />
+        </ImportStatus>
+      </Screen>
+    );
+  }
+
+  const hasFiles = draft.pickedFiles.length > 0;
+  const footer = hasFiles && (
+    <Button title="Create lesson" isBusy={isStarting} onPress={handleStart} style={styles.fill} />
+  );
+  const settingsAction = { label: 'Settings', onPress: systemSettings.open };
+
+  return (
+    <Screen header={header} footer={footer}>
+      {draft.errorCode && (
+        <Banner
+          icon={CircleAlert}
+          tone="danger"
+          action={draft.errorCode === 'camera_denied' && settingsAction}
+          {...getImportError(draft.errorCode)}
+        />
+      )}
+      {hasFiles ? (
+        <>
+          <TitleField value={draft.title} onChangeText={draft.setTitle} error={titleError} />
+          <PickedFileList
+            pickedFiles={draft.pickedFiles}
+            onRemove={draft.removeFile}
+            onAddPage={(pickerName) => draft.pickFiles(pickerName, { isAppending: true })}
+          />
+        </>
+      ) : (
+        <SourceChooser onPick={draft.pickFiles} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
