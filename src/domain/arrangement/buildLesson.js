@@ -84,7 +84,7 @@ export function* buildLesson(source, { adjustments = {}, corrections = [] } = {}
   yield PROGRESS.hands;
 
   const notesByLevel = yield* scaleProgress(
-    buildLevels(notes, score),
+    buildLevels(notes, score.barTable),
     PROGRESS.hands,
     PROGRESS.levels
   );

@@ -10,7 +10,7 @@ const SPAN_CHORD_COUNT = 4;
 // Each semitone of mean span beyond the five-finger position adds this share to the note rate.
 const SPAN_WEIGHT = 0.17;
 // The lowest load of difficulty 2, 3 ... 10.
-const LOAD_THRESHOLDS = [1.8, 3.3, 4.8, 6.5, 8.5, 11, 14, 18, 23];
+const LOAD_THRESHOLDS = [1.8, 3.3, 5, 7, 9.5, 13, 17, 22, 28];
 
 /** Returns the weighted notes per second of a hard passage. Silent passages do not count. */
 function getNoteRate(handChords, durationSec) {

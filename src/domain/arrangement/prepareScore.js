@@ -17,11 +17,14 @@ function selectParts(notes, parts, partIds) {
 }
 
 /** Returns a function that converts a Score's note to a working note. */
-function createNoteConverter(tempoMap) {
+function createNoteConverter(tempoMap, parts) {
+  const melodyPart = parts.find((part) => part.role === 'melody');
   const { toSeconds } = createTimeMap(tempoMap);
   return (note) => {
     const onsetSec = toSeconds(note.startBeat);
-    return createWorkingNote(note, onsetSec, toSeconds(getEndBeat(note)) - onsetSec);
+    const workingNote = createWorkingNote(note, onsetSec, toSeconds(getEndBeat(note)) - onsetSec);
+    workingNote.isInMelodyPart = melodyPart !== undefined && note.partId === melodyPart.id;
+    return workingNote;
   };
 }
 
@@ -41,10 +44,11 @@ function* readScore(source, { timeSig, pickupBeats, tempoFactor }) {
 export function* prepareScore(source, adjustments) {
   const score = yield* scaleProgress(readScore(source, adjustments), 0, 0.9);
   const { barTable, tempoMap } = score;
-  const selectedNotes = selectParts(score.notes, source.parts ?? [], adjustments.partIds);
+  const parts = source.parts ?? [];
+  const selectedNotes = selectParts(score.notes, parts, adjustments.partIds);
   selectedNotes.sort(compareNotes);
   const notes = yield* scaleProgress(
-    mapInSteps(selectedNotes, createNoteConverter(tempoMap)),
+    mapInSteps(selectedNotes, createNoteConverter(tempoMap, parts)),
     0.9,
     1
   );

@@ -1,13 +1,15 @@
 import { BEAT_EPSILON } from '../music/meter';
 
 function isPreferred(note, otherNote) {
+  if (note.isInMelodyPart !== otherNote.isInMelodyPart) return note.isInMelodyPart;
   const extraBeats = note.durationBeats - otherNote.durationBeats;
   if (Math.abs(extraBeats) > BEAT_EPSILON) return extraBeats > 0;
   return note.hand === 'R' && otherNote.hand !== 'R';
 }
 
 /**
- * Keeps one note of each unison, since a key is pressed once: the longest, then the right hand's.
+ * Keeps one note of each unison, since a key is pressed once: a melody part's, else the longest,
+ * else the right hand's.
  * `notes` is sorted by `compareNotes`.
  */
 export function mergeUnisons(notes) {

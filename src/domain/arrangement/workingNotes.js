@@ -2,7 +2,7 @@ import { spellPitch } from '../music/key';
 import { foldIntoPianoRange } from '../music/pitch';
 
 /**
- * A note while it is being arranged: the Note of docs/data-model.md with `partId`, and with
+ * A note while it is being arranged: the Note of docs/data-model.md with two flags, and with
  * `onsetSec` and `durationSec` at the written tempo. Every field is always present, so that the
  * engine sees one object shape. Stages copy a note with `changeNote` and never modify it.
  *
@@ -22,7 +22,7 @@ export function createWorkingNote(note, onsetSec, durationSec) {
     voice: note.voice,
     graceNotes: note.graceNotes,
     sourceOnsetSec: note.sourceOnsetSec,
-    partId: note.partId,
+    isInMelodyPart: note.isInMelodyPart === true,
     isPitchCorrected: note.isPitchCorrected === true,
     onsetSec,
     durationSec,

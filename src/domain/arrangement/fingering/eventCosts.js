@@ -1,5 +1,5 @@
 import { FINGER_COUNT, getPairIndex } from './fingeringModel';
-import { KEY_POSITIONS } from './keyGeometry';
+import { IS_BLACK_KEY, KEY_POSITIONS } from './keyGeometry';
 
 // A given finger outranks reach, which outranks holding a key, which outranks convention.
 const GIVEN_FINGER_COST = 1e7;
@@ -7,6 +7,7 @@ const RELEASED_KEY_COST = 200;
 const SUGGESTED_FINGER_COST = 8;
 
 const MIN_REST_SEC = 0.1;
+const MIN_LONG_REST_SEC = 0.55;
 const MIN_LONG_NOTE_SEC = 0.45;
 const MAX_FAST_REPEAT_SEC = 0.2;
 const CONTEXT_EVENT_COUNT = 4;
@@ -14,6 +15,7 @@ const MAX_CONTEXT_WIDTH = 14;
 
 /** Returns how much the move into `event` matters: less where there is time to lift the hand. */
 export function getMoveFactor(event, weights) {
+  if (event.restSec >= MIN_LONG_REST_SEC) return weights.afterLongRest;
   if (event.restSec >= MIN_REST_SEC) return weights.afterRest;
   return event.intervalSec >= MIN_LONG_NOTE_SEC ? weights.afterLongNote : 1;
 }
@@ -64,6 +66,10 @@ export function getEventCosts(events, index, { fingerings, costs }, suggestions,
         )
     );
   }
+  // The thumb takes a black key readily where that is the edge of the hand's position.
+  if (last === 0 && low > range.low && IS_BLACK_KEY[pitches[0]]) {
+    eventCosts[0] += weights.innerThumbOnBlack;
+  }
   for (let noteIndex = 0; noteIndex <= last; noteIndex++) {
     const note = notes[noteIndex];
     const finger = note.finger ?? suggestions.get(note);
@@ -94,10 +100,12 @@ function countReleasedKeys(heldIndexes, fromFingers, toFingers) {
 function getChordMoveCosts(previous, event, fromFingerings, toFingerings, model) {
   const fromLast = previous.pitches.length - 1;
   const toLast = event.pitches.length - 1;
-  const lowCosts = model.getChordMoveCosts(previous.pitches[0], event.pitches[0]);
-  const highCosts = model.getChordMoveCosts(previous.pitches[fromLast], event.pitches[toLast]);
   const { heldIndexes } = event;
-  const releaseCost = RELEASED_KEY_COST / getMoveFactor(event, model.weights);
+  // A hand that holds a key cannot lift.
+  const getPairCosts = heldIndexes === null ? model.getChordMoveCosts : model.getMoveCosts;
+  const lowCosts = getPairCosts(previous.pitches[0], event.pitches[0]);
+  const highCosts = getPairCosts(previous.pitches[fromLast], event.pitches[toLast]);
+  const releaseCost = RELEASED_KEY_COST;
   const costs = [];
   for (let from = 0; from < fromFingerings.length; from++) {
     const fromFingers = fromFingerings[from];

@@ -5,8 +5,9 @@ export const FINGERING_WEIGHTS = {
   useFinger2: 0.2,
   useFinger3: 0.1,
   useFinger4: 0.4,
-  useFinger5: 0.4,
-  thumbOnBlack: 2,
+  useFinger5: 0.7,
+  thumbOnBlack: 1,
+  innerThumbOnBlack: 2,
   finger4OnBlack: 0.1,
   finger5OnBlack: 1,
   // The fingers that a note leaves for the notes around it.
@@ -23,6 +24,7 @@ export const FINGERING_WEIGHTS = {
   overreach: 1,
   thumbSqueeze: 0.4,
   squeeze: 0.6,
+  tightSqueeze: 0.8,
   // Crossings.
   crossFinger2: 2.5,
   crossFinger3: 2,
@@ -41,6 +43,7 @@ export const FINGERING_WEIGHTS = {
   // Factors on a transition's cost.
   afterLongNote: 0.7,
   afterRest: 0.3,
+  afterLongRest: 0.15,
   betweenChords: 0.6,
   acrossOneNote: 0.4,
   // Across one note.

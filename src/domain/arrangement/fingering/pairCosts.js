@@ -21,7 +21,10 @@ export function getSpanCost(weights, lowFinger, lowPitch, highFinger, highPitch)
       0,
       -excess - (IS_BLACK_KEY[lowPitch] || IS_BLACK_KEY[highPitch] ? 1 : 0)
     );
-    return squeeze * (isThumb ? weights.thumbSqueeze : weights.squeeze);
+    return (
+      squeeze * (isThumb ? weights.thumbSqueeze : weights.squeeze) +
+      Math.max(0, squeeze - 2 * FINGER_SPACING) * weights.tightSqueeze
+    );
   }
   const stretch = isThumb ? excess - Math.min(excess, weights.thumbSlack) / 2 : excess;
   const overreach = highPitch - lowPitch + 2 - MAX_REACH_SEMITONES[lowFinger][highFinger];

@@ -42,7 +42,8 @@ function getStandardFingers(notes, patterns) {
   if (degrees[0] !== 0 && degrees[degrees.length - 1] !== 0) return null;
 
   const fingers = degrees.map((degree) => pattern.fingers[hand][degree]);
-  // The hand does not cross for the outermost note.
+  // The notes before the first thumb start from finger 2, and the outermost needs no crossing.
+  for (let index = 0; fingers[index] !== 1; index++) fingers[index] = index + 2;
   const last = fingers.length - 1;
   if (fingers[last] === 1) fingers[last] = patterns === SCALE_PATTERNS ? fingers[last - 1] + 1 : 5;
   return fingers;

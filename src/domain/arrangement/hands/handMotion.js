@@ -57,7 +57,8 @@ function getArticulationCost({ heldStroke }, stroke, weights) {
   const below = heldStroke.heldPitch - stroke.lowPitch;
   const excess = (above > below ? above : below) - HAND_SPAN;
   const stretch = excess <= 0 ? 0 : excess < HAND_SPAN ? excess : HAND_SPAN;
-  return share * (weights.overlap + stretch * weights.heldBeyondOctave);
+  const chordCost = stroke.noteCount > 1 ? weights.chordOverlap : 0;
+  return share * (weights.overlap + chordCost + stretch * weights.heldBeyondOctave);
 }
 
 /** The cost of `hand` playing `stroke` next. */
@@ -75,9 +76,15 @@ export function getMotionCost(hand, stroke, leapWeight, weights) {
     (leapSize * weights.leapSpeed + (excessSpan > 0 ? excessSpan * weights.outOfPosition : 0)) /
       (intervalSec + MIN_MOVE_SEC) +
     (fromCentre < 0 ? -fromCentre : fromCentre) * weights.fromCentre +
-    getMismatch(stroke.durationSec, previous.durationSec) * weights.durationChange +
+    getMismatch(stroke.durationSec, previous.durationSec, weights.durationSlackSec) *
+      weights.durationChange +
     getArticulationCost(hand, stroke, weights);
-  if (stroke.noteCount !== previous.noteCount) cost += weights.sizeChange;
+  if (stroke.noteCount !== previous.noteCount) {
+    const isAlternating = earlierStroke !== null && stroke.noteCount === earlierStroke.noteCount;
+    cost +=
+      (isAlternating ? weights.sizeReturn : weights.sizeChange) +
+      weights.sizeChangeSpeed / (intervalSec + MIN_MOVE_SEC);
+  }
   if (earlierStroke === null) return cost;
 
   // Alberti and stride basses alternate, so the stroke before the last one also predicts this one.
@@ -85,7 +92,7 @@ export function getMotionCost(hand, stroke, leapWeight, weights) {
   cost += (returnSize < leapSize ? returnSize : leapSize) * weights.returnLeap;
   const earlierIntervalSec = previous.onsetSec - earlierStroke.onsetSec;
   if (intervalSec > MAX_RHYTHM_SEC || earlierIntervalSec > MAX_RHYTHM_SEC) return cost;
-  return cost + getMismatch(intervalSec, earlierIntervalSec) * weights.rhythmChange;
+  return cost + getMismatch(intervalSec, earlierIntervalSec, 0) * weights.rhythmChange;
 }
 
 /** The cost of the two hands' latest strokes being close together or crossed. */

@@ -10,9 +10,11 @@ const MIN_HELD_SEC = 0.08;
 const IMPOSSIBLE_COST = 50;
 const FORBIDDEN_COST = 1000;
 
-/** Returns 0 for equal values, rising towards 1 as they differ. Both are positive. */
-export function getMismatch(value, otherValue) {
-  return (value > otherValue ? value - otherValue : otherValue - value) / (value + otherValue);
+/** Returns 0 for equal values, rising towards 1 as they differ. `slack` mutes small values. */
+export function getMismatch(value, otherValue, slack) {
+  return (
+    (value > otherValue ? value - otherValue : otherValue - value) / (value + otherValue + slack)
+  );
 }
 
 /** Groups notes that are struck together. Returns `{onsetSec, notes, indexes}`, low to high. */
@@ -91,14 +93,17 @@ function getChordCost(notes, start, end, chordNoteWeight, weights) {
   if (count > 5) cost += (count - 5) * IMPOSSIBLE_COST;
   if (span === 12) cost -= weights.octaveBonus;
   if (span > 9) cost += (span - 9) * weights.beyondSixth;
-  if (span > 12) cost += (span - 12) * weights.beyondOctave;
+  if (span > 12) cost += weights.ninth + (span - 12) * weights.beyondOctave;
   for (let index = start + 1; index < end; index++) {
     const note = notes[index];
     const below = notes[index - 1];
     const gap = note.pitch - below.pitch;
-    if (gap > 5) cost += (gap - 5) * weights.innerGap;
-    cost += getMismatch(note.durationSec, below.durationSec) * weights.mixedDurations;
-    if (note.velocity) cost += getMismatch(note.velocity, below.velocity) * weights.mixedVelocities;
+    if (gap > 5) cost += (gap - 5) * (count > 2 ? weights.innerGap : weights.dyadGap);
+    cost +=
+      getMismatch(note.durationSec, below.durationSec, weights.durationSlackSec) *
+      weights.mixedDurations;
+    if (note.velocity)
+      cost += getMismatch(note.velocity, below.velocity, 0) * weights.mixedVelocities;
   }
   return cost;
 }
@@ -111,7 +116,8 @@ function getBoundaryCost(notes, split, weights) {
   const gap = above.pitch - below.pitch;
   return (
     (gap < 7 ? (7 - gap) * weights.narrowBoundary : 0) +
-    (getMismatch(below.durationSec, above.durationSec) < 0.1 ? weights.equalDurationBoundary : 0)
+    (gap < 3 ? weights.secondAtBoundary : 0) +
+    (getMismatch(below.durationSec, above.durationSec, 0) < 0.1 ? weights.equalDurationBoundary : 0)
   );
 }
 

@@ -28,7 +28,8 @@ export function getBarPositions(barTable, barIndex) {
   const isPickup = isPickupBar(barTable, barIndex);
   const downbeat = isPickup ? endBeat - fullBeats : startBeat;
   const secondaryBeat = downbeat + Math.ceil(fullBeats / pulseBeats / 2) * pulseBeats;
-  return { startBeat, endBeat, downbeat, secondaryBeat, pulseBeats, isPickup };
+  const subdivisionBeats = pulseBeats / (isCompoundMeter(timeSig) ? 3 : 2);
+  return { startBeat, endBeat, downbeat, secondaryBeat, pulseBeats, subdivisionBeats, isPickup };
 }
 
 export function isOnGrid(beat, originBeat, gridBeats) {

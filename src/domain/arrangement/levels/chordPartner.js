@@ -1,6 +1,6 @@
 // How well a second note stands for a whole chord, by its distance in semitones from the kept
 // note: thirds and sixths name the harmony, and seconds sound like mistakes on their own.
-const RANK_BY_SEMITONES = [0, 1, 2, 9, 9, 5, 6, 7, 8, 8, 4, 1, 3];
+const RANK_BY_SEMITONES = [0, 0, 0, 9, 9, 5, 6, 7, 8, 8, 4, 0, 3];
 const MIN_OCTAVE_SEC = 0.7;
 // Below this pitch a third is muddy.
 const LOW_INTERVAL_LIMIT_PITCH = 45;
@@ -9,7 +9,7 @@ function rankPartner(note, keptNote) {
   const semitones = Math.abs(note.pitch - keptNote.pitch);
   if (semitones > 12 || (semitones === 12 && keptNote.durationSec < MIN_OCTAVE_SEC)) return 0;
   const isMuddy = semitones < 7 && Math.min(note.pitch, keptNote.pitch) < LOW_INTERVAL_LIMIT_PITCH;
-  return isMuddy ? 1 : RANK_BY_SEMITONES[semitones];
+  return isMuddy ? Math.min(1, RANK_BY_SEMITONES[semitones]) : RANK_BY_SEMITONES[semitones];
 }
 
 /**

@@ -10,7 +10,8 @@ import { findRoot, measurePitchClasses } from './harmony';
 const BARS_PER_STEP = 64;
 const LOWEST_ROOT_PITCH = 36; // C2
 const HIGHEST_ROOT_PITCH = 60; // C4
-const HOME_ROOT_PITCH = 48.5; // Between C3 and C♯3
+const HOME_ROOT_PITCH = 50; // D3
+const SOURCE_BASS_WEIGHT = 0.7;
 const MELODY_CLEARANCE_SEMITONES = 3;
 const MAX_CLASH_SHARE = 0.2;
 
@@ -18,11 +19,14 @@ function findLowestNote(notes) {
   return notes.reduce((lowest, note) => (note.pitch < lowest.pitch ? note : lowest));
 }
 
-/** Chooses the octave of a root: below the melody, near the previous root and near C3. */
-function chooseRootPitch(pitchClass, previousPitch, lowestMelodyPitch) {
+/** Chooses the octave of a root: below the melody, and near the previous root, the piece's own bass
+ * and the middle of the bass staff. */
+function chooseRootPitch(pitchClass, { previousPitch, bassPitch, lowestMelodyPitch }) {
   let bestPitch = LOWEST_ROOT_PITCH + pitchClass;
   const getDistance = (pitch) =>
-    Math.abs(pitch - previousPitch) + 1.5 * Math.abs(pitch - HOME_ROOT_PITCH);
+    Math.abs(pitch - previousPitch) +
+    Math.abs(pitch - HOME_ROOT_PITCH) +
+    SOURCE_BASS_WEIGHT * Math.abs(pitch - bassPitch);
   const highestPitch = Math.min(HIGHEST_ROOT_PITCH, lowestMelodyPitch - MELODY_CLEARANCE_SEMITONES);
   for (let pitch = bestPitch + 12; pitch <= highestPitch; pitch += 12) {
     if (getDistance(pitch) < getDistance(bestPitch)) bestPitch = pitch;
@@ -105,7 +109,7 @@ export function* buildRoots({ notes, melody, leftBars, barTable }) {
     const lowestMelodyPitch = melodyNotes.length > 0 ? findLowestNote(melodyNotes).pitch : Infinity;
     previousPitch = isKept
       ? bassNote.pitch
-      : chooseRootPitch(root, previousPitch, lowestMelodyPitch);
+      : chooseRootPitch(root, { previousPitch, bassPitch: bassNote.pitch, lowestMelodyPitch });
     return createRootNote({
       bassNote,
       spellingNote: soundingNotes.find((note) => note.pitch % 12 === root),

@@ -1,15 +1,14 @@
 import { BEAT_EPSILON } from '../../music/meter';
 import { compareNotes, roundBeats } from '../../music/notes';
-import { getEndBeat, groupByBar, groupByOnset } from '../onsetGroups';
-import { changeNote, moveToHand, resizeNote } from '../workingNotes';
+import { getEndBeat, groupByOnset } from '../onsetGroups';
+import { changeNote, resizeNote } from '../workingNotes';
 import { collapseTrills } from './collapseTrills';
+import { findHandoverNotes } from './handoverNotes';
 
 // The share of a lower note that a held note must cover. A shorter overlap is legato.
 const MIN_COVERED_SHARE = 0.7;
 // How far above the covered notes of a bar the same accompaniment figure may reach.
 const FIGURE_RANGE_SEMITONES = 2;
-const MAX_HANDOVER_SEMITONES = 2;
-const MIN_HANDOVER_PITCH = 60;
 
 function getTopNote(chord) {
   return chord[chord.length - 1];
@@ -20,7 +19,7 @@ function isSameDuration(note, otherNote) {
 }
 
 /** Ends each note of a line where the next one starts, if it is longer. */
-function removeOverlaps(line) {
+export function removeOverlaps(line) {
   return line.map((note, index) => {
     const nextNote = line[index + 1];
     if (!nextNote || getEndBeat(note) <= nextNote.startBeat + BEAT_EPSILON) return note;
@@ -28,81 +27,71 @@ function removeOverlaps(line) {
   });
 }
 
-/** Splits the top notes into those that sound under a held higher note and the rest. */
-function splitByCover(topNotes) {
+function isUnder(note, heldNote) {
+  return (
+    heldNote.pitch > note.pitch &&
+    getEndBeat(heldNote) - note.startBeat >=
+      MIN_COVERED_SHARE * Math.min(note.durationBeats, heldNote.durationBeats)
+  );
+}
+
+/** True if the chord at `index` accompanies the held top note of the chord at `heldIndex`. */
+function isCovered(chords, index, heldIndex) {
+  const note = getTopNote(chords[index]);
+  const heldNote = getTopNote(chords[heldIndex]);
+  if (!isUnder(note, heldNote)) return false;
+  // In a line of single notes, one overlapped note is a player's legato, not a second voice.
+  return (
+    note.voice !== heldNote.voice ||
+    chords[heldIndex].length + chords[index].length > 2 ||
+    index > heldIndex + 1 ||
+    (index + 1 < chords.length && isUnder(getTopNote(chords[index + 1]), heldNote))
+  );
+}
+
+/** Splits the top notes into the exposed ones and, by bar, the `{note, heldNote}` covered ones. */
+function splitByCover(chords, barCount) {
   const exposedNotes = [];
-  const coveredNotes = [];
-  const coveringNotes = new Set();
-  let heldNote = null;
-  for (const note of topNotes) {
-    const isCovered =
-      heldNote !== null &&
-      heldNote.pitch > note.pitch &&
-      getEndBeat(heldNote) - note.startBeat >=
-        MIN_COVERED_SHARE * Math.min(note.durationBeats, heldNote.durationBeats);
-    if (isCovered) {
-      coveredNotes.push(note);
-      coveringNotes.add(heldNote);
+  const coversByBar = Array.from({ length: barCount }, () => []);
+  let heldIndex = 0;
+  chords.forEach((chord, index) => {
+    const note = getTopNote(chord);
+    if (index > 0 && isCovered(chords, index, heldIndex)) {
+      coversByBar[note.bar - 1].push({ note, heldNote: getTopNote(chords[heldIndex]) });
     } else {
       exposedNotes.push(note);
-      heldNote = note;
+      heldIndex = index;
     }
-  }
-  return { exposedNotes, coveredNotes, coveringNotes };
+  });
+  return { exposedNotes, coversByBar };
 }
 
-/** True if `note`, heard while the melody rests, repeats the figure of the bar's covered notes. */
-function continuesFigure(note, figureNotes, melodyNotes) {
-  const matches = figureNotes.filter(
-    (figureNote) => figureNote.voice === note.voice && isSameDuration(figureNote, note)
+/** True if `note`, heard while the melody rests, repeats the figure of its bar's covered notes. */
+function continuesFigure(note, covers) {
+  const matches = covers.filter(
+    (cover) => cover.note.voice === note.voice && isSameDuration(cover.note, note)
   );
   if (matches.length === 0) return false;
-  const hasOwnVoice =
-    note.voice !== undefined && melodyNotes.every(({ voice }) => voice !== note.voice);
-  if (hasOwnVoice) return true;
+  if (note.voice !== undefined && covers.every(({ heldNote }) => heldNote.voice !== note.voice)) {
+    return true;
+  }
   return (
     matches.length > 1 &&
-    melodyNotes.every(({ pitch }) => pitch > note.pitch + FIGURE_RANGE_SEMITONES) &&
-    matches.some(({ pitch }) => note.pitch <= pitch + FIGURE_RANGE_SEMITONES)
+    covers.every(({ heldNote }) => heldNote.pitch > note.pitch + FIGURE_RANGE_SEMITONES) &&
+    matches.some((cover) => note.pitch <= cover.note.pitch + FIGURE_RANGE_SEMITONES)
   );
 }
 
-function dropAccompaniment(topNotes, barCount) {
-  const { exposedNotes, coveredNotes, coveringNotes } = splitByCover(topNotes);
-  if (coveredNotes.length === 0) return exposedNotes;
-  const coveredBars = groupByBar(coveredNotes, barCount);
-  const coveringBars = groupByBar([...coveringNotes], barCount);
-  return exposedNotes.filter(
-    (note) =>
-      coveringNotes.has(note) ||
-      coveredBars[note.bar - 1].length === 0 ||
-      !continuesFigure(note, coveredBars[note.bar - 1], coveringBars[note.bar - 1])
-  );
+function dropAccompaniment(chords, barCount) {
+  const { exposedNotes, coversByBar } = splitByCover(chords, barCount);
+  return exposedNotes.filter((note) => !continuesFigure(note, coversByBar[note.bar - 1]));
 }
 
-/** Returns the left-hand notes that carry on the melody, in its register, while it rests. */
-function findHandoverNotes(melody, leftChords) {
-  const handoverNotes = [];
-  let nextIndex = 0;
-  let previousNote = null;
-  for (const chord of leftChords) {
-    const note = chord[0];
-    while (
-      nextIndex < melody.length &&
-      melody[nextIndex].startBeat < getEndBeat(note) - BEAT_EPSILON
-    ) {
-      previousNote = melody[nextIndex++];
-    }
-    if (previousNote === null || chord.length > 1 || note.pitch < MIN_HANDOVER_PITCH) continue;
-    const followsMelody =
-      Math.abs(getEndBeat(previousNote) - note.startBeat) < BEAT_EPSILON &&
-      isSameDuration(previousNote, note) &&
-      Math.abs(previousNote.pitch - note.pitch) <= MAX_HANDOVER_SEMITONES;
-    if (!followsMelody) continue;
-    handoverNotes.push(moveToHand(note, 'R'));
-    previousNote = note;
-  }
-  return handoverNotes;
+/** Returns the right hand's notes. In a bar where a band's melody part plays, only that part's. */
+function getMelodyCandidates(notes) {
+  const rightNotes = notes.filter((note) => note.hand === 'R');
+  const ledBars = new Set(rightNotes.filter((note) => note.isInMelodyPart).map((note) => note.bar));
+  return rightNotes.filter((note) => note.isInMelodyPart || !ledBars.has(note.bar));
 }
 
 /** Returns the top note of each chord, as a line without overlaps. */
@@ -115,8 +104,8 @@ export function findTopLine(chords) {
  * that shares the hand, and with written-out trills reduced to their main note.
  */
 export function* findMelody(notes, barCount) {
-  const rightChords = groupByOnset(notes.filter((note) => note.hand === 'R'));
-  const rightLine = dropAccompaniment(rightChords.map(getTopNote), barCount);
+  const rightChords = groupByOnset(getMelodyCandidates(notes));
+  const rightLine = dropAccompaniment(rightChords, barCount);
   yield 0.5;
   const leftChords = groupByOnset(notes.filter((note) => note.hand === 'L'));
   const line = rightLine.concat(findHandoverNotes(rightLine, leftChords)).sort(compareNotes);

@@ -36,6 +36,9 @@ export function measurePitchClasses(notes, startBeat, endBeat) {
 
 /** Returns the pitch class of the root of the chord that best explains `shares`. A root sounds. */
 export function findRoot(shares, bassPitchClass) {
+  // A square root lets a chord tone count for being there more than for being doubled or held.
+  const strengths = shares.map(Math.sqrt);
+  const totalStrength = strengths.reduce((sum, strength) => sum + strength);
   let bestRoot = bassPitchClass;
   let bestFit = -Infinity;
   for (let root = 0; root < 12; root++) {
@@ -43,8 +46,8 @@ export function findRoot(shares, bassPitchClass) {
     for (const { intervals, bias } of CHORD_TYPES) {
       let fit = bias + (root === bassPitchClass ? ROOT_IN_BASS_BONUS : 0);
       for (let index = 0; index < intervals.length; index++) {
-        const share = shares[(root + intervals[index]) % 12];
-        fit += share > 0 ? share : -MISSING_TONE_COST;
+        const strength = strengths[(root + intervals[index]) % 12];
+        fit += strength > 0 ? strength / totalStrength : -MISSING_TONE_COST;
       }
       if (fit > bestFit) {
         bestFit = fit;

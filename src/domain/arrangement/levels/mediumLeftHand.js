@@ -1,5 +1,6 @@
 import { BEAT_EPSILON } from '../../music/meter';
 import { roundBeats } from '../../music/notes';
+import { scaleProgress } from '../../steps';
 import { mapInSteps } from '../mapInSteps';
 import { getEndBeat, groupByOnset } from '../onsetGroups';
 import { changeNote } from '../workingNotes';
@@ -14,8 +15,10 @@ import { choosePartner } from './chordPartner';
 export const BASS_DETAILS = ['bass', 'pulses', 'strongPulses'];
 
 const BARS_PER_STEP = 128;
+const CHORDS_PER_STEP = 1000;
 const MAX_STEP_SEMITONES = 2;
 const MIN_FIGURE_NOTE_COUNT = 3;
+const LOWEST_INNER_VOICE_PITCH = 45; // A2
 const LOWEST_DOUBLED_BASS_PITCH = 36; // C2
 
 function isSameChord(chord, otherChord) {
@@ -29,7 +32,7 @@ function isSameChord(chord, otherChord) {
 function isBrokenChordNote(chords, index, bassIndex, pulseBeats) {
   const note = chords[index][0];
   const bassNote = chords[bassIndex][0];
-  if (note.pitch <= bassNote.pitch) return false;
+  if (note.pitch <= bassNote.pitch || note.pitch < LOWEST_INNER_VOICE_PITCH) return false;
   if (getEndBeat(bassNote) > note.startBeat + note.durationBeats / 2) return true;
   if (note.durationBeats > pulseBeats + BEAT_EPSILON) return false;
   const previousPitch = chords[index - 1][0].pitch;
@@ -39,23 +42,34 @@ function isBrokenChordNote(chords, index, bassIndex, pulseBeats) {
     note.pitch < previousPitch &&
     note.pitch < nextPitch;
   if (startsFigure) return false;
+  const isAlberti = previousPitch === nextPitch && note.pitch - bassNote.pitch > MAX_STEP_SEMITONES;
+  if (isAlberti) return true;
   const isStep = (pitch) =>
     pitch !== note.pitch && Math.abs(note.pitch - pitch) <= MAX_STEP_SEMITONES;
   return !isStep(previousPitch) && !isStep(nextPitch);
 }
 
 /** Returns the chords of one bar that Medium keeps, each with the beat until which it sounds. */
-function selectChords(chords, { downbeat, secondaryBeat, pulseBeats }, bassDetail) {
+function selectChords(
+  chords,
+  { downbeat, secondaryBeat, pulseBeats, subdivisionBeats },
+  bassDetail
+) {
   function isKept(index, keptIndex) {
     const chord = chords[index];
     const { startBeat, durationBeats } = chord[0];
     if (bassDetail === 'strongPulses') return Math.abs(startBeat - secondaryBeat) < BEAT_EPSILON;
     const isOnPulse = isOnGrid(startBeat, downbeat, pulseBeats);
+    const beatsToNextPulse = pulseBeats - ((startBeat - downbeat) % pulseBeats);
+    const isSyncopated = !isOnPulse && durationBeats > beatsToNextPulse + BEAT_EPSILON;
     if (chord.length > 1) {
       const isNewChord = !isSameChord(chord, chords[index - 1]);
-      return isOnPulse || (isNewChord && isOnGrid(startBeat, downbeat, pulseBeats / 2));
+      return (
+        isOnPulse ||
+        (isNewChord && (isSyncopated || isOnGrid(startBeat, downbeat, subdivisionBeats)))
+      );
     }
-    const isSyncopated = durationBeats > pulseBeats - BEAT_EPSILON;
+
     if (!isOnPulse && !isSyncopated) return false;
     return bassDetail === 'pulses' || !isBrokenChordNote(chords, index, keptIndex, pulseBeats);
   }
@@ -88,18 +102,26 @@ function reduceChord(chord, durationBeats) {
   return [isTooLow ? changeNote(upperOctave, changes) : bassNote];
 }
 
-/** Returns Medium's left hand as one voice of single notes and two-note chords. */
-export function* reduceLeftHand(leftBars, barTable, bassDetail) {
-  const selectionsByBar = yield* mapInSteps(
-    leftBars,
-    (notes, barIndex) =>
-      selectChords(groupByOnset(notes), getBarPositions(barTable, barIndex), bassDetail),
-    BARS_PER_STEP
-  );
-  const selections = selectionsByBar.flat();
-  const chords = yield* mapInSteps(selections, ({ chord, endBeat }, index) => {
-    const nextStartBeat = selections[index + 1]?.chord[0].startBeat ?? Infinity;
+/** Returns Medium's left hand as one voice of single notes and two-note chords. A tune stays whole. */
+export function* reduceLeftHand({ leftBars, barTable, tuneFlags }, bassDetail) {
+  function selectBar(notes, barIndex) {
+    const chords = groupByOnset(notes);
+    if (tuneFlags[barIndex])
+      return chords.map((chord) => ({ chord, endBeat: getEndBeat(chord[0]) }));
+    return selectChords(chords, getBarPositions(barTable, barIndex), bassDetail);
+  }
+
+  function reduceSelection({ chord, endBeat }, nextSelection) {
+    const nextStartBeat = nextSelection?.chord[0].startBeat ?? Infinity;
     return reduceChord(chord, roundBeats(Math.min(endBeat, nextStartBeat) - chord[0].startBeat));
-  });
-  return chords.flat();
+  }
+
+  const selectionSteps = mapInSteps(leftBars, selectBar, BARS_PER_STEP);
+  const selections = (yield* scaleProgress(selectionSteps, 0, 0.5)).flat();
+  const reductionSteps = mapInSteps(
+    selections,
+    (selection, index) => reduceSelection(selection, selections[index + 1]),
+    CHORDS_PER_STEP
+  );
+  return (yield* scaleProgress(reductionSteps, 0.5, 1)).flat();
 }
