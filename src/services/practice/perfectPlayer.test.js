@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createTestSession } from '../../../dev/testing/createTestSession';
 import { buildTestLesson } from '../../../dev/testing/practiceFixtures';
 import { getBarBeats } from '../../domain/music/meter';

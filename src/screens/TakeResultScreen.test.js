@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { openPractice, playKey } from '../../dev/testing/practiceDriver';
+import { press } from '../../dev/testing/renderApp';
+import { createMelodyFile } from '../../e2e/fixtures/songFiles';
+
+const PITCHES = [60, 64, 67, 72, 71, 67, 62, 60];
+
+async function playMelody(beforeEnd) {
+  const app = await openPractice(createMelodyFile(PITCHES));
+  for (const pitch of PITCHES) await playKey(pitch);
+  beforeEnd?.(app);
+  await app.advanceClock(1000);
+  await screen.findByLabelText('Accuracy 100%');
+  return app;
+}
+
+test('a good take in wait mode leads to playing in time', async () => {
+  await playMelody();
+  expect(screen.getByText('Play in time, with wait mode off')).toBeOnTheScreen();
+  await press('Try it');
+  expect(await screen.findByRole('switch', { name: 'Wait mode' })).not.toBeChecked();
+});
+
+test('a tap on a bar loops it', async () => {
+  await playMelody();
+  await press('Loop bar 2, 100%');
+  expect(await screen.findByLabelText('Loop: bar 2')).toBeOnTheScreen();
+});
+
+test('Done returns to the song, which shows its bars across takes', async () => {
+  await playMelody();
+  await press('Done');
+  await press(/^Pro/, 'radio');
+  expect(await screen.findByText('Your bars')).toBeOnTheScreen();
+});
+
+test('a take that could not be saved is shown, and can be saved again', async () => {
+  const { services, songId } = await playMelody(({ adapters }) =>
+    jest.spyOn(adapters.keyValueStore, 'multiSet').mockRejectedValue(new Error('Disk is full'))
+  );
+  expect(screen.getByText(/couldn’t save this take/)).toBeOnTheScreen();
+  jest.restoreAllMocks();
+  await press('Try again');
+  expect(await services.takes.listTakes(songId)).toHaveLength(1);
+});
