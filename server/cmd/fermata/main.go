@@ -9,6 +9,8 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/redis/go-redis/v9"
+
 	"fermata/server/internal/config"
 	"fermata/server/internal/store"
 )
@@ -56,10 +58,18 @@ func runCommand(run command, args []string) error {
 	} else {
 		slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, options)))
 	}
+	redis.SetLogger(redisLogger{})
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	return run(ctx, args)
+}
+
+// redisLogger sends the messages of go-redis to slog.
+type redisLogger struct{}
+
+func (redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	slog.WarnContext(ctx, fmt.Sprintf(format, args...))
 }
 
 func runMigrate(ctx context.Context, _ []string) error {

@@ -88,6 +88,13 @@ func TestAnotherAccountsFileIsNotFoundByEveryOperation(t *testing.T) {
 	assert.Equal(t, "Prelude", owner.ListFiles()[0].Title)
 }
 
+func TestMalformedFileIDsAreNotFound(t *testing.T) {
+	client := testenv.New(t).NewGuest()
+	for _, fileID := range []string{"0", "%ff", "%00", "%F0%9F%8E%B9", strings.Repeat("a", 1000)} {
+		client.Send(http.MethodGet, "/files/"+fileID+"/status", nil).ExpectError(http.StatusNotFound, openapi.ErrorCodeNotFound)
+	}
+}
+
 func TestRenameStoresTextUnchanged(t *testing.T) {
 	client := testenv.New(t).NewGuest()
 	fileID := client.UploadFile("recording")

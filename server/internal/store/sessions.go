@@ -23,7 +23,7 @@ type Rotation struct {
 	ExpiresAt     time.Time
 }
 
-const matchesRefreshToken = "id = ? AND ? IN (token_hash, previous_token_hash)"
+const matchesEitherHash = "id = ? AND ? IN (token_hash, previous_token_hash)"
 
 // GetSessionAccountID returns the account that owns a session.
 func (s *Store) GetSessionAccountID(ctx context.Context, sessionID string) (accountID string, err error) {
@@ -36,7 +36,7 @@ func (s *Store) GetSessionAccountID(ctx context.Context, sessionID string) (acco
 func (s *Store) RotateSession(ctx context.Context, rotation Rotation) (account Account, err error) {
 	db := s.db.WithContext(ctx)
 	err = requireRow(db.Model(&Session{}).
-		Where(matchesRefreshToken, rotation.SessionID, rotation.PresentedHash).
+		Where(matchesEitherHash, rotation.SessionID, rotation.PresentedHash).
 		Where("expires_at > ?", rotation.Now).
 		Updates(Session{TokenHash: rotation.NextHash, PreviousTokenHash: rotation.PresentedHash, ExpiresAt: rotation.ExpiresAt}))
 	if err == nil {
@@ -47,5 +47,5 @@ func (s *Store) RotateSession(ctx context.Context, rotation Rotation) (account A
 
 // DeleteSession deletes the session if tokenHash is its current or previous token.
 func (s *Store) DeleteSession(ctx context.Context, sessionID string, tokenHash []byte) error {
-	return s.db.WithContext(ctx).Delete(&Session{}, matchesRefreshToken, sessionID, tokenHash).Error
+	return s.db.WithContext(ctx).Delete(&Session{}, matchesEitherHash, sessionID, tokenHash).Error
 }

@@ -4,7 +4,6 @@ package testenv
 
 import (
 	"context"
-	"crypto/rand"
 	"log/slog"
 	"net/http/httptest"
 	"os"
@@ -47,23 +46,18 @@ type Env struct {
 func New(t *testing.T, variables ...string) *Env {
 	t.Helper()
 	t.Parallel()
-	env := &Env{t: t, MySQL: createDatabase(t), KeySpace: createKeySpace(t), Inbox: startInbox(t)}
-	env.Variables = slices.Concat([]string{
-		"MYSQL_DSN=" + env.MySQL.dsn,
+	data, database, keySpace := startProxiedSandbox(t)
+	env := &Env{t: t, MySQL: database, KeySpace: keySpace, Inbox: startInbox(t)}
+	env.Variables = slices.Concat(data.GetVariables(), []string{
 		"MYSQL_MAX_CONNECTIONS=4",
-		"REDIS_URL=" + env.KeySpace.url,
-		"REDIS_KEY_PREFIX=" + env.KeySpace.prefix,
 		"STORAGE_DIRECTORY=" + t.TempDir(),
-		"SIGNING_KEY=" + rand.Text() + rand.Text(),
 		"SMTP_ADDRESS=" + env.Inbox.address,
-		"SMTP_SECURITY=none",
-		"MAIL_FROM=Fermata <fermata@example.com>",
 		"WORKER_LEASE_DURATION=2s",
 	}, variables)
 
 	configuration, err := config.Load[config.API](env.Variables)
 	require.NoError(t, err)
-	_, err = store.Migrate(t.Context(), env.MySQL.dsn)
+	_, err = store.Migrate(t.Context(), configuration.Backends.MySQL.DSN)
 	require.NoError(t, err)
 	env.Backends, err = backends.Open(t.Context(), configuration.Backends)
 	require.NoError(t, err)

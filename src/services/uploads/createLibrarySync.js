@@ -47,7 +47,9 @@ export function createLibrarySync({ api, session, retrier, songs, records, toast
       remoteFileId,
       createdAt: new Date(file.createdAt).toISOString(),
     });
-    await songs.completeSong(song.id, conversion);
+    await songs
+      .completeSong(song.id, conversion)
+      .catch(() => songs.updateSong(song.id, { status: 'failed', errorCode: 'not_saved' }));
   }
 
   async function syncFile(file, confirmedDeletions) {
