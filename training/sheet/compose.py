@@ -10,15 +10,15 @@ WORDS = ["dolce", "cresc.", "dim.", "rit.", "a tempo", "legato", "poco a poco", 
 WORDS += ["D.C. al Coda", "sotto voce", "Andante.", "love", "good", "be", "the", "O", "do", "Bb7"]
 WORDS += ["C", "Am", "F#m", "G7", "Eb", "con Ped.", "L.H.", "12", "38", "- - -", "espress."]
 DYNAMICS = ["p", "pp", "f", "ff", "mf", "mp", "sf", "fz", "fp", "sfz"]
-ARTICULATIONS = ["stacc"] * 5 + ["acc", "acc", "ten", "marc", "stacciss", "ten stacc"]
+ARTICULATIONS = ["stacc"] * 5 + ["acc", "acc", "acc", "acc", "ten", "marc", "stacciss", "ten stacc"]
 ACCIDENTALS = ["s"] * 6 + ["f"] * 6 + ["n"] * 6 + ["x", "ff"]
 
 # Rhythms by their length in eighth notes. A dot follows its note value; "/" marks a tuplet.
 RHYTHMS = {
     1: ["8", "8", "16 16", "16. 32", "32 32 32 32", "16 32 32", "16 16 16/3:2", "32 64 64 16"],
     2: ["4"] * 7
-    + ["8 8"] * 5
-    + ["16 16 16 16"] * 3
+    + ["8 8"] * 6
+    + ["16 16 16 16"] * 5
     + ["8. 16", "8. 16", "16 8.", "8 16 16", "16 16 8", "16 8 16", "8.. 32", "8 8 8/3:2"]
     + ["8 8 8/3:2", "4 8/3:2", "16 16 16 16 16 16/6:4", "16 16 16 16 16/5:4", "8. 32 32"]
     + ["32 32 32 32 32 32 32 32", "16 16 16 16 16 16 16/7:4", "8 16 64 64 64 64"],
@@ -39,6 +39,8 @@ class Line:
     high: int
     position: int
     previous: dict[int, str] = field(default_factory=dict)
+    # Long notes are tied more often than short ones.
+    tie_factor: float = 1
 
 
 class Composer:
@@ -50,10 +52,10 @@ class Composer:
         self.chord_rate = rng.choice([0.05, 0.2, 0.4, 0.8])
         self.accidental_rate = rng.choice([0.05, 0.15, 0.3])
         self.rest_rate = rng.choice([0.05, 0.12, 0.25])
-        self.tie_rate = rng.choice([0.05, 0.12, 0.25])
+        self.tie_rate = rng.choice([0.08, 0.2, 0.35])
         self.two_voice_rate = rng.choice([0.05, 0.3, 0.7])
         self.marking_rate = rng.choice([0.3, 1, 2])
-        self.long_note_bias = rng.choice([0.5, 1, 1, 4])
+        self.long_note_bias = rng.choice([0.7, 1.5, 3, 6])
         self.short_stem_rate = rng.choice([0.05, 0.2, 0.9])
         self.meter = (4, 4)
         self.controls: list[str] = []
@@ -111,8 +113,8 @@ class Composer:
                 layers = ["<mRest/>"]
                 line.previous = {}
             elif self.is_drawn(self.two_voice_rate):
-                line.low, line.high = 1, 14
-                layers = [self.write_voice(line), self.write_voice(Line(staff, -7, 7, 2))]
+                line.low, line.high = 1, 16
+                layers = [self.write_voice(line), self.write_voice(Line(staff, -7, 9, 2))]
             else:
                 line.low, line.high = -7, 15
                 layers = [self.write_voice(line)]
@@ -167,6 +169,8 @@ class Composer:
         rest_rate = self.rest_rate * (0.4 if is_beamed else 1.6)
         content = "".join(self.write_event(line, value, rest_rate) for value in values)
         if is_beamed and content.count("<rest") < len(values) - 1:
+            if "<chord" not in content and self.is_drawn(0.07):
+                content = self.cross_staves(content, line)
             content = f"<beam>{content}</beam>"
         if ratio:
             count, base = ratio.split(":")
@@ -177,17 +181,26 @@ class Composer:
             )
         return content
 
+    def cross_staves(self, content: str, line: Line) -> str:
+        """Move the first notes of a beamed group to the other staff."""
+        line.previous = {}
+        count = self.rng.randint(1, content.count("<note") - 1)
+        return content.replace("<note", f'<note staff="{3 - line.staff}"', count)
+
     def write_event(self, line: Line, value: str, rest_rate: float) -> str:
         """Return a rest, note or chord, which may be tied to the previous one."""
         attributes = f'dur="{value.rstrip(".")}" dots="{value.count(".")}"'
         if self.is_drawn(rest_rate):
             line.previous = {}
             return f"<rest {attributes}/>"
-        is_tied = bool(line.previous) and self.is_drawn(self.tie_rate)
-        is_repeated = is_tied or (bool(line.previous) and self.is_drawn(0.1))
+        is_tied = bool(line.previous) and self.is_drawn(self.tie_rate * line.tie_factor)
+        is_repeated = is_tied or (bool(line.previous) and self.is_drawn(0.2))
+        line.tie_factor = {"1": 3, "2": 3, "4": 2, "8": 0.7}.get(value.rstrip("."), 0.25)
         positions = list(line.previous) if is_repeated else self.choose_positions(line)
-        if self.is_drawn(0.15 * self.marking_rate):
-            attributes += f' artic="{self.rng.choice(ARTICULATIONS)}"'
+        child = ""
+        if self.is_drawn(0.18 * self.marking_rate):
+            side = self.rng.choice(["", "", ' place="above"', ' place="below"'])
+            child = f'<artic artic="{self.rng.choice(ARTICULATIONS)}"{side}/>'
         if self.is_drawn(self.short_stem_rate):
             attributes += f' stem.len="{self.rng.uniform(4.8, 7):.1f}"'
         notes, ids = [], {}
@@ -197,15 +210,20 @@ class Composer:
             own = attributes if len(positions) == 1 else ""
             if is_tied and self.is_drawn(0.85):
                 start = line.previous[position]
-                self.controls.append(f'<tie startid="#{start}" endid="#{ids[position]}"/>')
+                self.controls.append(
+                    f'<tie xml:id="{start}-{ids[position]}" startid="#{start}" '
+                    f'endid="#{ids[position]}"/>'
+                )
             else:
                 own += self.write_accidental()
-            notes.append(f'<note xml:id="{ids[position]}" loc="{position}" {own}/>')
+            notes.append(f'<note xml:id="{ids[position]}" loc="{position}" {own}>')
         line.previous = ids
         self.event_ids.append(ids[positions[0]])
         if len(notes) > 2 and self.is_drawn(0.04):
             self.controls.append(f'<arpeg plist="{" ".join(f"#{i}" for i in ids.values())}"/>')
-        return notes[0] if len(notes) == 1 else f"<chord {attributes}>{''.join(notes)}</chord>"
+        if len(notes) == 1:
+            return f"{notes[0]}{child}</note>"
+        return f"<chord {attributes}>{child}{'</note>'.join(notes)}</note></chord>"
 
     def choose_positions(self, line: Line) -> list[int]:
         """Move the line and return the staff positions of its next note or chord."""

@@ -19,8 +19,9 @@ OVERSAMPLED_SIZE = 224
 FINE_SIZE, COARSE_SIZE = CROP_SIZE // 2, CROP_SIZE // 4
 FINE_SIGMA, COARSE_SIGMA = 0.9, 0.9
 MASK_WIDTHS = {"stem": 0.3, "barLine": 0.3, "beam": 0.5, "octaveLine": 0.5, "voltaLine": 0.5}
+MASK_WIDTHS["arc"] = 0.35
 # Crops are centred near a labelled point; this share favours the rarer groups.
-GROUP_SHARES = np.array([0.35, 0.2, 0.1, 0.07, 0.28])
+GROUP_SHARES = np.array([0.38, 0.24, 0.09, 0.05, 0.2, 0.04])
 
 
 @dataclass

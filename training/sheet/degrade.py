@@ -33,6 +33,9 @@ def degrade_print(ink: Tensor, rng: np.random.Generator) -> Tensor:
     size = len(ink)
     ink = blur_image(ink, rng.uniform(0.4, 1.3), rng.uniform(0.4, 1.3))
     level = rng.uniform(0.25, 0.55) + create_noise(size, 8) * rng.uniform(0, 0.06)
+    if rng.random() < 0.35:  # Worn plates break thin lines.
+        level = level + (create_noise(size, 24) - 0.8).clamp_(0, 1) * rng.uniform(0.1, 0.35)
+    level = level.clamp(0.2, 0.8)
     roughness = create_noise(size, int(size / rng.uniform(1.5, 4))) * rng.uniform(0.02, 0.1)
     ink = torch.sigmoid((ink + roughness - level) * rng.uniform(10, 30))
     if rng.random() < 0.3:

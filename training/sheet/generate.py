@@ -10,11 +10,13 @@ from xml.etree import ElementTree
 import numpy as np
 
 from sheet.compose import Composer
+from sheet.distractors import add_distractors
 from sheet.fonts import load_music_fonts
-from sheet.render import UNITS_PER_SPACE, PageRenderer
+from sheet.render import PageRenderer
 from sheet.style import Style
+from sheet.svg import UNITS_PER_SPACE
 
-BAR_COUNT = 14
+BAR_COUNT = 10
 
 
 def choose_layout(rng: np.random.Generator) -> dict[str, object]:
@@ -26,10 +28,17 @@ def choose_layout(rng: np.random.Generator) -> dict[str, object]:
         "smuflTextFont": "none",
         "adjustPageHeight": True,
         "pageHeight": 6000,
-        "spacingLinear": rng.uniform(0.08, 0.3),
+        "spacingLinear": rng.uniform(0.12, 0.42),
         "spacingNonLinear": rng.uniform(0.4, 0.6),
         "spacingStaff": int(rng.integers(6, 13)),
         "spacingSystem": int(rng.integers(2, 8)),
+        "noJustification": bool(rng.random() < 0.3),
+        "measureMinWidth": 1,
+        "leftMarginNote": rng.uniform(0.2, 1),
+        "leftMarginChord": rng.uniform(0.2, 1),
+        "leftMarginAccid": rng.uniform(0.2, 1),
+        "rightMarginLeftBarLine": rng.uniform(0.2, 1.5),
+        "leftMarginRightBarLine": rng.uniform(0.3, 1.2),
         "beamMaxSlope": int(rng.integers(4, 20)),
         "graceFactor": rng.uniform(0.58, 0.76),
         "ledgerLineExtension": rng.uniform(0.3, 0.8),
@@ -67,6 +76,7 @@ def main() -> None:
             width, height = (int(n) / UNITS_PER_SPACE for n in page.attrib["viewBox"].split()[2:])
             renderer = PageRenderer(Style(fonts, str(options["font"]), rng), width, height)
             renderer.draw_element(page, (), 0)
+            add_distractors(renderer)
             points, segments = renderer.labels.build_arrays()
             surface = renderer.surface
             ink = np.asarray(surface.get_data()).reshape(surface.get_height(), -1)

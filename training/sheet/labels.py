@@ -7,9 +7,9 @@ from numpy.typing import NDArray
 
 from sheet.vocabulary import BEAM_COUNT_CLASSES, HEAD_FLAGS, HEAT_MAPS, MASKS
 
-POINT_GROUPS = (*HEAT_MAPS, "glyph")
+POINT_GROUPS = (*HEAT_MAPS, "glyph", "distractor")
 # One end of a slur often looks like one end of a tie, so its target is neither 0 nor 1.
-SLUR_END_TARGET = 0.3
+SLUR_END_TARGET = 0.4
 Points = NDArray[np.float64]
 
 
@@ -17,6 +17,7 @@ Points = NDArray[np.float64]
 class Head:
     """A note head. Heads of one chord share `event`."""
 
+    note_id: str
     x: float
     y: float
     kind: int
@@ -34,7 +35,9 @@ class PageLabels:
     heads: list[Head] = field(default_factory=list)
     stems: dict[int, Points] = field(default_factory=dict)
     flag_counts: dict[int, int] = field(default_factory=dict)
-    arcs: list[tuple[Points, Points, bool]] = field(default_factory=list)
+    slurs: list[Points] = field(default_factory=list)
+    # A note ID, and 0 if a tie starts there or 1 if one ends there.
+    tie_ends: set[tuple[str, int]] = field(default_factory=set)
 
     def add_point(
         self, group: str, x: float, y: float, kind: int = 0, flags: tuple[float, ...] = ()
@@ -46,6 +49,14 @@ class PageLabels:
     def add_segment(self, mask: str, ends: Points) -> None:
         """Label a line of a mask."""
         self.segments.append([MASKS.index(mask), *ends[0], *ends[1]])
+
+    def add_arc(self, controls: Points) -> None:
+        """Label a cubic Bezier curve."""
+        t = np.linspace(0, 1, 13)[:, None]
+        weights = np.hstack([(1 - t) ** 3, 3 * t * (1 - t) ** 2, 3 * t * t * (1 - t), t**3])
+        curve = weights @ controls
+        for index in range(len(curve) - 1):
+            self.add_segment("arc", curve[index : index + 2])
 
     def build_arrays(self) -> tuple[Points, Points]:
         """Derive the stem and head labels, and return the point and segment rows."""
@@ -66,7 +77,7 @@ class PageLabels:
             count = 0
             last_depth = -0.55
             for value in np.sort(depth[is_crossed & (depth > -0.5)]):
-                if 0.4 < value - last_depth < 1.0 or (count == 0 and value < 0.45):
+                if 0.4 < value - last_depth < 1.1 or (count == 0 and value < 0.45):
                     count, last_depth = count + 1, value
             count = min(self.flag_counts.get(event, count), BEAM_COUNT_CLASSES - 1)
             self.add_point("stemTip", x, tip_y + (0.3 if is_up else -0.3), count, (is_up,))
@@ -75,15 +86,15 @@ class PageLabels:
     def label_heads(self) -> None:
         """Label the heads, merging a head that two voices share."""
         centres = np.array([(head.x, head.y) for head in self.heads])
-        tie_targets = np.zeros((len(centres), 2))
-        for *ends, is_tie in self.arcs:
+        tie_targets = np.array(
+            [[(h.note_id, side) in self.tie_ends for side in (0, 1)] for h in self.heads], float
+        )
+        for ends in self.slurs:
             for side, end in enumerate(ends):
-                expected_x = end[0] + (0.6 * (2 * side - 1) if is_tie else 0)
-                distances = np.hypot((centres[:, 0] - expected_x) * 0.6, centres[:, 1] - end[1])
+                distances = np.hypot((centres[:, 0] - end[0]) * 0.6, centres[:, 1] - end[1])
                 index = distances.argmin()
                 if distances[index] < 1.3:
-                    target = 1 if is_tie else SLUR_END_TARGET
-                    tie_targets[index, side] = max(tie_targets[index, side], target)
+                    tie_targets[index, side] = max(tie_targets[index, side], SLUR_END_TARGET)
         flags = np.zeros((len(centres), len(HEAD_FLAGS)))
         for index, head in enumerate(self.heads):
             stem = self.stems.get(head.event)

@@ -1,33 +1,21 @@
 """Redraws a Verovio SVG page in a random style, and labels it from the SVG's class names."""
 
-import re
 from xml.etree.ElementTree import Element
 
 import cairo
 import numpy as np
 from numpy.typing import NDArray
 
+from sheet.beams import move_beams
 from sheet.fonts import get_bounds, trace_outline
 from sheet.labels import Head, PageLabels
 from sheet.style import Style
+from sheet.svg import PAGE_MARGIN, UNITS_PER_SPACE, parse_numbers, parse_points
 from sheet.vocabulary import ACCIDENTALS, COARSE_KINDS, FLAGS, HEADS, SMUFL_KINDS
 
 STORED_PIXELS_PER_SPACE = 16
-UNITS_PER_SPACE = 180
 GLYPH_SCALE = 0.72
-PAGE_MARGIN = 500
 TUPLET_ZERO = 0xE880
-NUMBER = re.compile(r"-?\d+\.?\d*")
-
-
-def parse_numbers(text: str) -> list[float]:
-    """Return the numbers in an SVG attribute."""
-    return [float(number) for number in NUMBER.findall(text)]
-
-
-def parse_points(text: str) -> NDArray[np.float64]:
-    """Return the coordinate pairs in an SVG attribute, in staff spaces."""
-    return (np.array(parse_numbers(text)).reshape(-1, 2) + PAGE_MARGIN) / UNITS_PER_SPACE
 
 
 class PageRenderer:
@@ -45,6 +33,7 @@ class PageRenderer:
         self.context.scale(STORED_PIXELS_PER_SPACE, STORED_PIXELS_PER_SPACE)
         self.context.set_line_join(cairo.LINE_JOIN_ROUND)
         self.staff_line_y = 0.0
+        self.note_id = ""
 
     def draw_element(self, element: Element, classes: tuple[str, ...], event: int) -> None:
         """Draw a subtree. `event` identifies the enclosing chord, or else the enclosing note."""
@@ -53,6 +42,14 @@ class PageRenderer:
             name = element.get("class", "").partition(" ")[0]
             if name == "chord" or (name == "note" and "chord" not in classes):
                 event = id(element)
+            if name == "note":
+                self.note_id = element.attrib["id"]
+            elif name == "tie" and "-" in element.get("id", ""):
+                start_id, end_id = element.attrib["id"].split("-")
+                self.labels.tie_ends |= {(start_id, 0), (end_id, 1)}
+            elif name == "beam":
+                clearance = self.style.beam_clearance + self.style.rng.uniform(0, 0.7)
+                move_beams(element, clearance, self.style.beam_pitch_scale)
             self.context.save()
             if element.get("transform", "").startswith("rotate"):
                 angle, *pivot = parse_numbers(element.attrib["transform"])
@@ -122,7 +119,7 @@ class PageRenderer:
             trace_outline(self.context, [origin + scale * contour for contour in outline])
             self.fill_path(self.style.glyph_spread)
         if kind in HEADS:
-            self.labels.heads.append(Head(x, y, HEADS.index(kind), event, scale < 0.9, is_on_line))
+            self.labels.heads.append(Head(self.note_id, x, y, HEADS.index(kind), event, scale < 0.9, is_on_line))
         elif kind in ACCIDENTALS:
             self.labels.add_point("accidental", x, origin[1], ACCIDENTALS.index(kind))
         elif kind in FLAGS:
@@ -166,7 +163,8 @@ class PageRenderer:
             self.context.curve_to(*points[4:7].flat)
             self.fill_path(style.arc_width / 2)
             if parent == "slur":
-                self.labels.arcs.append((points[0], points[3], False))
+                self.labels.add_arc(points[:4])
+                self.labels.slurs.append(points[[0, 3]])
             return
         width = float(element.get("stroke-width", 18)) / UNITS_PER_SPACE
         if parent == "staff":
@@ -195,15 +193,18 @@ class PageRenderer:
         """Draw a tie whose ends lie anywhere from beside the heads to above their centres."""
         style = self.style
         direction = np.sign(points[1, 1] - points[0, 1])
-        inset = style.tie_inset * style.rng.uniform(0.5, 1)
-        lift = direction * (inset * 0.45 + style.rng.uniform(-0.25, 0.1))
+        room = (points[3, 0] - points[0, 0] - 1.9) / 2
+        inset = max(style.tie_inset * style.rng.uniform(0.5, 1), min(-room, 0))
+        lift = direction * (max(inset, 0) * 0.5 + style.rng.uniform(-0.3, 0.25))
         start = points[0] + [0.35 - inset, lift]
         end = points[3] + [inset - 0.35, lift]
         length = max(end[0] - start[0], 0.5)
         height = direction * style.tie_height * min(0.35 + 0.12 * length, 1.3)
         inner = height - direction * style.arc_width
         self.context.move_to(*start)
-        self.context.curve_to(*start + [length / 4, height], *end + [-length / 4, height], *end)
-        self.context.curve_to(*end + [-length / 4, inner], *start + [length / 4, inner], *start)
+        along, across = np.array([length / 4, 0]), np.array([0, 1])
+        controls = np.array([start, start + along + across * height, end - along + across * height, end])
+        self.context.curve_to(*controls[1:].flat)
+        self.context.curve_to(*end - along + across * inner, *start + along + across * inner, *start)
         self.fill_path(0.06)
-        self.labels.arcs.append((points[0], points[3], True))
+        self.labels.add_arc(controls)

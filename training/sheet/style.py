@@ -18,17 +18,19 @@ class Style:
         self.fonts = fonts
         self.layout_font = fonts[layout_font]
         self.font = self.choose_font()
-        self.distortion = rng.choice([0.2, 0.6, 1.2])
+        self.distortion = rng.choice([0.2, 0.7, 1.5])
         self.staff_width = rng.uniform(0.06, 0.17)
         self.stem_width = rng.uniform(0.07, 0.17)
         self.ledger_width = self.staff_width * rng.uniform(1, 1.9)
-        self.bar_width = rng.uniform(0.1, 0.28)
-        self.beam_spread = max(0.0, rng.uniform(-0.1, 0.13))
+        self.bar_width = rng.uniform(0.07, 0.26)
+        self.beam_spread = max(0.0, rng.uniform(-0.12, 0.16))
+        self.beam_clearance = rng.choice([rng.uniform(1.1, 2), 9])
+        self.beam_pitch_scale = rng.uniform(0.95, 1.12) + self.beam_spread / 2
         self.glyph_spread = max(0.0, rng.uniform(-0.08, 0.07))
         self.dot_radius = rng.uniform(0.16, 0.27)
-        self.head_height = rng.uniform(0.97, 1.17)
-        self.tie_inset = rng.uniform(-0.1, 0.9)
-        self.tie_height = rng.uniform(0.6, 1.5)
+        self.head_height = rng.uniform(0.97, 1.22)
+        self.tie_inset = rng.uniform(-0.6, 1.0)
+        self.tie_height = rng.uniform(0.55, 1.8)
         self.arc_width = rng.uniform(0.08, 0.22)
         self.jitter = rng.choice([0, 0, 0.03, 0.06])
         self.text_family = str(rng.choice(TEXT_FAMILIES))
@@ -60,7 +62,7 @@ class Style:
         outline = font.get_outline(code) or self.fonts["Bravura"].get_outline(code)
         if not outline or not reference:
             return []
-        outline = distort_outline(outline, self.rng, self.distortion)
+        outline = distort_outline(outline, self.rng, self.distortion * (1 if kind in HEADS else 1.3))
         (low, high), (target_low, target_high) = get_bounds(outline), get_bounds(reference)
         centre, target = (low + high) / 2, (target_low + target_high) / 2
         if kind in HEADS:

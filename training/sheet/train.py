@@ -29,7 +29,7 @@ BATCH_SIZE = 6
 KERNEL_RATE, OTHER_RATE = 0.012, 0.004
 WARM_UP_STEPS = 50
 CHECKPOINT_INTERVAL_SEC = 120
-DENSE_WEIGHTS = torch.tensor([1.2, 1, 1.2, 1.5, 0.25, 0.25, 0.12, 0.3, 0.3]) / 150
+DENSE_WEIGHTS = torch.tensor([1.2, 1, 1.2, 1.5, 0.25, 0.25, 0.12, 0.3, 0.3, 0.5]) / 150
 # Group, then its class count and flag count, in the order of the output channels.
 FINE_ATTRIBUTES = [
     ("head", len(HEADS), len(HEAD_FLAGS)),
@@ -74,11 +74,11 @@ def compute_losses(network: PageNetwork, crops: list[Crop]) -> dict[str, Tensor]
         classes, flags = logits[:, :class_count], logits[:, class_count:]
         scale = 1 / (50 * len(crops))
         loss = functional.cross_entropy(classes, rows[:, 3].long(), reduction="sum")
-        losses[f"{group}Class"] = loss * scale * (1 if group == "head" else 1.5)
+        losses[f"{group}Class"] = loss * scale * (1.5 if group == "head" else 2.5)
         if flags.shape[1]:
             targets = rows[:, 4 : 4 + flags.shape[1]]
             loss = functional.binary_cross_entropy_with_logits(flags, targets, reduction="sum")
-            losses[f"{group}Flags"] = loss * scale * 0.6
+            losses[f"{group}Flags"] = loss * scale * 1.5
 
     start = len(HEAT_MAPS) + len(MASKS)
     for group, class_count, flag_count in FINE_ATTRIBUTES:

@@ -17,7 +17,7 @@ COARSE_KINDS = (*RESTS, *CLEFS, *SIGNS, *DIGITS, *(f"tuplet{n}" for n in TUPLET_
 
 # The page network's fine output: heat maps, masks, then the attributes of each heat map's peaks.
 HEAT_MAPS = ("head", "stemTip", "accidental", "dot")
-MASKS = ("stem", "barLine", "beam", "octaveLine", "voltaLine")
+MASKS = ("stem", "barLine", "beam", "octaveLine", "voltaLine", "arc")
 HEAD_FLAGS = ("isGrace", "hasStemUp", "hasStemDown", "startsTie", "endsTie", "isOnLine")
 TIP_FLAGS = ("isUp",)
 BEAM_COUNT_CLASSES = 5

@@ -63,7 +63,7 @@ func enterSystem(system *layout.System, previous []staffState) []staffState {
 
 func (s *staffState) getOctaveShift(x float64) int {
 	for _, line := range s.Octaves {
-		if x >= line.Left && x <= line.Right+0.6 {
+		if x >= line.Left && x <= line.Right {
 			return line.Shift
 		}
 	}
@@ -85,7 +85,7 @@ func (s *staffState) readPitch(note layout.Note, x float64, fifths int) pitch {
 
 // getHand returns the hand of a staff. A lone staff, and the middle one of three, go by their clef.
 func getHand(states []staffState, index int, x float64) music.Hand {
-	isBass := states[index].GetBottomStep(x, states[index].initialStep) == layout.BassBottomStep
+	isBass := states[index].GetBottomStep(x, states[index].initialStep) <= layout.BassBottomStep
 	isFirst, isLast := index == 0, index == len(states)-1
 	if (isFirst == isLast && isBass) || (isLast && !isFirst) {
 		return music.LeftHand

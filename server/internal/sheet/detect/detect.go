@@ -38,7 +38,8 @@ func ReadPage(ctx context.Context, page dewarp.Page) (symbol.Page, error) {
 	result.Stems = buildStems(result.Heads, headPeaks, output)
 	result.Glyphs = listGlyphs(output)
 	result.BarLines = findBarLines(output.masks[barLineChannel], result.Staves)
-	result.Ledgers = findLedgers(page, result.Heads)
+	fitLedgerStretch(result.Staves, result.Heads)
+	result.Ledgers = findLedgers(page.Ink, result.Staves, result.Heads)
 	result.DashedLines = findHorizontals(output.masks[octaveLineChannel])
 	for _, line := range findHorizontals(output.masks[voltaLineChannel]) {
 		result.Voltas = append(result.Voltas, symbol.Volta{Horizontal: line})
@@ -92,7 +93,7 @@ func listGlyphs(output *maps) []symbol.Glyph {
 		// Only its height tells a time signature's digit from a tuplet's.
 		glyph := symbol.Glyph{Kind: symbol.RestWhole + symbol.Kind(best), X: p.x, Y: p.y, Height: 2, Probability: p.probability}
 		if best >= plainGlyphCount {
-			glyph.Kind, glyph.Height = symbol.Digit0+2+symbol.Kind(best-plainGlyphCount), 1
+			glyph.Kind, glyph.Height, glyph.IsItalic = symbol.Digit0+2+symbol.Kind(best-plainGlyphCount), 1.2, true
 		}
 		glyphs = append(glyphs, glyph)
 	}

@@ -1,10 +1,12 @@
 package detect
 
 import (
+	"cmp"
 	"math"
 	"slices"
 
 	"fermata/server/internal/sheet/dewarp"
+	"fermata/server/internal/sheet/picture"
 	"fermata/server/internal/sheet/symbol"
 )
 
@@ -82,18 +84,35 @@ func findHorizontals(lines mask) []symbol.Horizontal {
 	return slices.DeleteFunc(result, func(line symbol.Horizontal) bool { return line.Right-line.Left < minLineLength })
 }
 
+// fitLedgerStretch sets the stretch at which the heads outside the staves best fall on lines and
+// spaces. Plate engravers often spaced ledger lines more widely than the staff.
+func fitLedgerStretch(staves []symbol.Staff, heads []symbol.Head) {
+	best, bestFit := 0.0, math.Inf(-1)
+	for stretch := -0.04; stretch < 0.3; stretch += 0.02 {
+		fit := -15 * math.Abs(stretch)
+		for _, head := range heads {
+			staff := staves[symbol.FindNearestStaff(staves, head.Y)]
+			if staff.LedgerStretch = stretch; staff.GetDistance(head.Y) > 0.7 {
+				fit += (2*head.OnLine - 1) * math.Cos(math.Pi*staff.GetPosition(head.Y))
+			}
+		}
+		if fit > bestFit {
+			best, bestFit = stretch, fit
+		}
+	}
+	for i := range staves {
+		staves[i].LedgerStretch = best
+	}
+}
+
 // findLedgers probes the ink between each head and the staves near it, at each ledger line's height.
-func findLedgers(page dewarp.Page, heads []symbol.Head) []symbol.Horizontal {
+func findLedgers(ink *picture.Plane, staves []symbol.Staff, heads []symbol.Head) []symbol.Horizontal {
 	var ledgers []symbol.Horizontal
 	for _, head := range heads {
-		for _, staff := range page.Staves {
-			distance := staff.GetDistance(head.Y)
-			edge, direction := staff.GetBottom(), 1.0
-			if head.Y < staff.Top {
-				edge, direction = staff.Top, -1
-			}
-			for line := 1.0; line < distance+0.3 && distance < 9; line++ {
-				if y := edge + direction*line; hasLedger(page, head.X, y, 0.15+0.05*line) {
+		for _, staff := range staves {
+			distance, direction := staff.GetDistance(head.Y), cmp.Compare(staff.Top, head.Y)
+			for line := 1; float64(line) < distance+0.3 && distance < 9; line++ {
+				if y := staff.GetLedgerY(direction * line); hasLedger(ink, head.X, y, 0.15+0.05*float64(line)) {
 					ledgers = append(ledgers, symbol.Horizontal{Left: head.X, Right: head.X, Y: y})
 				}
 			}
@@ -102,11 +121,11 @@ func findLedgers(page dewarp.Page, heads []symbol.Head) []symbol.Horizontal {
 	return ledgers
 }
 
-func hasLedger(page dewarp.Page, x, y, tolerance float64) bool {
+func hasLedger(ink *picture.Plane, x, y, tolerance float64) bool {
 	for dy := -tolerance; dy <= tolerance; dy += 0.08 {
 		lightest := float32(1)
 		for dx := -0.5; dx <= 0.5; dx += 0.125 {
-			lightest = min(lightest, page.Ink.Sample((x+dx)*dewarp.PixelsPerSpace, (y+dy)*dewarp.PixelsPerSpace))
+			lightest = min(lightest, ink.Sample((x+dx)*dewarp.PixelsPerSpace, (y+dy)*dewarp.PixelsPerSpace))
 		}
 		if lightest > minLedgerDensity {
 			return true

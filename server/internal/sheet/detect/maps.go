@@ -78,7 +78,7 @@ func computeMaps(ctx context.Context, ink *picture.Plane) (*maps, error) {
 	net := network{layers: layers}
 	width, height := roundUp(ink.Width), roundUp(ink.Height)
 	result := &maps{peaks: map[int][]peak{}, masks: map[int]mask{}}
-	for channel := stemChannel; channel <= voltaLineChannel; channel++ {
+	for channel := stemChannel; channel <= arcChannel; channel++ {
 		result.masks[channel] = mask{picture.NewPlane(width/fineStride, height/fineStride)}
 	}
 	bandRows := roundUp(height / (width*height/bandPixels + 1))

@@ -19,6 +19,7 @@ const (
 	beamChannel
 	octaveLineChannel
 	voltaLineChannel
+	arcChannel
 	headKindChannels
 	isGraceChannel = iota + 2
 	hasStemUpChannel

@@ -44,9 +44,7 @@ func attachAccidental(accidental symbol.Glyph, events []*Event) {
 	for _, event := range events {
 		for i, note := range event.Notes {
 			gap, rise := note.X-accidental.X, math.Abs(note.Y-accidental.Y)
-			// Only a chord's accidentals are stacked far from their heads.
-			isReachable := gap < 2.9 || (gap < maxGap && event.X-accidental.X < maxGap)
-			if cost := gap + 7*rise; gap > 0.4 && isReachable && rise < 0.42 && cost < lowestCost {
+			if cost := event.X - accidental.X + 7*rise; gap > 0.4 && gap < maxGap && rise < 0.42 && cost < lowestCost {
 				nearest, lowestCost = &event.Notes[i], cost
 			}
 		}
@@ -166,8 +164,7 @@ func countDots(event *Event, dots []symbol.Glyph) {
 	event.DotDoubt = min(0.45, max(event.DotDoubt, 1-probability))
 }
 
-// attachTupletNumber marks the events that a digit could span: the beamed group or the run of
-// unbeamed events whose middle is nearest to it.
+// attachTupletNumber gives the digit to the event whose head or stem tip is nearest.
 func attachTupletNumber(digit symbol.Glyph, events []*Event) {
 	number := int(digit.Kind - symbol.Digit0)
 	var nearest *Event
@@ -184,7 +181,7 @@ func attachTupletNumber(digit symbol.Glyph, events []*Event) {
 			nearest, lowestCost = event, cost
 		}
 	}
-	if nearest != nil && number > 1 {
-		nearest.TupletNumber = number
+	if nearest != nil && number > 1 && !nearest.IsTupletItalic {
+		nearest.TupletNumber, nearest.IsTupletItalic = number, digit.IsItalic
 	}
 }

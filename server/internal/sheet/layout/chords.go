@@ -45,7 +45,7 @@ func buildChords(page symbol.Page) []*Event {
 				isAttached[note] = true
 			}
 		}
-		events = append(events, event)
+		events = append(events, splitByFill(event, stem)...)
 	}
 	for _, note := range notes {
 		if !isAttached[note] && note.Kind == symbol.HeadWhole {
@@ -118,12 +118,30 @@ func newStemmedEvent(stem symbol.Stem, root *Note) *Event {
 	return event
 }
 
+// splitByFill separates the hollow and black heads of one stem, which then have different lengths.
+func splitByFill(event *Event, stem symbol.Stem) []*Event {
+	root := event.Notes[0]
+	isOther := func(note Note) bool { return note.Kind != root.Kind && max(note.OtherFill, root.OtherFill) < 0.01 }
+	index := slices.IndexFunc(event.Notes, isOther)
+	if index < 0 || event.Values[0].Beats < 1 {
+		return []*Event{event}
+	}
+	other := newStemmedEvent(stem, &event.Notes[index])
+	other.X, other.StemDirection = event.X, -event.StemDirection
+	other.Notes = slices.DeleteFunc(slices.Clone(event.Notes), func(note Note) bool { return !isOther(note) })
+	event.Notes = slices.DeleteFunc(event.Notes, isOther)
+	return []*Event{event, other}
+}
+
 // addWholeNote adds note to the stemless chord in its column, or starts one.
 func addWholeNote(events []*Event, note Note) []*Event {
 	for _, event := range events {
 		if event.StemDirection == 0 && event.Staff == note.Staff && math.Abs(event.X-note.X) < 1.25*note.Width {
 			event.Notes = append(event.Notes, note)
-			event.X = min(event.X, note.X)
+			// In a second, the main column is on the side where a stem would put it.
+			if (note.X > event.X) == (note.Position >= 4) {
+				event.X = note.X
+			}
 			return events
 		}
 	}
@@ -179,13 +197,12 @@ func snapPosition(staff symbol.Staff, head symbol.Head) (position int, cost floa
 
 // countLedgers returns how many ledger lines a head at position needs, and how many are there.
 func countLedgers(ledgers []symbol.Horizontal, staff symbol.Staff, head symbol.Head, position int) (expected, found int) {
-	edge, direction := staff.GetBottom(), 1.0
-	expected = max(0, -position/2)
+	expected, direction := max(0, -position/2), -1
 	if position > 8 {
-		edge, direction, expected = staff.Top, -1, (position-8)/2
+		expected, direction = (position-8)/2, 1
 	}
 	for line := 1; line <= expected; line++ {
-		y := edge + direction*float64(line)*staff.Space
+		y := staff.GetLedgerY(direction * line)
 		if slices.ContainsFunc(ledgers, func(ledger symbol.Horizontal) bool {
 			return math.Abs(ledger.Y-y) < 0.22+0.05*float64(line) && ledger.Left < head.X+0.7 && ledger.Right > head.X-0.7
 		}) {

@@ -41,9 +41,22 @@ func readClefs(staff staffContent) []Clef {
 		case symbol.ClefC:
 			clef.BottomStep = middleCStep - 2*int(math.Round(staff.GetPosition(glyph.Y)/2))
 		}
+		clef.BottomStep += 7 * getClefOctave(glyph, staff.glyphs)
 		clefs = append(clefs, clef)
 	}
 	return clefs
+}
+
+// getClefOctave returns 1 if an 8 tops the clef, -1 if one hangs from it, and otherwise 0.
+func getClefOctave(clef symbol.Glyph, glyphs []symbol.Glyph) int {
+	for _, glyph := range glyphs {
+		// A bar number may also stand above a clef, but in a larger size.
+		if offset := clef.Y - glyph.Y; glyph.Kind == symbol.Digit0+8 && glyph.Height < 1.15 &&
+			math.Abs(glyph.X-clef.X) < 0.8 && math.Abs(math.Abs(offset)-clef.Height/2) < 0.8 {
+			return int(math.Copysign(1, offset))
+		}
+	}
+	return 0
 }
 
 // GetBottomStep returns the pitch of the bottom line at x, or initial before the first clef.

@@ -1,6 +1,7 @@
 package layout
 
 import (
+	"cmp"
 	"math"
 	"regexp"
 	"slices"
@@ -13,16 +14,21 @@ func addOctaveLines(page symbol.Page, staves []staffContent, groups []staffRange
 	const maxDistance, minUnlabelledLength = 11, 3
 	for _, line := range page.DashedLines {
 		index := symbol.FindNearestStaff(page.Staves, line.Y)
-		// Between the staves of a system, the lower staff's 8va is likelier than the upper's 8vb.
-		hasStaffBelow := slices.ContainsFunc(groups, func(g staffRange) bool { return index >= g.first && index+1 < g.end })
-		if hasStaffBelow && line.Y > staves[index].Top && staves[index+1].GetDistance(line.Y) < 2.5*staves[index].GetDistance(line.Y) {
-			index++
+		if below := slices.IndexFunc(page.Staves, func(s symbol.Staff) bool { return s.Top > line.Y }); below > 0 {
+			// An 8va is likelier than an 8vb, above all between the staves of one system.
+			bias := 3.0
+			if slices.ContainsFunc(groups, func(g staffRange) bool { return g.first == below }) {
+				bias = 1.3
+			}
+			if index = below; measureClearance(staves[below], line) > bias*measureClearance(staves[below-1], line) {
+				index--
+			}
 		}
 		staff := &staves[index]
 		if distance := staff.GetDistance(line.Y); distance < 0.5 || distance > maxDistance {
 			continue
 		}
-		octave := OctaveLine{Left: line.Left - 1, Right: line.Right + 0.4}
+		octave := OctaveLine{Left: line.Left - 1, Right: line.Right + 0.6}
 		labelX, shift := findOctaveLabel(page.Glyphs, line)
 		if shift == 0 {
 			startsSystem := len(staff.events) > 0 && line.Left < staff.events[0].X+1
@@ -37,6 +43,19 @@ func addOctaveLines(page symbol.Page, staves []staffContent, groups []staffRange
 		}
 		staff.octaves = append(staff.octaves, octave)
 	}
+}
+
+// measureClearance returns the distance from the line to the staff or to its nearest note or stem.
+func measureClearance(staff staffContent, line symbol.Horizontal) float64 {
+	clearance := staff.GetDistance(line.Y)
+	for _, event := range staff.events {
+		for _, note := range event.Notes {
+			if note.X > line.Left-3 && note.X < line.Right+1 {
+				clearance = min(clearance, math.Abs(note.Y-line.Y), math.Abs(cmp.Or(event.TipY, note.Y)-line.Y)+1)
+			}
+		}
+	}
+	return clearance
 }
 
 // findOctaveLabel returns the x of the 8 or 15 before the line and its octaves, or 0 octaves.

@@ -84,8 +84,9 @@ type Event struct {
 	// DotDoubt is the probability that DotCount is one too high, or too low if it is 0.
 	DotDoubt    float64
 	Probability float64
-	// TupletNumber is a digit printed near the event's group, which may also be a fingering.
-	TupletNumber int
+	// TupletNumber is a digit printed near the event. Unless it is italic, it may be a fingering.
+	TupletNumber   int
+	IsTupletItalic bool
 }
 
 // Value is one reading of an event's duration.

@@ -11,15 +11,16 @@ const (
 	newVoiceCost       = 0.8
 	silentStaffCost    = 0.8
 	stemChangeCost     = 0.05
-	overlapCost        = 1.6
+	overlapCost        = 1.1
 	brokenBeamCost     = 4
 	brokenTupletCost   = 3
-	hiddenRestCost     = 3
+	hiddenRestCost     = 1.8
+	spacingWeight      = 1.0
 	pickupCost         = 0.3
 	shortBarCost       = 3
 	overflowCost       = 5.5
 	// faultCost is the cost of one step from which a reading counts as incoherent.
-	faultCost = 2.9
+	faultCost = 3.95
 )
 
 // expansion collects every way to extend the hypotheses by item.
@@ -49,7 +50,7 @@ func (e *expansion) expandHypothesis(h *hypothesis) {
 	tryLaterOnset := func(onset, cost float64) {
 		if !slices.ContainsFunc(onsets, func(o float64) bool { return math.Abs(o-onset) < Epsilon }) {
 			onsets = append(onsets, onset)
-			e.tryOnset(h, onset, advanceCost+cost)
+			e.tryOnset(h, onset, advanceCost+cost+getSpacingCost(h.pace, getPace(h, e.item, onset)))
 		}
 	}
 	for _, v := range h.voices {
@@ -64,6 +65,24 @@ func (e *expansion) expandHypothesis(h *hypothesis) {
 	if onset := e.beats - e.item.runBeats; onset > h.onset+Epsilon {
 		tryLaterOnset(onset, hiddenRestCost)
 	}
+}
+
+// getPace relates the gap before next to the time that passes in it. Engravers give a column space
+// in proportion to about the square root of its duration, so the pace is even along a bar.
+// It is 0 where accidentals, which take space of their own, make the gap uninformative.
+func getPace(h *hypothesis, next *item, onset float64) float64 {
+	if len(h.voices) == 0 || next.isPadded {
+		return 0
+	}
+	return max(next.X-h.lastX, 0.5) / math.Sqrt(onset-h.onset)
+}
+
+func getSpacingCost(previousPace, pace float64) float64 {
+	const tolerance, maxDeviation = 0.12, 0.8
+	if previousPace == 0 || pace == 0 {
+		return 0
+	}
+	return spacingWeight * min(max(0, math.Abs(math.Log(pace/previousPace))-tolerance), maxDeviation)
 }
 
 // getSharedOnsetCost returns the cost of adding next to the current column. Engravers displace a
@@ -112,6 +131,8 @@ func (e *expansion) tryOnset(h *hypothesis, onset, cost float64) {
 			cost += brokenBeamCost
 		case v.ratio != 1 && !isDyadic(v.end):
 			cost += brokenTupletCost / 2.0
+		case v.item.startsTie:
+			cost += 2 * abandonedVoiceCost
 		default:
 			cost += abandonedVoiceCost
 		}
@@ -131,7 +152,7 @@ func (e *expansion) tryOnset(h *hypothesis, onset, cost float64) {
 	for i, v := range voices {
 		if stepCost, ok := getContinuationCost(v, next); ok && v.end < onset+Epsilon {
 			e.tryDurations(h, slices.Delete(slices.Clone(voices), i, i+1), &voices[i], onset, cost+stepCost)
-			isContinued = isContinued || v.item.StemDirection == next.StemDirection
+			isContinued = isContinued || stepCost == 0
 		}
 	}
 	if isContinued {
@@ -179,7 +200,7 @@ func (e *expansion) tryDurations(h *hypothesis, others []voice, previous *voice,
 		for _, written := range next.durations {
 			duration := written.value * tuplet.value
 			result := hypothesis{
-				parent: h, timing: Timing{onset, duration}, onset: onset, columnX: h.columnX, lastX: next.X,
+				parent: h, timing: Timing{onset, duration}, onset: onset, columnX: h.columnX, pace: h.pace, lastX: next.X,
 				length: max(h.length, onset+duration), cost: h.cost + cost + tuplet.cost + written.cost,
 				hasFault: h.hasFault || cost >= faultCost,
 			}
@@ -190,7 +211,7 @@ func (e *expansion) tryDurations(h *hypothesis, others []voice, previous *voice,
 				continue
 			}
 			if onset > h.onset+Epsilon || len(h.voices) == 0 {
-				result.columnX = next.X
+				result.columnX, result.pace = next.X, getPace(h, next, onset)
 			}
 			result.voices = append(slices.Clip(others), voice{next, onset, onset + duration, tuplet.value, openGroup})
 			e.lowestCost = min(e.lowestCost, result.cost)

@@ -5,15 +5,18 @@ import (
 	"slices"
 
 	"fermata/server/internal/sheet/layout"
+	"fermata/server/internal/sheet/symbol"
 )
 
 const (
 	triplet = 2.0 / 3
 
-	markedTupletCost    = -0.1
+	markedTupletCost    = -0.5
+	uprightDigitCost    = 0.7
+	offCentreDigitCost  = 0.6
 	repeatedTupletCost  = 0.15
 	groupedTripletCost  = 1
-	unmarkedTupletCost  = 2.4
+	unmarkedTupletCost  = 3.0
 	offbeatTupletCost   = 0.8
 	wholeBarRestCost    = 0.3
 	minAlternativeDoubt = 0.01
@@ -32,6 +35,9 @@ type item struct {
 	dropCost     float64
 	indexInGroup int
 	hasSuccessor bool
+	startsTie    bool
+	// isPadded is true if an accidental or a grace note precedes the item's column.
+	isPadded bool
 	// runBeats is the written length from this item to the end of its beam group.
 	runBeats float64
 	// tuplets lists the tuplets that may start here.
@@ -48,7 +54,9 @@ func prepareItems(events []layout.Event, beats float64) []item {
 		it := item{Event: event, index: index, top: event.Y, bottom: event.Y, durations: listDurations(event)}
 		for _, note := range event.Notes {
 			it.top, it.bottom = min(it.top, note.Y), max(it.bottom, note.Y)
+			it.startsTie = it.startsTie || note.StartsTie > 0.7
 		}
+		it.isPadded = isPadded(events, index)
 		it.dropCost = max(0.2, 1+getLogOdds(event.Probability))
 		if isWholeRest {
 			it.dropCost = wholeBarRestCost
@@ -77,6 +85,18 @@ func prepareItems(events []layout.Event, beats float64) []item {
 	return items
 }
 
+func isPadded(events []layout.Event, index int) bool {
+	for _, other := range events[index:] {
+		if other.X > events[index].X+0.8 {
+			break
+		}
+		if slices.ContainsFunc(other.Notes, func(note layout.Note) bool { return note.Accidental != symbol.None }) {
+			return true
+		}
+	}
+	return index > 0 && events[index-1].IsGrace
+}
+
 // getLogOdds is +Inf for a probability of 1.
 func getLogOdds(probability float64) float64 { return math.Log(probability / (1 - probability)) }
 
@@ -103,13 +123,18 @@ func getDotFactor(dotCount int) float64 { return 2 - math.Pow(0.5, float64(dotCo
 
 // listTuplets returns the tuplets that may start at it. following starts with it.
 func listTuplets(it *item, group []*item, following []item) []option {
-	number := findTupletNumber(it, group, following)
+	marked, distance := findTupletNumber(it, following)
+	number, markCost := marked.TupletNumber, markedTupletCost
+	if !marked.IsTupletItalic {
+		markCost = uprightDigitCost
+	}
 	tripletCost := unmarkedTupletCost
-	switch {
-	case number == 3 || number == 6:
-		tripletCost = markedTupletCost
-	case len(group)%3 == 0 && it.indexInGroup%3 == 0:
+	if len(group)%3 == 0 && it.indexInGroup%3 == 0 {
 		tripletCost = groupedTripletCost
+	}
+	// The digit is centred on its tuplet.
+	if offset := math.Abs(float64(distance) - float64(number-1)/2); number == 3 || number == 6 {
+		tripletCost = min(tripletCost, markCost+offCentreDigitCost*max(0, offset-0.5))
 	}
 	tuplets := []option{{triplet, tripletCost}}
 	if it.indexInGroup > 0 {
@@ -121,8 +146,8 @@ func listTuplets(it *item, group []*item, following []item) []option {
 		count = int(math.Round(it.runBeats / shortest.Values[0].Beats))
 	}
 	cost := unmarkedTupletCost
-	if number != 0 && (number == count || count > 9) {
-		cost = repeatedTupletCost
+	if number != 0 && (number == count || count > 9) && (marked.IsTupletItalic || (len(group) > 4)) {
+		cost = markCost + 0.3
 	} else if count != len(group) || count < 5 || count&(count-1) == 0 {
 		return tuplets
 	}
@@ -136,24 +161,28 @@ func listTuplets(it *item, group []*item, following []item) []option {
 	return tuplets
 }
 
-// findTupletNumber returns the digit printed at the item's group, or at the next few events of its staff.
-func findTupletNumber(it *item, group []*item, following []item) int {
-	for _, member := range group[it.indexInGroup:] {
-		if member.TupletNumber != 0 {
-			return member.TupletNumber
-		}
-	}
+// findTupletNumber returns the next event with a digit in the item's voice, preferring an italic
+// digit, and the number of events before it.
+func findTupletNumber(it *item, following []item) (marked layout.Event, markedDistance int) {
 	distance := 0
+	lastX := math.Inf(-1)
 	for _, other := range following {
-		if other.Staff != it.Staff || other.StemDirection*it.StemDirection < 0 && other.X-it.X < 1 {
+		isInGroup := it.BeamGroup != 0 && other.BeamGroup == it.BeamGroup
+		if !isInGroup && (other.Staff != it.Staff || distance > 3) {
 			continue
 		}
-		if other.TupletNumber != 0 && distance <= other.TupletNumber/2+1 && len(group) < 3 {
-			return other.TupletNumber
+		if other.X > lastX+1 {
+			distance, lastX = distance+1, other.X
 		}
-		distance++
+		if other.TupletNumber != 0 && (isInGroup || it.BeamGroup == 0 || other.BeamGroup == 0) {
+			if other.IsTupletItalic {
+				return other.Event, distance - 1
+			} else if marked.TupletNumber == 0 {
+				marked, markedDistance = other.Event, distance-1
+			}
+		}
 	}
-	return 0
+	return marked, markedDistance
 }
 
 // listRatios returns the tuplet ratios that next may have when it continues previous at onset.

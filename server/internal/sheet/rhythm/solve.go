@@ -49,10 +49,12 @@ type hypothesis struct {
 	timing Timing
 	// onset is the time of the current column, which began at columnX and reached lastX.
 	onset, columnX, lastX float64
-	voices                []voice
-	length                float64
-	cost                  float64
-	hasFault              bool
+	// pace is the space per duration before the current column; see getSpacingCost.
+	pace     float64
+	voices   []voice
+	length   float64
+	cost     float64
+	hasFault bool
 }
 
 // voice is the last event of a line of music, which a later event may continue at end.
@@ -134,20 +136,20 @@ func finishHypothesis(h *hypothesis, constraints Constraints) {
 }
 
 // areStavesFilled reports whether each staff that has events is busy for the whole bar.
-// Staves that a beam joins may hand the music back and forth, so they count as one.
+// The staves count as one where a beam joins them, and on vector pages, whose gaps are intended.
 func areStavesFilled(events []layout.Event, solution Solution) bool {
 	groupStaves := map[int]int{}
-	isCrossStaff := false
+	isOneStaff := !slices.ContainsFunc(events, func(event layout.Event) bool { return event.Probability < 1 })
 	for _, event := range events {
 		if staff, ok := groupStaves[event.BeamGroup]; ok && event.BeamGroup != 0 && staff != event.Staff {
-			isCrossStaff = true
+			isOneStaff = true
 		}
 		groupStaves[event.BeamGroup] = event.Staff
 	}
 	filledUntil := map[int]float64{}
 	for i, timing := range solution.Timings {
 		staff := events[i].Staff
-		if isCrossStaff {
+		if isOneStaff {
 			staff = 0
 		}
 		if timing.Duration == 0 {

@@ -27,13 +27,27 @@ type Page struct {
 // Staff is five lines, Space apart, of which the first is at Top.
 type Staff struct {
 	Left, Right, Top, Space float64
+	// LedgerStretch is the share by which ledger lines are further apart than staff lines.
+	LedgerStretch float64
 }
 
 // GetBottom returns the y of the fifth line.
 func (s Staff) GetBottom() float64 { return s.Top + 4*s.Space }
 
 // GetPosition returns the number of half spaces by which y is above the bottom line.
-func (s Staff) GetPosition(y float64) float64 { return (s.GetBottom() - y) * 2 / s.Space }
+func (s Staff) GetPosition(y float64) float64 {
+	edge := min(max(y, s.Top), s.GetBottom())
+	return (s.GetBottom() - edge + (edge-y)/(1+s.LedgerStretch)) * 2 / s.Space
+}
+
+// GetLedgerY returns the y of a ledger line, counted from 1 above the staff and from -1 below it.
+func (s Staff) GetLedgerY(line int) float64 {
+	edge := s.Top
+	if line < 0 {
+		edge = s.GetBottom()
+	}
+	return edge - float64(line)*s.Space*(1+s.LedgerStretch)
+}
 
 // GetDistance returns the distance from y to the staff, which is 0 between its outer lines.
 func (s Staff) GetDistance(y float64) float64 { return max(s.Top-y, y-s.GetBottom(), 0) }
@@ -54,6 +68,8 @@ type Glyph struct {
 	Kind   Kind
 	X, Y   float64
 	Height float64
+	// IsItalic tells a tuplet's digit from a fingering.
+	IsItalic bool
 	// Probability is 1 for vector input.
 	Probability float64
 }

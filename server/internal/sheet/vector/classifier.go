@@ -42,9 +42,10 @@ var loadClassifier = sync.OnceValues(func() ([]*nn.Conv2D, error) {
 // figure is a classified outline. logits is indexed by symbol.Kind.
 type figure struct {
 	drawing.Box
-	kind   symbol.Kind
-	font   string
-	logits []float32
+	kind    symbol.Kind
+	font    string
+	logits  []float32
+	outline drawing.Outline
 }
 
 // chooseKind returns the most probable of the kinds that isAllowed accepts.
@@ -94,7 +95,7 @@ func classifyFigures(shapes []drawing.Shape) ([]figure, error) {
 			}
 			cache[key] = features.Cell(0, 0)
 		}
-		f := figure{Box: box, font: shape.Font, logits: cache[key]}
+		f := figure{Box: box, font: shape.Font, logits: cache[key], outline: shape.Outline}
 		f.kind = symbol.Kind(slices.Index(f.logits, slices.Max(f.logits)))
 		figures = append(figures, f)
 	}
@@ -138,7 +139,9 @@ func applyFontConsensus(figures []figure) {
 		switch {
 		case f.font == "":
 		case letterCounts[f.font] >= max(3, 2*musicCounts[f.font]):
-			figures[i].kind = f.chooseKind(func(k symbol.Kind) bool { return k <= symbol.Letter || k.IsDigit() })
+			if !f.kind.IsDigit() {
+				figures[i].kind = symbol.Letter
+			}
 		case musicCounts[f.font] > 5*letterCounts[f.font]:
 			figures[i].kind = f.chooseKind(func(k symbol.Kind) bool { return k != symbol.Letter })
 		}

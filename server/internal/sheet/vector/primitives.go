@@ -53,6 +53,8 @@ func (p *primitives) addShape(shape drawing.Shape) {
 	}
 	for _, part := range parts {
 		shape.Outline = part
+		// cairo drops the fill rule of a Type 3 glyph. In a simple glyph, an overlap is always a hole.
+		shape.IsEvenOdd = shape.IsEvenOdd || (shape.Font != "" && len(part) <= 2 && len(splitComponents(part)) == 1)
 		if !p.addFill(shape) {
 			p.figures = append(p.figures, shape)
 		}
@@ -101,6 +103,8 @@ func (p *primitives) addStroke(contour drawing.Contour, width float64, isDashed 
 		// A closed stroke outlines a fill, which may itself be too thin for the PDF to keep.
 		if centre := box.GetCentre(); box.GetWidth() < 0.2 {
 			p.addSegment(drawing.Point{X: centre.X, Y: box.Top}, drawing.Point{X: centre.X, Y: box.Bottom}, width, false)
+		} else if box.GetHeight()+width < 0.3 {
+			p.horizontals = append(p.horizontals, symbol.Horizontal{Left: box.Left, Right: box.Right, Y: centre.Y})
 		}
 		return
 	}
@@ -129,7 +133,7 @@ func (p *primitives) addSegment(a, b drawing.Point, width float64, isDashed bool
 		p.verticals = append(p.verticals, symbol.Vertical{X: a.X, Top: min(a.Y, b.Y), Bottom: max(a.Y, b.Y), Width: width})
 	case isLevel && isDashed:
 		p.dashed = append(p.dashed, symbol.Horizontal{Left: a.X, Right: b.X, Y: a.Y})
-	case width >= 0.3 && width <= maxBeamThickness && b.X-a.X > 0.5:
+	case width >= minBeamThickness && width <= maxBeamThickness && b.X-a.X > 0.5:
 		p.beams = append(p.beams, beam{a, b, width})
 	case isLevel:
 		p.horizontals = append(p.horizontals, symbol.Horizontal{Left: a.X, Right: b.X, Y: a.Y})

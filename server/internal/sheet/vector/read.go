@@ -45,6 +45,9 @@ func ReadPage(shapes []drawing.Shape) (page symbol.Page, spacePt float64, err er
 	}
 	addFigures(&page, figures)
 	addStemsAndBarLines(&page, parts.verticals)
+	if err := addComposedAccidentals(&page, &parts); err != nil {
+		return page, 0, err
+	}
 	addBeams(&page, parts.beams, figures)
 	addTies(&page, parts.arcs)
 	addHorizontals(&page, &parts, figures)
@@ -55,6 +58,7 @@ func addFigures(page *symbol.Page, figures []figure) {
 	var blackWidths []float64
 	for _, f := range figures {
 		centre := f.GetCentre()
+		glyph := symbol.Glyph{Kind: f.kind, X: centre.X, Y: centre.Y, Height: f.GetHeight()}
 		switch {
 		case f.kind.IsHead():
 			head := symbol.Head{Kind: f.kind, X: centre.X, Y: centre.Y, Width: f.GetWidth(), Probability: 1, OnLine: 0.5}
@@ -64,9 +68,18 @@ func addFigures(page *symbol.Page, figures []figure) {
 			}
 		case f.kind == symbol.Flat || f.kind == symbol.DoubleFlat:
 			// A flat's pitch is at the centre of its bowl.
-			addGlyph(page, f.kind, centre.X, f.Bottom-0.25*f.GetHeight(), f.GetHeight())
+			glyph.Y = f.Bottom - 0.25*f.GetHeight()
+			addGlyph(page, glyph)
+		case f.kind == symbol.ClefG || f.kind == symbol.ClefF:
+			addGlyph(page, glyph)
+			if y, ok := findEight(f); ok {
+				addGlyph(page, symbol.Glyph{Kind: symbol.Digit0 + 8, X: centre.X, Y: y, Height: 1})
+			}
+		case f.kind.IsDigit():
+			glyph.IsItalic = isItalic(f)
+			addGlyph(page, glyph)
 		case f.kind > symbol.Letter && !f.kind.IsFlag():
-			addGlyph(page, f.kind, centre.X, centre.Y, f.GetHeight())
+			addGlyph(page, glyph)
 		}
 	}
 	if len(blackWidths) == 0 {
@@ -80,6 +93,36 @@ func addFigures(page *symbol.Page, figures []figure) {
 	}
 }
 
+// isItalic compares the mean x of the outline's top and bottom thirds.
+func isItalic(f figure) bool {
+	var top, bottom, topCount, bottomCount float64
+	for _, contour := range f.outline {
+		for _, point := range contour {
+			if depth := (point.Y - f.Top) / f.GetHeight(); depth < 1.0/3 {
+				top, topCount = top+point.X, topCount+1
+			} else if depth > 2.0/3 {
+				bottom, bottomCount = bottom+point.X, bottomCount+1
+			}
+		}
+	}
+	return top/topCount-bottom/bottomCount > 0.11*f.GetHeight()
+}
+
+// findEight returns the y of the 8 in an octave clef, which shows as two small holes, one above the other.
+func findEight(clef figure) (y float64, isFound bool) {
+	var holes []drawing.Point
+	for _, contour := range clef.outline {
+		box := drawing.Outline{contour}.GetBounds()
+		if centre := box.GetCentre(); box.GetHeight() < 0.55 && centre.X < clef.Right-0.2*clef.GetWidth() {
+			holes = append(holes, centre)
+		}
+	}
+	if len(holes) != 2 || math.Abs(holes[0].Y-holes[1].Y) > 0.7 {
+		return 0, false
+	}
+	return (holes[0].Y + holes[1].Y) / 2, true
+}
+
 // addHead skips a head that is drawn twice, as one shared by two voices often is.
 func addHead(page *symbol.Page, head symbol.Head) {
 	if !slices.ContainsFunc(page.Heads, func(other symbol.Head) bool {
@@ -89,10 +132,11 @@ func addHead(page *symbol.Page, head symbol.Head) {
 	}
 }
 
-func addGlyph(page *symbol.Page, kind symbol.Kind, x, y, height float64) {
+func addGlyph(page *symbol.Page, glyph symbol.Glyph) {
+	glyph.Probability = 1
 	if !slices.ContainsFunc(page.Glyphs, func(other symbol.Glyph) bool {
-		return other.Kind == kind && math.Abs(other.X-x) < 0.15 && math.Abs(other.Y-y) < 0.15
+		return other.Kind == glyph.Kind && math.Abs(other.X-glyph.X) < 0.15 && math.Abs(other.Y-glyph.Y) < 0.15
 	}) {
-		page.Glyphs = append(page.Glyphs, symbol.Glyph{Kind: kind, X: x, Y: y, Height: height, Probability: 1})
+		page.Glyphs = append(page.Glyphs, glyph)
 	}
 }

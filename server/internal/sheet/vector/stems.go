@@ -171,12 +171,13 @@ func addBlockRest(page *symbol.Page, b beam) {
 	if lines-math.Floor(lines) < 0.5 {
 		kind = symbol.RestWhole
 	}
-	addGlyph(page, kind, (b.left.X+b.right.X)/2, b.left.Y, b.thickness)
+	addGlyph(page, symbol.Glyph{Kind: kind, X: (b.left.X + b.right.X) / 2, Y: b.left.Y, Height: b.thickness})
 }
 
 // countFlags adds up the flags at the stem's tip, since some engravers stack single flags.
 func countFlags(stem symbol.Stem, figures []figure) int {
 	count := 0
+	var overhangs []float64
 	for _, f := range figures {
 		overhang := stem.Top - f.Top
 		if !stem.IsUp {
@@ -187,7 +188,10 @@ func countFlags(stem symbol.Stem, figures []figure) int {
 		}
 		// The position identifies a flag that the classifier did not.
 		isUnknownFlag := f.kind <= symbol.Letter && math.Abs(overhang) < 0.5 && f.GetHeight() > 1.5 && f.GetWidth() < 1.6
-		if f.kind.IsFlag() || isUnknownFlag {
+		// LilyPond draws a chord's flag once for each note.
+		isRepeated := slices.ContainsFunc(overhangs, func(other float64) bool { return math.Abs(other-overhang) < 0.2 })
+		if (f.kind.IsFlag() || isUnknownFlag) && !isRepeated {
+			overhangs = append(overhangs, overhang)
 			count += int(f.chooseKind(symbol.Kind.IsFlag)-symbol.Flag8) + 1
 		}
 	}

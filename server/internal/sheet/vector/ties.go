@@ -9,7 +9,7 @@ import (
 
 const (
 	// maxTieRise is the vertical distance from a head's centre beyond which an arc is a slur.
-	maxTieRise = 1.2
+	maxTieRise = 1.35
 	// maxTieGap leaves room for dots and for the displaced heads of a chord.
 	maxTieGap = 3.2
 )
@@ -18,11 +18,11 @@ const (
 func addTies(page *symbol.Page, arcs []arc) {
 	for _, a := range arcs {
 		slant := math.Abs(a.left.Y - a.right.Y)
-		if slant > 0.6 {
+		if slant > 0.8 {
 			continue
 		}
 		start, end := findTiedHeads(page.Heads, a)
-		if start >= 0 && slant < 0.45 {
+		if start >= 0 && slant < 0.6 {
 			page.Heads[start].StartsTie, page.Heads[end].EndsTie = 1, 1
 			continue
 		}
