@@ -1,6 +1,6 @@
 import { ImportError } from '../ImportError';
 import { getKeyName } from '../music/key';
-import { compareNotes } from '../music/notes';
+
 import { scaleProgress } from '../steps';
 import { applyCorrections, applyLevelCorrections } from './corrections';
 import { rateDifficulty } from './difficulty';
@@ -8,6 +8,8 @@ import { assignFingers } from './fingering/assignFingers';
 import { createFingeringModel } from './fingering/fingeringModel';
 import { assignHands } from './hands/assignHands';
 import { buildLevels, LEVELS } from './levels/buildLevels';
+import { mapInSteps } from './mapInSteps';
+import { sortNotes } from './onsetGroups';
 import { prepareScore } from './prepareScore';
 import { transposeScore } from './transposeScore';
 import { mergeUnisons } from './unisons';
@@ -35,27 +37,32 @@ function requireNotes(notes) {
   }
 }
 
+function* buildArrangement(level, notes, score, fingeringModel) {
+  const fingers = yield* scaleProgress(assignFingers(notes, fingeringModel), 0, 0.9);
+  const convertNote = (note, index) => toLessonNote(note, fingers[index], score);
+  const lessonNotes = yield* scaleProgress(mapInSteps(notes, convertNote), 0.9, 1);
+  yield 1;
+  return { level, difficulty: rateDifficulty(notes), notes: lessonNotes };
+}
+
 function* buildArrangements(notesByLevel, score, corrections) {
   const fingeringModel = createFingeringModel();
   const arrangements = [];
-  let difficulty = 1;
   for (const [index, level] of LEVELS.entries()) {
+    yield index / LEVELS.length;
     const notes = applyLevelCorrections(notesByLevel[level], level, corrections);
-    const fingers = yield* scaleProgress(
-      assignFingers(notes, fingeringModel),
+    const arrangement = yield* scaleProgress(
+      buildArrangement(level, notes, score, fingeringModel),
       index / LEVELS.length,
       (index + 1) / LEVELS.length
     );
-    // A level is never rated below the level that simplifies it.
-    difficulty = Math.max(difficulty, rateDifficulty(notes));
-    yield (index + 1) / LEVELS.length;
-    arrangements.push({
-      level,
-      difficulty,
-      notes: notes.map((note, noteIndex) => toLessonNote(note, fingers[noteIndex], score)),
-    });
+    arrangements.push(arrangement);
   }
-  return arrangements;
+  // A simplification is never rated above the level that it simplifies.
+  return arrangements.map((arrangement, index) => ({
+    ...arrangement,
+    difficulty: Math.min(...arrangements.slice(index).map(({ difficulty }) => difficulty)),
+  }));
 }
 
 /**
@@ -75,11 +82,12 @@ export function* buildLesson(source, { adjustments = {}, corrections = [] } = {}
     PROGRESS.score,
     PROGRESS.hands
   );
+  yield PROGRESS.hands;
   const score = transposeScore(
     { ...prepared, notes: notesWithHands },
     adjustments.transposeSemitones ?? 0
   );
-  const notes = mergeUnisons(applyCorrections(score.notes, corrections).sort(compareNotes));
+  const notes = mergeUnisons(sortNotes(applyCorrections(score.notes, corrections)));
   requireNotes(notes);
   yield PROGRESS.hands;
 

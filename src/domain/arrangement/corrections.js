@@ -1,5 +1,5 @@
-import { compareNotes } from '../music/notes';
 import { foldIntoPianoRange } from '../music/pitch';
+import { sortNotes } from './onsetGroups';
 import { mergeUnisons } from './unisons';
 import { changeNote, moveToHand } from './workingNotes';
 
@@ -49,9 +49,9 @@ function indexById(notes) {
   return new Map(notes.map((note) => [note.id, note]));
 }
 
-/** Applies the corrections that every level follows. Returns a new list, which is not sorted. */
+/** Applies the corrections that every level follows. The result may not be sorted. */
 export function applyCorrections(notes, corrections) {
-  if (corrections.length === 0) return [...notes];
+  if (corrections.length === 0) return notes;
   const notesById = indexById(notes);
   corrections.forEach((correction, index) => applyCorrection(notesById, correction, index));
   return [...notesById.values()];
@@ -73,5 +73,5 @@ export function applyLevelCorrections(notes, level, corrections) {
       if (correction.type === 'add') levelNoteIds.add(getAddedNoteId(index));
     }
   });
-  return mergeUnisons([...notesById.values()].sort(compareNotes));
+  return mergeUnisons(sortNotes([...notesById.values()]));
 }

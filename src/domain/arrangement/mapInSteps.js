@@ -1,8 +1,8 @@
 /** `Array.prototype.map` that yields its progress after every `itemsPerStep` items. */
-export function* mapInSteps(items, mapItem, itemsPerStep = 4000) {
+export function* mapInSteps(items, mapItem, itemsPerStep = 2000) {
   const results = [];
   for (let index = 0; index < items.length; index++) {
-    results.push(mapItem(items[index], index));
+    results[index] = mapItem(items[index], index);
     if ((index + 1) % itemsPerStep === 0) yield (index + 1) / items.length;
   }
   return results;

@@ -1,5 +1,5 @@
 import { estimateKey } from '../music/estimateKey';
-import { compareNotes } from '../music/notes';
+
 import { resolvePlayOrder } from '../music/playOrder';
 import { createTimeMap } from '../music/tempo';
 import { buildScore } from '../rhythm/buildScore';
@@ -7,11 +7,11 @@ import { rebarScore } from '../rhythm/rebarScore';
 import { scaleProgress } from '../steps';
 import { getSelectedPartIds } from './adjustments';
 import { mapInSteps } from './mapInSteps';
-import { getEndBeat } from './onsetGroups';
+import { getEndBeat, sortNotes } from './onsetGroups';
 import { createWorkingNote } from './workingNotes';
 
 function selectParts(notes, parts, partIds) {
-  if (parts.length <= 1) return [...notes];
+  if (parts.length <= 1) return notes;
   const selectedPartIds = new Set(getSelectedPartIds(parts, partIds));
   return notes.filter((note) => selectedPartIds.has(note.partId));
 }
@@ -45,8 +45,7 @@ export function* prepareScore(source, adjustments) {
   const score = yield* scaleProgress(readScore(source, adjustments), 0, 0.9);
   const { barTable, tempoMap } = score;
   const parts = source.parts ?? [];
-  const selectedNotes = selectParts(score.notes, parts, adjustments.partIds);
-  selectedNotes.sort(compareNotes);
+  const selectedNotes = sortNotes(selectParts(score.notes, parts, adjustments.partIds));
   const notes = yield* scaleProgress(
     mapInSteps(selectedNotes, createNoteConverter(tempoMap, parts)),
     0.9,

@@ -4,30 +4,32 @@ import { groupByOnset } from '../onsetGroups';
 import { createHandEvent } from './handEvents';
 import { searchFingerings } from './searchFingerings';
 
-const CHORDS_PER_STEP = 2000;
+const CHORDS_PER_STEP = 1000;
+const THUMB = 1;
 
-function* fingerHand(notes, model, fingersByNote) {
+/** Returns the fingers of one hand's notes, in order. */
+function listFingers(chords, events, path) {
+  const fingers = [];
+  for (let index = 0; index < chords.length; index++) {
+    const chord = chords[index];
+    const { notes } = events[index];
+    for (let noteIndex = 0; noteIndex < chord.length; noteIndex++) {
+      const note = chord[noteIndex];
+      const keyIndex = notes.length === 1 ? 0 : notes.indexOf(note);
+
+      fingers[fingers.length] = note.finger ?? path[index][keyIndex] ?? THUMB;
+    }
+  }
+  return fingers;
+}
+
+function* fingerHand(notes, model) {
   const chords = groupByOnset(notes);
   let previousEvent = null;
-  const events = yield* scaleProgress(
-    mapInSteps(
-      chords,
-      (chord) => (previousEvent = createHandEvent(chord, previousEvent)),
-      CHORDS_PER_STEP
-    ),
-    0,
-    0.1
-  );
+  const createEvent = (chord) => (previousEvent = createHandEvent(chord, previousEvent, model));
+  const events = yield* scaleProgress(mapInSteps(chords, createEvent, CHORDS_PER_STEP), 0, 0.1);
   const path = yield* scaleProgress(searchFingerings(events, model), 0.1, 1);
-  chords.forEach((chord, index) => {
-    const eventNotes = events[index].notes;
-    // In a chord of more than five keys, a key without a finger shares that of the key below.
-    let finger = null;
-    for (let noteIndex = 0; noteIndex < chord.length; noteIndex++) {
-      finger = path[index][eventNotes.indexOf(chord[noteIndex])] ?? finger;
-      fingersByNote.set(chord[noteIndex], finger);
-    }
-  });
+  return listFingers(chords, events, path);
 }
 
 /**
@@ -35,11 +37,14 @@ function* fingerHand(notes, model, fingersByNote) {
  * and the others are chosen around it.
  */
 export function* assignFingers(notes, model) {
-  const fingersByNote = new Map();
   const leftNotes = notes.filter((note) => note.hand === 'L');
   const rightNotes = notes.filter((note) => note.hand === 'R');
   const leftShare = leftNotes.length / (notes.length || 1);
-  yield* scaleProgress(fingerHand(leftNotes, model, fingersByNote), 0, leftShare);
-  yield* scaleProgress(fingerHand(rightNotes, model, fingersByNote), leftShare, 1);
-  return notes.map((note) => note.finger ?? fingersByNote.get(note));
+  const leftFingers = yield* scaleProgress(fingerHand(leftNotes, model), 0, leftShare);
+  const rightFingers = yield* scaleProgress(fingerHand(rightNotes, model), leftShare, 1);
+  let leftIndex = 0;
+  let rightIndex = 0;
+  return notes.map((note) =>
+    note.hand === 'L' ? leftFingers[leftIndex++] : rightFingers[rightIndex++]
+  );
 }

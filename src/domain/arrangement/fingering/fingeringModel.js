@@ -1,5 +1,11 @@
 import { FINGERING_WEIGHTS } from './fingeringWeights';
-import { IS_BLACK_KEY, KEY_POSITIONS, MAX_REACH_SEMITONES } from './keyGeometry';
+import {
+  FINGER_SPACING,
+  IS_BLACK_KEY,
+  KEY_POSITIONS,
+  MAX_REACH_SEMITONES,
+  OCTAVE_WIDTH,
+} from './keyGeometry';
 import { getChordMoveCost, getMoveCost, getSkipCost, getSpanCost } from './pairCosts';
 
 export const FINGER_COUNT = 5;
@@ -16,7 +22,7 @@ function listCombinations(count, firstFinger = 1) {
 
 const COMBINATIONS_BY_COUNT = [0, ...FINGERS].map((count) => listCombinations(count));
 
-/** Returns a memoised `(fromPitch, toPitch) => costs`, indexed by `getPairIndex`. */
+/** Returns a memoised `(fromPitch, toPitch) => costs`: a row for each first finger. */
 function tabulatePairs(weights, getCost) {
   const tables = new Map();
   return (fromPitch, toPitch) => {
@@ -32,8 +38,18 @@ function tabulatePairs(weights, getCost) {
   };
 }
 
-export function getPairIndex(fromFinger, toFinger) {
-  return (fromFinger - 1) * FINGER_COUNT + toFinger - 1;
+/**
+ * Returns the cost of leaving some fingers free on one side of a key, by the width that the notes
+ * around it need on that side and then by the number of free fingers.
+ */
+function tabulateRoom(noRoomWeight, idleWeight) {
+  const handWidth = FINGER_SPACING * (FINGER_COUNT - 1);
+  return Array.from({ length: OCTAVE_WIDTH + 1 }, (_, neededWidth) =>
+    FINGERS.map((_, freeFingerCount) => {
+      const shortfall = Math.min(neededWidth, handWidth) - FINGER_SPACING * freeFingerCount;
+      return shortfall > 0 ? shortfall * noRoomWeight : -shortfall * idleWeight;
+    })
+  );
 }
 
 function getKeyCost(weights, finger, pitch, isChord) {
@@ -53,6 +69,12 @@ function countOverreach(fingers, pitches) {
     }
   }
   return semitones;
+}
+
+function filterReachable(fingerings, pitches) {
+  const overreaches = fingerings.map((fingers) => countOverreach(fingers, pitches));
+  const leastOverreach = Math.min(...overreaches);
+  return fingerings.filter((_, index) => overreaches[index] === leastOverreach);
 }
 
 function getShapeCost(weights, fingers, pitches) {
@@ -85,17 +107,23 @@ function getShapeCost(weights, fingers, pitches) {
 export function createFingeringModel(weights = FINGERING_WEIGHTS) {
   const shapesByKey = new Map();
 
-  /** Returns `{fingerings, costs}` for 1 to 5 ascending hand pitches that sound together. */
-  function getShapes(pitches) {
+  /**
+   * Returns `{fingerings, costs, isReachable}` for 1 to 5 ascending hand pitches. Unless
+   * `includesUnreachable`, it holds only the fingerings that reach the keys, or come closest.
+   */
+  function getShapes(pitches, includesUnreachable) {
     let key = pitches[0] % 12;
     for (let index = 1; index < pitches.length; index++)
       key = key * 128 + pitches[index] - pitches[0];
-    key = key * 8 + pitches.length;
+    key = key * 16 + pitches.length + (includesUnreachable ? 8 : 0);
     let shapes = shapesByKey.get(key);
     if (shapes === undefined) {
-      const fingerings = COMBINATIONS_BY_COUNT[pitches.length];
+      const allFingerings = COMBINATIONS_BY_COUNT[pitches.length];
+      const fingerings = includesUnreachable
+        ? allFingerings
+        : filterReachable(allFingerings, pitches);
       const costs = fingerings.map((fingers) => getShapeCost(weights, fingers, pitches));
-      shapes = { fingerings, costs };
+      shapes = { fingerings, costs, isReachable: Math.min(...costs) < UNREACHABLE_COST / 2 };
       shapesByKey.set(key, shapes);
     }
     return shapes;
@@ -104,6 +132,8 @@ export function createFingeringModel(weights = FINGERING_WEIGHTS) {
   return {
     weights,
     getShapes,
+    roomBelowCosts: tabulateRoom(weights.noRoomBelow, weights.idleBelow),
+    roomAboveCosts: tabulateRoom(weights.noRoomAbove, weights.idleAbove),
     getMoveCosts: tabulatePairs(weights, getMoveCost),
     getChordMoveCosts: tabulatePairs(weights, getChordMoveCost),
     getSkipCosts: tabulatePairs(weights, getSkipCost),

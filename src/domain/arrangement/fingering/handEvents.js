@@ -19,10 +19,15 @@ const NO_NOTES = [];
  * @property {number} restSec The silence since the previous release.
  */
 
-/** Keeps the outer notes of a chord that has more keys than the hand has fingers. */
-function limitChord(chord) {
-  if (chord.length <= FINGER_COUNT) return chord;
-  return [...chord.slice(0, 2), ...chord.slice(2 - FINGER_COUNT)];
+/** Orders a chord from the thumb's side. Of more than five keys, the thumb takes the extra ones. */
+function orderKeys(chord) {
+  if (chord.length === 1) return chord;
+  const notes = chord[0].hand === 'R' ? chord : [...chord].reverse();
+  return notes.length <= FINGER_COUNT ? notes : [notes[0], ...notes.slice(1 - FINGER_COUNT)];
+}
+
+function getHandPitch({ pitch, hand }) {
+  return toHandPitch(pitch, hand);
 }
 
 function isStillHeld(note, chord) {
@@ -35,31 +40,31 @@ function isStillHeld(note, chord) {
   );
 }
 
-function addHeldNotes(chord, previousNotes) {
-  let notes = chord;
+function addHeldNotes(struckNotes, previousNotes, model) {
+  let notes = struckNotes;
   for (let index = 0; index < previousNotes.length && notes.length < FINGER_COUNT; index++) {
     const heldNote = previousNotes[index];
-    if (!isStillHeld(heldNote, chord)) continue;
-    const merged = [...notes, heldNote].sort((left, right) => left.pitch - right.pitch);
-    if (merged[merged.length - 1].pitch - merged[0].pitch <= MAX_HELD_SPAN_SEMITONES)
-      notes = merged;
+    if (!isStillHeld(heldNote, struckNotes)) continue;
+    const merged = [...notes, heldNote].sort(
+      (left, right) => getHandPitch(left) - getHandPitch(right)
+    );
+    const pitches = merged.map(getHandPitch);
+    const span = pitches[pitches.length - 1] - pitches[0];
+    if (span <= MAX_HELD_SPAN_SEMITONES && model.getShapes(pitches).isReachable) notes = merged;
   }
   return notes;
 }
 
 /** Returns the HandEvent of `chord`, which follows `previousEvent` (null at the start). */
-export function createHandEvent(chord, previousEvent) {
-  const { hand, onsetSec, durationSec } = chord[0];
+export function createHandEvent(chord, previousEvent, model) {
+  const { onsetSec, durationSec } = chord[0];
   const previousNotes = previousEvent === null ? NO_NOTES : previousEvent.notes;
-  const struckNotes = limitChord(chord);
-  const ascendingNotes = addHeldNotes(struckNotes, previousNotes);
-  const notes =
-    hand === 'R' || ascendingNotes.length === 1 ? ascendingNotes : [...ascendingNotes].reverse();
+  const struckNotes = orderKeys(chord);
+  const notes = addHeldNotes(struckNotes, previousNotes, model);
   return {
     notes,
-    pitches: notes.map((note) => toHandPitch(note.pitch, hand)),
-    heldIndexes:
-      ascendingNotes === struckNotes ? null : notes.map((note) => previousNotes.indexOf(note)),
+    pitches: notes.map(getHandPitch),
+    heldIndexes: notes === struckNotes ? null : notes.map((note) => previousNotes.indexOf(note)),
     onsetSec,
     releaseSec: onsetSec + durationSec,
     intervalSec: previousEvent === null ? Infinity : onsetSec - previousEvent.onsetSec,

@@ -2,7 +2,8 @@ import { isBlackKey } from '../../music/pitch';
 
 // Horizontal centre of each pitch class in half white keys, so adjacent white keys are 2 apart.
 const POSITION_BY_PITCH_CLASS = [0, 1, 2, 3, 4, 6, 7, 8, 9, 10, 11, 12];
-const OCTAVE_WIDTH = 14;
+export const OCTAVE_WIDTH = 14;
+export const FINGER_SPACING = 2;
 // The keyboard is symmetrical about D, so pitch `124 - p` has the colour and spacing of `p`.
 const MIRROR_PITCH_SUM = 124;
 const PITCHES = Array.from({ length: 128 }, (_, pitch) => pitch);

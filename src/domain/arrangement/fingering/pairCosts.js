@@ -1,8 +1,6 @@
-import { IS_BLACK_KEY, KEY_POSITIONS, MAX_REACH_SEMITONES } from './keyGeometry';
+import { FINGER_SPACING, IS_BLACK_KEY, KEY_POSITIONS, MAX_REACH_SEMITONES } from './keyGeometry';
 
 // Costs of two fingers on two keys. Pitches are hand pitches: the thumb is on the low side.
-
-const FINGER_SPACING = 2;
 
 function getStretchWeight(weights, lowFinger, highFinger) {
   if (lowFinger === 1) return weights.thumbStretch;
@@ -49,8 +47,10 @@ function getCrossingCost(weights, thumbPitch, finger, fingerPitch) {
 /** Returns the cost of a legato move between two different fingers, or Infinity if there is none. */
 function getLegatoCost(weights, fromFinger, fromPitch, toFinger, toPitch) {
   const isOutward = fromFinger < toFinger;
-  const [lowFinger, lowPitch] = isOutward ? [fromFinger, fromPitch] : [toFinger, toPitch];
-  const [highFinger, highPitch] = isOutward ? [toFinger, toPitch] : [fromFinger, fromPitch];
+  const lowFinger = isOutward ? fromFinger : toFinger;
+  const lowPitch = isOutward ? fromPitch : toPitch;
+  const highFinger = isOutward ? toFinger : fromFinger;
+  const highPitch = isOutward ? toPitch : fromPitch;
   if (lowPitch < highPitch) return getSpanCost(weights, lowFinger, lowPitch, highFinger, highPitch);
   if (lowFinger !== 1) return Infinity;
   return (

@@ -1,100 +1,145 @@
-import { getEventCosts, getMoveCosts, getMoveFactor } from './eventCosts';
+import { getEventCosts, getMoveFactor } from './eventCosts';
 import { FINGER_COUNT } from './fingeringModel';
 import { suggestFingers } from './suggestFingers';
 
 const EVENTS_PER_STEP = 200;
+const MAX_FAST_REPEAT_SEC = 0.2;
+const RELEASED_KEY_COST = 200;
+// A path this far behind the best one is not extended, unless it may be the one that holds a key.
+const PATH_MARGIN = 6;
+const HELD_KEY_PATH_MARGIN = 5000;
+const NO_SKIP_COSTS = new Array(FINGER_COUNT * FINGER_COUNT).fill(0);
 
 /**
- * A column of the second-order Viterbi search. Its states are pairs of fingerings, one of the
- * previous event and one of this event, at `from * fingerings.length + to`.
+ * One event's column of the Viterbi search. State `s` uses fingering `s % fingerings.length`.
+ * A single note after a single note has 25 states, which also hold the previous finger.
  *
  * @typedef {object} Column
- * @property {number[][]} fingerings The candidates of this event.
- * @property {number} fromCount The number of candidates of the previous event.
- * @property {number[]} costs The cheapest path's cost into each state.
- * @property {number[]} origins The candidate, two events back, on that path.
+ * @property {number[][]} fingerings The candidate fingers of the event's keys.
+ * @property {number[]} costs The cost of the cheapest path to each state.
+ * @property {number[]} origins The previous column's state on that path.
  */
 
-function findCheapestOrigin(column, state) {
-  const { costs, fromCount } = column;
-  const stateCount = column.fingerings.length;
-  let origin = 0;
-  for (let from = 1; from < fromCount; from++) {
-    if (costs[from * stateCount + state] < costs[origin * stateCount + state]) origin = from;
+function findCheapestIndex(costs) {
+  let cheapestIndex = 0;
+  for (let index = 1; index < costs.length; index++) {
+    if (costs[index] < costs[cheapestIndex]) cheapestIndex = index;
   }
-  return origin;
+  return cheapestIndex;
 }
 
-/** Extends each path by one event. `skipCosts` is null unless all three events are single notes. */
-function extendPaths(column, { eventCosts, moveCosts, moveFactor, skipCosts, skipFactor }) {
-  const previousCosts = column.costs;
-  const fromCount = column.fingerings.length;
-  const toCount = eventCosts.length;
-  const costs = [];
-  const origins = [];
-  for (let from = 0; from < fromCount; from++) {
-    const cheapestOrigin = skipCosts === null ? findCheapestOrigin(column, from) : 0;
-    for (let to = 0; to < toCount; to++) {
-      let origin = cheapestOrigin;
-      let pathCost = previousCosts[origin * fromCount + from];
-      if (skipCosts !== null) {
-        pathCost += skipCosts[to] * skipFactor;
-        for (let row = FINGER_COUNT; row < FINGER_COUNT * FINGER_COUNT; row += FINGER_COUNT) {
-          const cost = previousCosts[row + from] + skipCosts[row + to] * skipFactor;
-          if (cost < pathCost) {
-            pathCost = cost;
-            origin = row / FINGER_COUNT;
-          }
-        }
-      }
-      costs.push(pathCost + moveCosts[from * toCount + to] * moveFactor + eventCosts[to]);
-      origins.push(origin);
-    }
-  }
-  return { fromCount, costs, origins };
-}
-
-function getSkipCosts(events, index, model) {
-  if (index < 2) return null;
-  const first = events[index - 2].pitches;
-  const last = events[index].pitches;
-  const isLine = first.length + events[index - 1].pitches.length + last.length === 3;
-  return isLine ? model.getSkipCosts(first[0], last[0]) : null;
-}
-
-function createColumn(events, index, previousColumn, suggestions, model) {
+/** Extends the paths from one single note to the next, with a cost across the last three notes. */
+function connectNotes(events, index, fromColumn, column, model) {
   const { weights } = model;
   const event = events[index];
-  const shapes = model.getShapes(event.pitches);
-  const { fingerings } = shapes;
-  const eventCosts = getEventCosts(events, index, shapes, suggestions, weights);
-  if (index === 0) return { fingerings, fromCount: 1, costs: eventCosts, origins: [] };
-
   const previous = events[index - 1];
+  const pitch = event.pitches[0];
+  const moveCosts = model.getMoveCosts(previous.pitches[0], pitch);
   const moveFactor = getMoveFactor(event, weights);
-  const { fromCount, costs, origins } = extendPaths(previousColumn, {
-    eventCosts,
-    moveCosts: getMoveCosts(previous, event, previousColumn.fingerings, fingerings, model),
-    moveFactor,
-    skipCosts: getSkipCosts(events, index, model),
-    skipFactor: Math.min(moveFactor, getMoveFactor(previous, weights)),
-  });
-  previousColumn.costs = null;
-  return { fingerings, fromCount, costs, origins };
+  const isFastRepeat = previous.pitches[0] === pitch && event.intervalSec <= MAX_FAST_REPEAT_SEC;
+  const repeatCost = isFastRepeat ? weights.fastRepeat : 0;
+  const hasSkip = index > 1 && events[index - 2].pitches.length === 1;
+  const skipCosts = hasSkip
+    ? model.getSkipCosts(events[index - 2].pitches[0], pitch)
+    : NO_SKIP_COSTS;
+  const skipFactor = Math.min(moveFactor, getMoveFactor(previous, weights));
+
+  const { costs, origins } = column;
+  const fromCosts = fromColumn.costs;
+  const costLimit = fromCosts[findCheapestIndex(fromCosts)] + PATH_MARGIN;
+  for (let from = 0; from < fromCosts.length; from++) {
+    const fromCost = fromCosts[from];
+    if (fromCost > costLimit) continue;
+    const fromIndex = from % FINGER_COUNT;
+    const moveRow = fromIndex * FINGER_COUNT;
+    const skipRow = from - fromIndex;
+    for (let toIndex = 0; toIndex < FINGER_COUNT; toIndex++) {
+      const to = moveRow + toIndex;
+      let cost = fromCost + moveCosts[to] * moveFactor + skipCosts[skipRow + toIndex] * skipFactor;
+      if (toIndex === fromIndex) cost += repeatCost;
+      if (cost < costs[to]) {
+        costs[to] = cost;
+        origins[to] = from;
+      }
+    }
+  }
+}
+
+function countReleasedKeys(heldIndexes, fromFingers, toFingers) {
+  let count = 0;
+  for (let index = 0; index < heldIndexes.length; index++) {
+    if (heldIndexes[index] >= 0 && fromFingers[heldIndexes[index]] !== toFingers[index]) count++;
+  }
+  return count;
+}
+
+/** Extends the paths to or from a chord, by the moves of the lowest and of the highest keys. */
+function connectChords(events, index, fromColumn, column, model) {
+  const { pitches, heldIndexes } = events[index];
+  const fromPitches = events[index - 1].pitches;
+  const fromLast = fromPitches.length - 1;
+  const toLast = pitches.length - 1;
+  // A hand that holds a key cannot lift.
+  const getPairCosts = heldIndexes === null ? model.getChordMoveCosts : model.getMoveCosts;
+  const lowCosts = getPairCosts(fromPitches[0], pitches[0]);
+  const highCosts = getPairCosts(fromPitches[fromLast], pitches[toLast]);
+  const moveFactor = getMoveFactor(events[index], model.weights);
+
+  const { fingerings, costs, origins } = column;
+  const fromCosts = fromColumn.costs;
+  const margin = heldIndexes === null ? PATH_MARGIN : HELD_KEY_PATH_MARGIN;
+  const costLimit = fromCosts[findCheapestIndex(fromCosts)] + margin;
+  for (let from = 0; from < fromCosts.length; from++) {
+    const fromCost = fromCosts[from];
+    if (fromCost > costLimit) continue;
+    const fromFingers = fromColumn.fingerings[from % fromColumn.fingerings.length];
+    const lowRow = (fromFingers[0] - 1) * FINGER_COUNT - 1;
+    const highRow = (fromFingers[fromLast] - 1) * FINGER_COUNT - 1;
+    for (let to = 0; to < fingerings.length; to++) {
+      const fingers = fingerings[to];
+      let cost =
+        fromCost +
+        (lowCosts[lowRow + fingers[0]] + highCosts[highRow + fingers[toLast]]) * moveFactor;
+      if (heldIndexes !== null && cost < costs[to]) {
+        cost += RELEASED_KEY_COST * countReleasedKeys(heldIndexes, fromFingers, fingers);
+      }
+      if (cost < costs[to]) {
+        costs[to] = cost;
+        origins[to] = from;
+      }
+    }
+  }
+}
+
+function createColumn(events, index, fromColumn, suggestions, model) {
+  const { pitches, notes } = events[index];
+  const shapes = model.getShapes(pitches, notes.length > 1 && notes.some(hasGivenFinger));
+  const { fingerings } = shapes;
+  const eventCosts = getEventCosts(events, index, shapes, suggestions, model);
+  if (index === 0) return { fingerings, costs: eventCosts, origins: [] };
+
+  const isLine = pitches.length === 1 && events[index - 1].pitches.length === 1;
+  const stateCount = isLine ? FINGER_COUNT * FINGER_COUNT : fingerings.length;
+  const costs = new Array(stateCount).fill(Infinity);
+  const column = { fingerings, costs, origins: new Array(stateCount) };
+  (isLine ? connectNotes : connectChords)(events, index, fromColumn, column, model);
+  for (let state = 0; state < stateCount; state++)
+    costs[state] += eventCosts[state % fingerings.length];
+  fromColumn.costs = null;
+  return column;
+}
+
+function hasGivenFinger(note) {
+  return note.finger !== undefined;
 }
 
 function tracePath(columns) {
   const path = new Array(columns.length);
-  const lastColumn = columns[columns.length - 1];
-  const cheapestState = lastColumn.costs.indexOf(Math.min(...lastColumn.costs));
-  let to = cheapestState % lastColumn.fingerings.length;
-  let from = (cheapestState - to) / lastColumn.fingerings.length;
+  let state = findCheapestIndex(columns[columns.length - 1].costs);
   for (let index = columns.length - 1; index >= 0; index--) {
     const { fingerings, origins } = columns[index];
-    path[index] = fingerings[to];
-    const origin = origins[from * fingerings.length + to];
-    to = from;
-    from = origin;
+    path[index] = fingerings[state % fingerings.length];
+    state = origins[state];
   }
   return path;
 }
@@ -106,7 +151,7 @@ export function* searchFingerings(events, model) {
   const columns = [];
   for (let index = 0; index < events.length; index++) {
     if (index % EVENTS_PER_STEP === 0) yield index / events.length;
-    columns.push(createColumn(events, index, columns[index - 1], suggestions, model));
+    columns[index] = createColumn(events, index, columns[index - 1], suggestions, model);
   }
   return tracePath(columns);
 }

@@ -12,7 +12,8 @@ function findRunEnd(events, start, { minSemitones, maxSemitones }) {
   let direction = 0;
   let end = start + 1;
   for (; end < events.length; end++) {
-    const [previous, event] = [events[end - 1], events[end]];
+    const previous = events[end - 1];
+    const event = events[end];
     if (previous.pitches.length > 1 || event.pitches.length > 1) break;
     const interval = event.pitches[0] - previous.pitches[0];
     direction = direction || Math.sign(interval);

@@ -57,6 +57,19 @@ function extendBeam(beam, splits, weights) {
   return nextBeam;
 }
 
+function traceHands(lastPath, onsets, notes) {
+  const hands = notes.map((note) => note.hand);
+  let path = lastPath;
+  for (let index = onsets.length - 1; index >= 0; index--) {
+    const { indexes } = onsets[index];
+    for (let position = 0; position < indexes.length; position++) {
+      hands[indexes[position]] ??= position < path.split ? 'L' : 'R';
+    }
+    path = path.parent;
+  }
+  return hands;
+}
+
 /**
  * Infers the hand of each note by a beam search over the ways to split each onset's notes.
  *
@@ -70,14 +83,5 @@ export function* separateHands(notes, weights = HAND_WEIGHTS) {
     if (index % ONSETS_PER_STEP === 0) yield index / onsets.length;
     beam = extendBeam(beam, listSplits(onsets, index, weights, COST_MARGIN), weights);
   }
-  const hands = new Array(notes.length);
-  let path = beam[0];
-  for (let index = onsets.length - 1; index >= 0; index--) {
-    const { split } = path;
-    onsets[index].indexes.forEach((noteIndex, position) => {
-      hands[noteIndex] = notes[noteIndex].hand ?? (position < split ? 'L' : 'R');
-    });
-    path = path.parent;
-  }
-  return hands;
+  return traceHands(beam[0], onsets, notes);
 }

@@ -1,8 +1,6 @@
-import { BEAT_EPSILON } from '../../music/meter';
-import { compareNotes } from '../../music/notes';
 import { scaleProgress } from '../../steps';
 import { getRootNoteId } from '../corrections';
-import { getEndBeat, groupByBar, groupByOnset } from '../onsetGroups';
+import { groupByBar, groupByOnset, isSingleLine, mergeNotes } from '../onsetGroups';
 import { mergeUnisons } from '../unisons';
 import { changeNote } from '../workingNotes';
 import { buildRoots } from './easyLeftHand';
@@ -12,19 +10,6 @@ import { BASS_DETAILS, reduceLeftHand } from './mediumLeftHand';
 import { harmoniseMelody } from './mediumRightHand';
 
 export const LEVELS = ['easy', 'medium', 'pro'];
-
-const MAX_SINGLE_LINE_OVERLAP_SHARE = 0.1;
-
-/** True where the hands take turns at one line, apart from the odd chord. */
-function isSingleLine(notes) {
-  let overlapCount = 0;
-  let endBeat = 0;
-  for (const note of notes) {
-    if (endBeat - note.startBeat > note.durationBeats / 2 + BEAT_EPSILON) overlapCount++;
-    endBeat = Math.max(endBeat, getEndBeat(note));
-  }
-  return overlapCount <= notes.length * MAX_SINGLE_LINE_OVERLAP_SHARE;
-}
 
 /** A printed finger suits the notes around it, so it is kept only in a hand's unchanged bars. */
 function dropStaleFingers(notes, proNotes) {
@@ -40,7 +25,7 @@ function dropStaleFingers(notes, proNotes) {
 }
 
 function joinHands(leftNotes, rightNotes) {
-  return mergeUnisons(leftNotes.concat(rightNotes).sort(compareNotes));
+  return mergeUnisons(mergeNotes(leftNotes, rightNotes));
 }
 
 /** Finds what both simpler levels are made from. `leftBars` lacks the melody's notes. */
@@ -63,7 +48,7 @@ function liftTune({ melody, leftBars, tuneFlags }) {
   const otherNotes = melody.filter((note) => !tuneFlags[note.bar - 1]);
   const renumber = (note) => changeNote(note, { id: getRootNoteId(note.id), finger: undefined });
   return {
-    melody: removeOverlaps(otherNotes.concat(tuneNotes.map(liftTuneNote)).sort(compareNotes)),
+    melody: removeOverlaps(mergeNotes(otherNotes, tuneNotes.map(liftTuneNote))),
     leftBars: leftBars.map((notes, barIndex) =>
       tuneFlags[barIndex] ? notes.map(renumber) : notes
     ),
@@ -103,7 +88,7 @@ function* simplifyTwoHands(notes, barTable) {
 
 function simplifyOneLine(notes) {
   const easy = findTopLine(groupByOnset(notes));
-  return { easy, medium: harmoniseMelody(easy, notes).sort(compareNotes) };
+  return { easy, medium: harmoniseMelody(easy, notes) };
 }
 
 /** Derives `{easy, medium, pro}` from sorted working notes that have hands. */

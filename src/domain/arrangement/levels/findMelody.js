@@ -1,6 +1,6 @@
 import { BEAT_EPSILON } from '../../music/meter';
-import { compareNotes, roundBeats } from '../../music/notes';
-import { getEndBeat, groupByOnset } from '../onsetGroups';
+import { roundBeats } from '../../music/notes';
+import { getEndBeat, groupByOnset, mergeNotes } from '../onsetGroups';
 import { changeNote, resizeNote } from '../workingNotes';
 import { collapseTrills } from './collapseTrills';
 import { findHandoverNotes } from './handoverNotes';
@@ -108,7 +108,7 @@ export function* findMelody(notes, barCount) {
   const rightLine = dropAccompaniment(rightChords, barCount);
   yield 0.5;
   const leftChords = groupByOnset(notes.filter((note) => note.hand === 'L'));
-  const line = rightLine.concat(findHandoverNotes(rightLine, leftChords)).sort(compareNotes);
+  const line = mergeNotes(rightLine, findHandoverNotes(rightLine, leftChords));
   yield 0.75;
   return collapseTrills(removeOverlaps(line)).map((note) =>
     note.voice === undefined ? note : changeNote(note, { voice: undefined })

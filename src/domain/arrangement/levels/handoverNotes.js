@@ -1,5 +1,5 @@
 import { BEAT_EPSILON } from '../../music/meter';
-import { getEndBeat } from '../onsetGroups';
+import { getEndBeat, sortNotes } from '../onsetGroups';
 import { moveToHand } from '../workingNotes';
 
 const LOWEST_MELODY_PITCH = 55; // G3
@@ -70,5 +70,5 @@ export function findHandoverNotes(melody, leftChords) {
       chainNote = note;
     }
   }
-  return [...handoverNotes].map((note) => moveToHand(note, 'R'));
+  return sortNotes([...handoverNotes]).map((note) => moveToHand(note, 'R'));
 }

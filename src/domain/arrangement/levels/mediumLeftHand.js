@@ -42,7 +42,10 @@ function isBrokenChordNote(chords, index, bassIndex, pulseBeats) {
     note.pitch < previousPitch &&
     note.pitch < nextPitch;
   if (startsFigure) return false;
-  const isAlberti = previousPitch === nextPitch && note.pitch - bassNote.pitch > MAX_STEP_SEMITONES;
+  const isAlberti =
+    previousPitch === nextPitch &&
+    previousPitch > note.pitch &&
+    note.pitch - bassNote.pitch > MAX_STEP_SEMITONES;
   if (isAlberti) return true;
   const isStep = (pitch) =>
     pitch !== note.pitch && Math.abs(note.pitch - pitch) <= MAX_STEP_SEMITONES;
