@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/tokens';
 import { useLayout } from '../hooks/useLayout';
 
-/** Lays its children side by side on a tablet, and one above the other on a phone. */
-export default function Panes({ children }) {
-  const { isTablet } = useLayout();
+/** Lays its children side by side on a tablet, and one above the other on a phone or with `isStacked`. */
+export default function Panes({ isStacked, children }) {
+  const isRow = useLayout().isTablet && !isStacked;
 
   return (
-    <View style={isTablet ? styles.row : styles.stack}>
+    <View style={isRow ? styles.row : styles.stack}>
       {Children.toArray(children).map((pane) => (
-        <View key={pane.key} style={isTablet && styles.pane}>
+        <View key={pane.key} style={isRow && styles.pane}>
           {pane}
         </View>
       ))}

@@ -76,7 +76,7 @@ const createStyles = (colors) =>
       paddingRight: spacing.sm,
       paddingTop: spacing.sm,
     },
-    title: { flex: 1, paddingVertical: spacing.sm },
+    title: { flex: 1, marginVertical: spacing.sm },
     body: { gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
     footer: {
       flexDirection: 'row',

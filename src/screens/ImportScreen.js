@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import ImportStatus from '../components/import/ImportStatus';
+import LevelsPreview from '../components/import/LevelsPreview';
 import PickedFileList from '../components/import/PickedFileList';
 import SourceChooser from '../components/import/SourceChooser';
 import TitleField from '../components/import/TitleField';
@@ -88,6 +89,7 @@ export default function ImportScreen({ navigation }) {
             onRemove={draft.removeFile}
             onAddPage={(pickerName) => draft.pickFiles(pickerName, { isAppending: true })}
           />
+          <LevelsPreview />
         </>
       ) : (
         <SourceChooser onPick={draft.pickFiles} />

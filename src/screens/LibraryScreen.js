@@ -24,10 +24,11 @@ export default function LibraryScreen({ navigation }) {
   const [songToDelete, setSongToDelete] = useState(null);
   const query = useDeferredValue(queryText.trim());
 
-  const matchingSongs = useMemo(() => {
-    const librarySongs = allSongs.filter((song) => song.collection !== 'course');
-    return searchSongs(librarySongs, query);
-  }, [allSongs, query]);
+  const librarySongs = useMemo(
+    () => allSongs.filter((song) => song.collection !== 'course'),
+    [allSongs]
+  );
+  const matchingSongs = useMemo(() => searchSongs(librarySongs, query), [librarySongs, query]);
   const hasImports = allSongs.some((song) => song.source === 'import');
   const freeCount = Math.min(countImportedSongs(allSongs), FREE_SONG_LIMIT);
   const handleImport = () => navigation.navigate('Import');

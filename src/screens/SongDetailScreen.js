@@ -24,6 +24,7 @@ import RenameSheet from '../components/songDetail/RenameSheet';
 import SongHeading from '../components/songDetail/SongHeading';
 import { spacing } from '../constants/tokens';
 import { useServices } from '../contexts/ServicesContext';
+import { useLayout } from '../hooks/useLayout';
 import { useSong } from '../hooks/useSong';
 import { useStore } from '../hooks/useStore';
 
@@ -31,6 +32,7 @@ export default function SongDetailScreen({ navigation, route }) {
   const { songId } = route.params;
   const { takes } = useServices();
   const song = useSong(songId);
+  const { isLandscape } = useLayout();
   const isFocused = useIsFocused();
   const history = useStore(takes.store, (state) => state.summaries[songId]);
   const level = route.params.level ?? history?.lastLevel ?? 'easy';
@@ -81,7 +83,7 @@ export default function SongDetailScreen({ navigation, route }) {
     <Screen isWide header={header} footer={footer}>
       <SongHeading song={song} />
       {isReady ? (
-        <Panes>
+        <Panes isStacked={!isLandscape}>
           <LevelOverview
             song={song}
             level={level}

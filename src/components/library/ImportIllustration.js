@@ -25,7 +25,8 @@ export default function ImportIllustration({ width = 200 }) {
           height={96}
           rx={9}
           fill={colors.scoreBackground}
-          stroke={colors.track}
+          stroke={colors.scoreMuted}
+          strokeOpacity={0.55}
         />
         <Path d={FERMATA_PATH} transform="translate(36 15) scale(0.28)" fill={colors.scoreInk} />
         {STAFF_LINE_YS.map((y) => (
@@ -48,7 +49,8 @@ export default function ImportIllustration({ width = 200 }) {
           height={36}
           rx={3}
           fill={colors.scoreBackground}
-          stroke={colors.track}
+          stroke={colors.scoreMuted}
+          strokeOpacity={0.55}
         />
       ))}
       {BLACK_KEY_XS.map((x) => (

@@ -1,16 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { LEVEL_NAMES, LEVELS } from '../../constants/levels';
+import { LEVEL_DESCRIPTIONS, LEVEL_NAMES, LEVELS } from '../../constants/levels';
 import { spacing } from '../../constants/tokens';
 import { formatCount, joinDetails } from '../../utils/format';
 import AppText from '../AppText';
 import Card from '../Card';
 import DifficultyMeter from '../DifficultyMeter';
-
-const LEVEL_DESCRIPTIONS = {
-  easy: 'The melody, with one bass note a bar',
-  medium: 'The melody, the bass and light chords',
-  pro: 'Every note',
-};
 
 function describeLevel(levels, level) {
   const { noteCount } = levels[level];
