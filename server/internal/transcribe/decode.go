@@ -33,13 +33,20 @@ func decodeAudio(ctx context.Context, path string) ([]float32, error) {
 	if err != nil {
 		return nil, fmt.Errorf("resolve %q: %w", path, err)
 	}
-	if _, err := os.Stat(absolutePath); err != nil {
+	file, err := os.Open(absolutePath)
+	if err != nil {
 		return nil, fmt.Errorf("open audio: %w", err)
 	}
+	defer file.Close()
+	info, err := file.Stat()
+	if err != nil {
+		return nil, fmt.Errorf("read the size of the audio: %w", err)
+	}
+
 	command := subprocess.Command{
 		Program: "ffmpeg",
 		Args: []string{
-			"-nostdin", "-v", "error", "-xerror", "-threads", "1", "-filter_threads", "1",
+			"-nostdin", "-v", "error", "-threads", "1", "-filter_threads", "1",
 			"-protocol_whitelist", "file", "-format_whitelist", acceptedFormats,
 			"-i", "file:" + absolutePath,
 			"-map", "0:a:0", "-ac", "1", "-ar", strconv.Itoa(sampleRate), "-f", "f32le", "-",
@@ -55,7 +62,13 @@ func decodeAudio(ctx context.Context, path string) ([]float32, error) {
 	if exitError, hasFailed := errors.AsType[*subprocess.ExitError](err); hasFailed {
 		return nil, fmt.Errorf("%w: %w", music.ErrUnreadable, exitError)
 	}
-	return samples, err
+	if err != nil {
+		return nil, err
+	}
+	if isTruncated(io.NewSectionReader(file, 0, info.Size()), float64(len(samples))/sampleRate) {
+		return nil, fmt.Errorf("%w: file of %d bytes ends before its declared length", music.ErrUnreadable, info.Size())
+	}
+	return samples, nil
 }
 
 func readSamples(source io.Reader) ([]float32, error) {

@@ -1,0 +1,1 @@
+"""Synthetic piano audio, and the transcription and microphone networks trained on it."""

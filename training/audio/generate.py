@@ -1,0 +1,148 @@
+"""Generates seeded shards of labelled spectrograms: python -m audio.generate --help."""
+
+import argparse
+from dataclasses import dataclass
+from pathlib import Path
+
+import numpy as np
+
+from audio import effects
+from audio.composer import Note, compose_piece
+from audio.ffmpeg import apply_codec
+from audio.sampler import Instrument, add_sound, load_banks, resample_waveform
+from audio.spectrum import FRAME_RATE, HOP_LENGTH, MIN_LEVEL_DB, Floats, compute_spectrogram
+
+CLIP_FRAME_COUNT = 500
+CLIP_SEC = CLIP_FRAME_COUNT / FRAME_RATE
+CLIP_LENGTH = CLIP_FRAME_COUNT * HOP_LENGTH
+CLIPS_PER_SHARD = 60
+LEVEL_STEP_DB = 0.5
+CODEC_CLIP_COUNT = 10
+SAMPLED_PIANO_WEIGHTS = {"salamander": 4, "musescore": 4, "tonejs": 3, "fluid": 2, "csound": 1}
+
+
+@dataclass
+class Clip:
+    samples: Floats
+    notes: list[Note]
+    interference: Floats
+    """For each frame, the share of the surrounding second's energy that is not piano."""
+
+
+def measure_energy(samples: Floats) -> Floats:
+    frame_energy = (samples.reshape(-1, HOP_LENGTH) ** 2).mean(axis=1)
+    return np.convolve(frame_energy, np.hanning(FRAME_RATE), "same").astype(np.float32)
+
+
+class ClipGenerator:
+    def __init__(self, bank_directory: Path) -> None:
+        self.sampled_pianos = load_banks(bank_directory / "sampled")
+        self.modelled_pianos = list(load_banks(bank_directory / "modelled").values())
+        self.band = list(load_banks(bank_directory / "band").values())
+        (self.drums,) = load_banks(bank_directory / "drums").values()
+        self.speech = np.load(bank_directory / "speech.npy")
+
+    def render_piano(self, rng: np.random.Generator, notes: list[Note]) -> Floats:
+        if rng.random() < 0.25:
+            bank = self.modelled_pianos[rng.integers(len(self.modelled_pianos))]
+        else:
+            weights = np.array(list(SAMPLED_PIANO_WEIGHTS.values()))
+            name = rng.choice(list(SAMPLED_PIANO_WEIGHTS), p=weights / weights.sum())
+            bank = self.sampled_pianos[name]
+        samples = effects.normalize_level(Instrument(rng, bank).render_notes(notes, CLIP_LENGTH))
+        if rng.random() < 0.75:
+            # A thump grows less with velocity than a tone does, so it stands out in soft playing.
+            gain = effects.convert_db_to_gain(rng.uniform(-22, -2)) / (1 + len(notes) / 150)
+            release_gain = gain * rng.uniform(0, 0.5)
+            thumps = effects.synthesize_action_noises(rng, 12)
+            for note in notes:
+                onset_thump, release_thump = (thumps[i] for i in rng.integers(len(thumps), size=2))
+                add_sound(samples, onset_thump * (gain * rng.uniform(0.4, 1)), note.onset_sec)
+                add_sound(samples, release_thump * (release_gain * rng.random()), note.release_sec)
+        return samples
+
+    def render_speech(self, rng: np.random.Generator) -> Floats:
+        start = rng.integers(len(self.speech) - 2 * CLIP_LENGTH)
+        return resample_waveform(self.speech[start:], rng.uniform(0.85, 1.3), CLIP_LENGTH)
+
+    def render_band(self, rng: np.random.Generator) -> Floats:
+        output = np.zeros(CLIP_LENGTH, np.float32)
+        for index in rng.choice(len(self.band), rng.integers(1, 4)):
+            notes = [note for note in compose_piece(rng, CLIP_SEC) if 28 < note.pitch < 92]
+            part = Instrument(rng, self.band[index]).render_notes(notes[::2], CLIP_LENGTH)
+            output += effects.normalize_level(part) * rng.uniform(0.4, 1)
+        if rng.random() < 0.7:
+            kit = self.drums.waveforms[rng.choice(len(self.drums.waveforms), 5), ::2]
+            drums = np.zeros(CLIP_LENGTH, np.float32)
+            for start_sec in np.arange(0, CLIP_SEC, rng.uniform(0.15, 0.35)):
+                add_sound(drums, kit[rng.integers(len(kit))], start_sec)
+            output += effects.normalize_level(drums) * rng.uniform(0.4, 1.2)
+        return output
+
+    def render_interference(self, rng: np.random.Generator, probability: float) -> Floats:
+        """Returns speech, a band, clicks, knocks or silence, for a piano at unit level."""
+        if rng.random() >= probability:
+            return np.zeros(CLIP_LENGTH, np.float32)
+        kind = rng.choice(["speech", "band", "metronome", "knocks"], p=[0.35, 0.25, 0.22, 0.18])
+        if kind == "speech":
+            samples, level_db = self.render_speech(rng), rng.uniform(-20, 3)
+        elif kind == "band":
+            samples, level_db = self.render_band(rng), rng.uniform(-5, 8)
+        elif kind == "metronome":
+            samples, level_db = effects.synthesize_metronome(rng, CLIP_LENGTH), rng.uniform(-24, 0)
+        else:
+            samples, level_db = effects.synthesize_knocks(rng, CLIP_LENGTH), rng.uniform(-26, -4)
+        return effects.normalize_level(samples) * effects.convert_db_to_gain(level_db)
+
+    def generate_clip(self, rng: np.random.Generator) -> Clip:
+        notes = compose_piece(rng, CLIP_SEC) if rng.random() < 0.94 else []
+        piano = self.render_piano(rng, notes) if notes else np.zeros(CLIP_LENGTH, np.float32)
+        other = self.render_interference(rng, 0.2 if notes else 0.9)
+        noise_db = rng.uniform(-25, 3) if rng.random() < 0.1 else rng.uniform(-66, -24)
+        noise = effects.synthesize_noise(rng, CLIP_LENGTH) * effects.convert_db_to_gain(noise_db)
+        other_energy = measure_energy(other + noise)
+        interference = other_energy / (other_energy + measure_energy(piano))
+        samples = piano + other
+        if rng.random() < 0.92:
+            samples = effects.apply_room(rng, samples) if samples.any() else samples
+            samples = effects.normalize_level(samples) * float((piano + other).std())
+        samples = effects.apply_microphone(rng, samples + noise)
+        return Clip(samples * (0.7 / np.abs(samples).max()), notes, interference)
+
+
+def write_shard(generator: ClipGenerator, seed: int, output_directory: Path) -> None:
+    rng = np.random.default_rng(seed)
+    clips = [generator.generate_clip(rng) for _ in range(CLIPS_PER_SHARD)]
+    audio = np.stack([clip.samples for clip in clips])
+    extension = str(rng.choice(["opus", "mp3", "m4a"]))
+    encoded = apply_codec(audio[:CODEC_CLIP_COUNT].ravel(), extension, int(rng.integers(20, 49)))
+    audio[:CODEC_CLIP_COUNT] = encoded.reshape(CODEC_CLIP_COUNT, -1)
+    levels = np.stack([compute_spectrogram(samples) for samples in audio])
+    notes = [
+        (clip_index, note.pitch, note.onset_sec, note.release_sec, note.velocity)
+        for clip_index, clip in enumerate(clips)
+        for note in clip.notes
+    ]
+    np.savez(
+        output_directory / f"{seed:04}.npz",
+        levels=np.clip(np.rint((levels - MIN_LEVEL_DB) / LEVEL_STEP_DB), 0, 255).astype(np.uint8),
+        notes=np.array(notes, np.float32),
+        interference=np.stack([clip.interference for clip in clips]),
+    )
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("bank_directory", type=Path)
+    parser.add_argument("output_directory", type=Path)
+    parser.add_argument("--first-seed", type=int, default=0)
+    parser.add_argument("--shard-count", type=int, default=120, help="10 minutes of audio each")
+    arguments = parser.parse_args()
+    arguments.output_directory.mkdir(parents=True, exist_ok=True)
+    generator = ClipGenerator(arguments.bank_directory)
+    for seed in range(arguments.first_seed, arguments.first_seed + arguments.shard_count):
+        write_shard(generator, seed, arguments.output_directory)
+
+
+if __name__ == "__main__":
+    main()
