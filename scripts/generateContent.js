@@ -38,6 +38,10 @@ function summarisePiece({ id, collection, score }) {
   };
 }
 
+function compareDifficulty({ levels: { pro: left } }, { levels: { pro: right } }) {
+  return left.difficulty - right.difficulty || left.noteCount - right.noteCount;
+}
+
 /** Writes one entry a line, so that a diff names the pieces that changed. */
 function writeEntries(fileName, [opening, closing], entries) {
   const filePath = path.join(CONTENT_DIRECTORY, 'generated', fileName);
@@ -51,7 +55,7 @@ const coursePieces = readCollection(
 ).map((piece) => ({ ...piece, score: fillFingerPositions(piece.score) }));
 const pieces = [...classics, ...coursePieces];
 const summaries = [
-  ...classics.map(summarisePiece).sort((a, b) => a.levels.pro.difficulty - b.levels.pro.difficulty),
+  ...classics.map(summarisePiece).sort(compareDifficulty),
   ...coursePieces.map(summarisePiece),
 ];
 

@@ -9,9 +9,11 @@ import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import { spacing } from '../constants/tokens';
 import { useCourse } from '../hooks/useCourse';
+import { useLayout } from '../hooks/useLayout';
 
 export default function CourseScreen() {
   const { units, currentLesson } = useCourse();
+  const { isTablet } = useLayout();
   const currentUnitNumber = currentLesson?.unit ?? 1;
   const earlierUnits = units.filter((unit) => unit.number < currentUnitNumber);
   const comingUnits = units.filter((unit) => unit.number >= currentUnitNumber);
@@ -26,6 +28,12 @@ export default function CourseScreen() {
       offersSubscription={unit === firstPaidUnit}
     />
   );
+  const earlierSection = earlierUnits.length > 0 && (
+    <>
+      <SectionHeading title="Earlier units" />
+      {earlierUnits.map(renderUnit)}
+    </>
+  );
 
   return (
     <Screen isTab isWide header={<ScreenHeader title="Course" />}>
@@ -38,11 +46,13 @@ export default function CourseScreen() {
         />
       )}
       <Panes>
-        <SessionCard />
+        <View style={styles.units}>
+          <SessionCard />
+          {isTablet && earlierSection}
+        </View>
         <View style={styles.units}>
           {comingUnits.map(renderUnit)}
-          {earlierUnits.length > 0 && <SectionHeading title="Earlier units" />}
-          {earlierUnits.map(renderUnit)}
+          {!isTablet && earlierSection}
         </View>
       </Panes>
     </Screen>

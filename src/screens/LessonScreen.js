@@ -1,4 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -10,15 +11,18 @@ import ScreenHeader from '../components/ScreenHeader';
 import { spacing } from '../constants/tokens';
 import { getLessonPracticeOptions } from '../domain/progress/course';
 import { useCourse } from '../hooks/useCourse';
+import { useLayout } from '../hooks/useLayout';
 
 export default function LessonScreen({ navigation, route }) {
   const { lessons, units } = useCourse();
   const lesson = lessons.find(({ id }) => id === route.params.lessonId);
   const lessonCount = units[lesson.unit - 1].lessons.length;
+  const { isLandscape } = useLayout();
+  const Columns = isLandscape ? Panes : Fragment;
 
   return (
     <Screen
-      isWide
+      isWide={isLandscape}
       header={
         <ScreenHeader
           overline={`Unit ${lesson.unit} · Lesson ${lesson.order} of ${lessonCount}`}
@@ -36,17 +40,17 @@ export default function LessonScreen({ navigation, route }) {
         />
       }
     >
-      <Panes>
+      <View style={styles.goal}>
+        <AppText variant="label">Your goal</AppText>
+        <AppText variant="section">{lesson.goal}</AppText>
+      </View>
+      <Columns>
         <LessonIllustrations lesson={lesson} />
         <View style={styles.explanation}>
-          <View style={styles.goal}>
-            <AppText variant="label">Your goal</AppText>
-            <AppText variant="section">{lesson.goal}</AppText>
-            <AppText color="textMuted">{lesson.explanation}</AppText>
-          </View>
+          <AppText>{lesson.explanation}</AppText>
           <LessonPieceCard lesson={lesson} />
         </View>
-      </Panes>
+      </Columns>
     </Screen>
   );
 }

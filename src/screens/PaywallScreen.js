@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../components/AppText';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import IconButton from '../components/IconButton';
 import BenefitsCard from '../components/paywall/BenefitsCard';
-import { describeBillingResult } from '../components/paywall/billingMessages';
+import { describeBillingResult, formatPrice } from '../components/paywall/billingMessages';
 import PlanPicker from '../components/paywall/PlanPicker';
 import { useProducts } from '../components/paywall/useProducts';
 import Screen from '../components/Screen';
@@ -45,6 +46,11 @@ export default function PaywallScreen({ navigation, route }) {
       footer={
         <View style={styles.actions}>
           {notice && <Banner {...notice} style={styles.notice} />}
+          {selectedProduct && (
+            <AppText variant="secondary" align="center" style={styles.notice}>
+              {formatPrice(selectedProduct)}. Cancel at any time.
+            </AppText>
+          )}
           {selectedProduct && (
             <Button
               title="Subscribe"

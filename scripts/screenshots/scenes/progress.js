@@ -89,6 +89,7 @@ export const scenes = {
   'course-current': createSeededScene(({ press }) => press('Course', 'tab')),
   'course-locked': createSeededScene(({ press }) => press('Course', 'tab'), 16),
   'lesson-hand': createLessonScene('course-hot-cross-buns'),
+  'lesson-upbeat': createLessonScene('course-amazing-grace'),
   'lesson-staff': createLessonScene('course-sunrise'),
   'achievements-overview': createSeededScene(({ navigate }) => navigate('Achievements')),
   'achievements-history': createSeededScene(async ({ navigate, page }) => {

@@ -8,7 +8,7 @@ import { useTheme, useThemedStyles } from '../../contexts/PaletteContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 import AppText from '../AppText';
-import HeroCard from '../HeroCard';
+import Card from '../Card';
 import Touchable from '../Touchable';
 import ConfettiBurst from './ConfettiBurst';
 import { MEDAL_DETAILS } from './medalDetails';
@@ -47,23 +47,19 @@ export default function MedalCelebration({ isPaused }) {
           label={`New medal: ${title}. Dismiss`}
           onPress={() => medals.markCelebrated(kind)}
         >
-          <HeroCard style={styles.card}>
+          <Card style={styles.card}>
             <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)}>
               <MedalDisc kind={kind} isEarned size={60} />
             </Animated.View>
             <View style={styles.text}>
-              <AppText variant="label" color="onHeroAccent">
+              <AppText variant="label" color="accentText">
                 New medal
               </AppText>
-              <AppText variant="section" color="onHero">
-                {title}
-              </AppText>
-              <AppText variant="secondary" color="onHeroMuted">
-                {praise}
-              </AppText>
+              <AppText variant="section">{title}</AppText>
+              <AppText variant="secondary">{praise}</AppText>
             </View>
-            <X size={20} color={colors.onHeroMuted} />
-          </HeroCard>
+            <X size={20} color={colors.textMuted} />
+          </Card>
         </Touchable>
         <ConfettiBurst />
       </Animated.View>
@@ -86,6 +82,14 @@ const createStyles = (colors) =>
       borderRadius: radii.hero,
       boxShadow: `0 8px 24px ${colors.shadow}`,
     },
-    card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 14,
+      padding: 14,
+      borderWidth: 2,
+      borderRadius: radii.hero,
+      borderColor: colors.accentFill,
+    },
     text: { flex: 1 },
   });

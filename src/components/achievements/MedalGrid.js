@@ -11,7 +11,7 @@ import { MEDAL_DETAILS } from './medalDetails';
 import MedalDisc from './MedalDisc';
 
 function describeMedal({ kind, earnedAt }, streakLength) {
-  if (earnedAt) return `Earned ${moment(earnedAt).format('D MMM YYYY')}`;
+  if (earnedAt) return moment(earnedAt).format('D MMM YYYY');
   const { requirement } = MEDAL_DETAILS[kind];
   const dayCount = STREAK_MEDAL_DAYS[kind];
   return dayCount && streakLength > 0 ? `${streakLength} of ${dayCount} days running` : requirement;
@@ -30,7 +30,7 @@ export default function MedalGrid() {
           <View
             key={medal.kind}
             accessible
-            aria-label={`${title}. ${medal.earnedAt ? '' : 'Locked. '}${description}`}
+            aria-label={`${title}. ${medal.earnedAt ? 'Earned ' : 'Locked. '}${description}`}
             style={styles.medal}
           >
             <MedalDisc kind={medal.kind} isEarned={Boolean(medal.earnedAt)} size={60} />

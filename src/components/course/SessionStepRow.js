@@ -34,7 +34,9 @@ export default function SessionStepRow({ step }) {
       onPress={handlePress}
       trailing={
         <AppText variant="secondary" tabular>
-          {isDone ? 'Done' : `${minutes > 0 ? `${minutes} of ` : ''}${step.targetMinutes} min`}
+          {isDone
+            ? `${minutes} min`
+            : `${minutes > 0 ? `${minutes} of ` : ''}${step.targetMinutes} min`}
         </AppText>
       }
     />

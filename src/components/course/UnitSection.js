@@ -87,5 +87,5 @@ const createStyles = (colors) =>
     header: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     text: { flex: 1, gap: 2, paddingVertical: spacing.sm },
     summary: { marginTop: -spacing.sm, marginBottom: spacing.sm },
-    gate: { marginBottom: spacing.md },
+    gate: { marginTop: spacing.xs, marginBottom: spacing.md },
   });

@@ -18,7 +18,7 @@ const FINGERS = [
 export default function HandIllustration({ hand, activeFingers }) {
   const { colors } = useTheme();
   const isLeft = hand === 'L';
-  const skin = colors.surfaceElevated;
+  const skin = colors.textMuted;
   const handColor = isLeft ? colors.leftHand : colors.rightHand;
 
   return (
@@ -28,7 +28,7 @@ export default function HandIllustration({ hand, activeFingers }) {
       aria-label={`${isLeft ? 'Left' : 'Right'} hand. The thumb is 1 and the little finger is 5.`}
     >
       <Svg width={SIZE * 0.8} height={SIZE * 0.8} viewBox={`0 0 ${SIZE} ${SIZE}`}>
-        <G transform={isLeft ? `translate(${SIZE} 0) scale(-1 1)` : undefined}>
+        <G opacity={0.3} transform={isLeft ? `translate(${SIZE} 0) scale(-1 1)` : undefined}>
           <Path d={PALM_PATH} fill={skin} />
           {FINGERS.map(({ base, tip, width }) => (
             <Line
@@ -55,7 +55,7 @@ export default function HandIllustration({ hand, activeFingers }) {
                 textAnchor="middle"
                 fontFamily={fonts.bold}
                 fontSize={15}
-                fill={isActive ? colors.onHand : colors.textMuted}
+                fill={isActive ? colors.onHand : colors.text}
               >
                 {String(fingerIndex + 1)}
               </Text>

@@ -51,7 +51,7 @@ function Key({ layoutKey: { pitch, x, width, isBlack }, note }) {
         </Text>
       )}
       {pitch === MIDDLE_C && (
-        <Text {...text} y={KEY_HEIGHT + (note ? 31 : 17)} fontSize={10} fill={colors.accentText}>
+        <Text {...text} y={KEY_HEIGHT + 31} fontSize={10} fill={colors.accentText}>
           middle C
         </Text>
       )}

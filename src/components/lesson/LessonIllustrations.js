@@ -47,7 +47,7 @@ export default function LessonIllustrations({ lesson }) {
   }
   if (!piece) return <LoadingState message="Preparing the lesson…" style={styles.loading} />;
 
-  const { notes, timeSig, keyFifths } = getExcerpt(piece, lesson.illustratedBars);
+  const { notes, timeSig, keyFifths } = getExcerpt(piece, lesson);
   const hasIllustration = (kind) => lesson.illustrations.includes(kind);
 
   return (

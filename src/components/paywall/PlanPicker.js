@@ -7,7 +7,7 @@ import AppText from '../AppText';
 import Banner from '../Banner';
 import LoadingState from '../LoadingState';
 import OptionCard from '../onboarding/OptionCard';
-import { describeBillingResult } from './billingMessages';
+import { describeBillingResult, formatPrice } from './billingMessages';
 
 const PLAN_NAMES = { year: 'Yearly', month: 'Monthly' };
 
@@ -39,7 +39,7 @@ export default function PlanPicker({ status, products, selectedProduct, onSelect
         <OptionCard
           key={product.id}
           title={PLAN_NAMES[product.period]}
-          detail={`${product.displayPrice} a ${product.period}`}
+          detail={formatPrice(product)}
           isSelected={product === selectedProduct}
           onPress={() => onSelect(product)}
         />

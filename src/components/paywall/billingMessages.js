@@ -22,3 +22,7 @@ const MESSAGES = {
 export function describeBillingResult(result) {
   return MESSAGES[result] ?? TRY_AGAIN;
 }
+
+export function formatPrice({ displayPrice, period }) {
+  return `${displayPrice} a ${period}`;
+}

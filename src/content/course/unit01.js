@@ -43,7 +43,7 @@ export const UNIT_1 = {
       explanation:
         'Lay all five fingers on C, D, E, F and G. This is C position. Your little finger is the weakest, so keep it curved and let the weight of your arm help it.',
       illustrations: ['hand', 'keyboard'],
-      illustratedBars: [3, 4],
+      illustratedBars: [1, 4],
       hands: 'R',
       waitMode: true,
     },

@@ -43,7 +43,7 @@ export const UNIT_2 = {
       explanation:
         'Playing smoothly is called legato. Hold each key until the moment the next one goes down, like shifting your weight from foot to foot.',
       illustrations: ['keyboard'],
-      illustratedBars: [1, 3],
+      illustratedBars: [1, 5],
       hands: 'L',
       waitMode: true,
     },

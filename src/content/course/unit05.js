@@ -54,7 +54,7 @@ export const UNIT_5 = {
       explanation:
         'This tune starts on the last beat of a bar, called an upbeat. Count “one, two” and play on “three”. Where a curved tie joins two notes, play the first and hold it through the second.',
       illustrations: ['staff'],
-      illustratedBars: [2, 3],
+      illustratedBars: [1, 2],
       hands: 'both',
       waitMode: false,
     },

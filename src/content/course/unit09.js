@@ -44,6 +44,7 @@ export const UNIT_9 = {
         'Now the hands swap jobs. The left walks on every beat while the right adds chords. In bar 5 both hands move up to F.',
       illustrations: ['staff'],
       illustratedBars: [1, 2],
+      illustratedHand: 'L',
       hands: 'both',
       waitMode: false,
     },

@@ -63,7 +63,7 @@ export const UNIT_10 = {
       title: 'The whole minuet',
       goal: 'Perform a complete classic.',
       explanation:
-        'Join the two halves and play each one twice, as the repeat signs ask. Choose a tempo at which you never have to stop. After this, every classic in the Library is yours to explore.',
+        'Join the two halves and play each one twice, as the repeat signs ask. Choose a tempo at which you never have to stop. Then pick your next classic from the Library.',
       illustrations: ['staff'],
       illustratedBars: [1, 2],
       hands: 'both',
