@@ -29,7 +29,7 @@ export const files = {
     replaceFile(path, (file) => new File(uri).copy(file, { overwrite: true })),
   /** Removes a file or a directory tree. A missing `path` is not an error. */
   async remove(path) {
-    const entries = [getFile(path), new Directory(Paths.document, path)];
-    entries.find((entry) => entry.exists)?.delete();
+    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
+    if (exists) (isDirectory ? new Directory(Paths.document, path) : getFile(path)).delete();
   },
 };
