@@ -16,7 +16,7 @@ export function createDrawing(width) {
   const ink = { glyphs: [], lines: [], shapes: [] };
 
   function addGlyph(glyph, x, y, tag) {
-    ink.glyphs.push({ glyph, x, y, ...tag });
+    ink.glyphs.push({ glyph, x, y, role: tag?.role, noteIds: tag?.noteIds });
     skyline.addBox(x + glyph.left, y + glyph.top, x + glyph.right, y + glyph.bottom);
   }
 
@@ -32,7 +32,8 @@ export function createDrawing(width) {
 
   function addEdgeToSkyline(x1, y1, x2, y2, margin) {
     const stepCount = y1 === y2 ? 1 : Math.max(1, Math.ceil(Math.abs(x2 - x1) / SKYLINE_STEP));
-    const [stepX, stepY] = [(x2 - x1) / stepCount, (y2 - y1) / stepCount];
+    const stepX = (x2 - x1) / stepCount;
+    const stepY = (y2 - y1) / stepCount;
     for (let index = 0; index < stepCount; index++) {
       const left = x1 + stepX * index + Math.min(0, stepX);
       const top = y1 + stepY * index + Math.min(0, stepY);
@@ -45,20 +46,23 @@ export function createDrawing(width) {
     addEdgeToSkyline(x1, y1, x2, y2, thickness / 2);
   }
 
+  /** Adds a band of vertical `thickness` around the line between two points. */
+  function addBeam(x1, y1, x2, y2, thickness) {
+    const [left, right, top, nextTop] = [x1, x2, y1 - thickness / 2, y2 - thickness / 2].map(
+      roundCoordinate
+    );
+    ink.shapes.push(
+      `M${left} ${top}L${right} ${nextTop}v${thickness}L${left} ${roundCoordinate(top + thickness)}Z`
+    );
+    addEdgeToSkyline(x1, y1, x2, y2, thickness / 2);
+  }
+
   return {
     ink,
     skyline,
-    addGlyph,
+    addBeam,
     addText,
     addLine,
-
-    addPolygon(points) {
-      ink.shapes.push(`M${points.map((point) => point.map(roundCoordinate).join(' ')).join('L')}Z`);
-      points.forEach(([x, y], index) => {
-        const [nextX, nextY] = points[(index + 1) % points.length];
-        addEdgeToSkyline(x, y, nextX, nextY, 0);
-      });
-    },
 
     /** Adds a tie or slur that bulges to `side`. */
     addCurve(x1, y1, x2, y2, side) {
@@ -81,9 +85,17 @@ export function createDrawing(width) {
       return edge - (side === ABOVE ? bottom : top);
     },
 
-    /** Copies the ink of another drawing, `offsetX` to the right. */
-    addInk({ glyphs }, offsetX) {
-      for (const { glyph, x, y } of glyphs) addGlyph(glyph, x + offsetX, y);
+    /** Adds a stamp of `recordStamp` at `offsetX`. `getTag(tag)` resolves its glyphs' tags. */
+    addStamp({ texts, lines, beams }, offsetX, getTag) {
+      for (const { text, x, y, fontSize, tag } of texts) {
+        addText(text, x + offsetX, y, fontSize, tag && getTag(tag));
+      }
+      for (const { x1, y1, x2, y2, thickness } of lines) {
+        addLine(x1 + offsetX, y1, x2 + offsetX, y2, thickness);
+      }
+      for (const { x1, y1, x2, y2, thickness } of beams) {
+        addBeam(x1 + offsetX, y1, x2 + offsetX, y2, thickness);
+      }
     },
   };
 }

@@ -1,7 +1,7 @@
 import { DOWN, UP } from '../model/orientVoices';
 import { getGlyph, GLYPHS } from './glyphs';
 import { CLEF_CHANGE_WIDTH } from './signatures';
-import { createStaveNotes } from './staveNotes';
+import { getChordStamp } from './chordStamps';
 
 export const DOT_SPACING = 6;
 
@@ -44,12 +44,11 @@ function getVoiceShifts(events) {
 }
 
 /** A cell is what one staff starts in a column, with its extents left and right of the column. */
-function measureCell(events, unbeamedEvents) {
+function measureCell(events) {
   const cell = { events, xShifts: getVoiceShifts(events), left: 0, right: 0, dotOffset: 0 };
   events.forEach((event, index) => {
     const headRight = cell.xShifts[index] + getHeadWidth(event) + getDisplacedWidth(event, UP);
-    const hasUpFlag =
-      event.valueBeats < 1 && event.stemDirection === UP && unbeamedEvents.has(event);
+    const hasUpFlag = event.valueBeats < 1 && event.stemDirection === UP && !event.isBeamed;
     const flagRight = cell.xShifts[index] + getHeadWidth(event) + (hasUpFlag ? FLAG_WIDTH : 0);
     cell.left = Math.max(cell.left, getDisplacedWidth(event, DOWN) - cell.xShifts[index]);
     cell.dotOffset = Math.max(cell.dotOffset, headRight + 3, event.dotCount ? flagRight + 1 : 0);
@@ -66,7 +65,7 @@ function measureCell(events, unbeamedEvents) {
     ({ heads, graceHeads }) =>
       graceHeads.length > 0 || heads.some((head) => head.accidental !== undefined)
   );
-  if (hasModifiers) cell.left = Math.max(cell.left, createStaveNotes(cell).modifierWidth);
+  if (hasModifiers) cell.left = Math.max(cell.left, getChordStamp(cell).modifierWidth);
   cell.newClef = events.find((event) => event.newClef)?.newClef;
   if (cell.newClef) cell.left += CLEF_CHANGE_WIDTH + 2;
   return cell;
@@ -80,10 +79,8 @@ function listColumns({ staves, span }) {
     return columnsByTime.get(time);
   };
   getColumn(span.start);
-  const unbeamedEvents = new Set();
   staves.forEach(({ voices }, staffIndex) => {
-    for (const { events, stemGroups } of voices) {
-      for (const group of stemGroups) if (group.length === 1) unbeamedEvents.add(group[0]);
+    for (const { events } of voices) {
       for (const event of events) {
         if (!event.isHidden) getColumn(event.start).events[staffIndex].push(event);
       }
@@ -94,9 +91,7 @@ function listColumns({ staves, span }) {
     .map(({ start, events }) => ({
       start,
       shortestBeats: Math.min(...events.flat().map((event) => event.end - event.start)),
-      cells: events.map((cellEvents) =>
-        cellEvents.length > 0 ? measureCell(cellEvents, unbeamedEvents) : null
-      ),
+      cells: events.map((cellEvents) => (cellEvents.length > 0 ? measureCell(cellEvents) : null)),
     }));
 }
 

@@ -1,6 +1,5 @@
-import { createDrawing } from './drawing';
-import { getGlyph, GLYPHS } from './glyphs';
-import { createRenderContext, Stave } from './vexflow';
+import { getGlyph, GLYPHS, measureText } from './glyphs';
+import { createStave, recordStamp } from './vexflow';
 
 const KEY_NAMES = 'Cb Gb Db Ab Eb Bb F C G D A E B F# C#'.split(' ');
 const CLEF_LINE_YS = { treble: 30, bass: 10 };
@@ -10,26 +9,16 @@ const SIGNATURE_PADDING = 7;
 
 export const CLEF_CHANGE_WIDTH = getGlyph(GLYPHS.bass, CLEF_CHANGE_FONT_SIZE).advance + 4;
 
-const signatureCache = new Map();
-
-/** Returns a stave whose top line is at y = 0 and which draws no lines of its own. */
-export function createStave() {
-  const stave = new Stave(0, 0, 0, { spaceAboveStaffLn: 0, leftBar: false, rightBar: false });
-  stave.setDefaultLedgerLineStyle({ lineWidth: 1.5 });
-  return stave;
-}
-
-/** Draws the one modifier that `addModifier` puts on a stave, at x = 0, and caches the result. */
+/** Returns the stamp, with its `width`, of the last modifier that `addModifier` puts on a stave. */
 function getSignature(cacheKey, addModifier) {
-  if (!signatureCache.has(cacheKey)) {
-    const drawing = createDrawing(0);
-    const stave = createStave().setContext(createRenderContext(drawing));
-    const modifier = addModifier(stave).getModifiers().pop();
-    modifier.setX(0).draw();
-    const width = Math.max(0, ...drawing.ink.glyphs.map(({ glyph, x }) => x + glyph.right));
-    signatureCache.set(cacheKey, { ink: drawing.ink, width });
-  }
-  return signatureCache.get(cacheKey);
+  const stamp = recordStamp(cacheKey, (context) => {
+    addModifier(createStave().setContext(context)).getModifiers().pop().setX(0).draw();
+  });
+  stamp.width ??= Math.max(
+    0,
+    ...stamp.texts.map(({ text, x, fontSize }) => x + measureText(text, fontSize).width)
+  );
+  return stamp;
 }
 
 function getKeySignature(clef, keyFifths, cancelledFifths) {
@@ -66,7 +55,7 @@ export function layOutSignatures({ clefs, hasClef, keyFifths, cancelledFifths, t
     const clef = clefs[staffIndex];
     if (hasClef) drawing.addText(GLYPHS[clef], x + SIGNATURE_PADDING, CLEF_LINE_YS[clef]);
     for (const { offset, signatures } of placedItems) {
-      drawing.addInk(signatures[staffIndex].ink, x + offset);
+      drawing.addStamp(signatures[staffIndex], x + offset);
     }
   }
   return { width, draw };

@@ -1,18 +1,18 @@
-import { Element } from 'vexflow/core';
+import { Element, Stave } from 'vexflow/core';
 import { measureText } from './glyphs';
 
 export {
   Accidental,
-  Beam,
   GraceNote,
   GraceNoteGroup,
   ModifierContext,
-  Stave,
   StaveNote,
   TickContext,
 } from 'vexflow/core';
 
 const PIXELS_PER_POINT = 4 / 3;
+const LEDGER_LINE_THICKNESS = 1.5;
+const MAX_STAMP_COUNT = 4000;
 
 function toFontSize(pointSize) {
   return Math.round(parseFloat(pointSize) * PIXELS_PER_POINT * 100) / 100;
@@ -42,16 +42,13 @@ Element.setTextMeasurementCanvas({ getContext: () => measuringContext });
 
 function ignoreCall() {}
 
-/**
- * Returns the part of VexFlow's RenderContext that notes, beams and signatures call. It writes to
- * `drawing`. The first glyph of an element whose id is in `tags` is stored with that tag.
- */
-export function createRenderContext(drawing, tags = new Map()) {
+/** The part of VexFlow's RenderContext that notes and signatures call. It writes to `stamp`. */
+function createRenderContext(stamp, tags) {
   let fontSize = 0;
   let lineWidth = 1;
   let points = [];
   let pendingTag;
-  const addPoint = (x, y) => points.push([x, y]);
+  const addPoint = (x, y) => points.push({ x, y });
 
   return {
     save: ignoreCall,
@@ -62,10 +59,19 @@ export function createRenderContext(drawing, tags = new Map()) {
     setStrokeStyle: ignoreCall,
     moveTo: addPoint,
     lineTo: addPoint,
-    fill: () => drawing.addPolygon(points),
-    stroke: () => drawing.addLine(...points[0], ...points[1], lineWidth),
     beginPath() {
       points = [];
+    },
+    stroke() {
+      const [start, end] = points;
+      stamp.lines.push({ x1: start.x, y1: start.y, x2: end.x, y2: end.y, thickness: lineWidth });
+    },
+    // The only filled shape is the beam of grace notes, whose corners start at its first stem.
+    fill() {
+      const [first, second, third, fourth] = points;
+      const [y1, y2] = [(first.y + second.y) / 2, (third.y + fourth.y) / 2];
+      const thickness = Math.round(Math.abs(second.y - first.y));
+      stamp.beams.push({ x1: first.x, y1, x2: third.x, y2, thickness });
     },
     openGroup(_, elementId) {
       pendingTag = tags.get(elementId);
@@ -78,8 +84,32 @@ export function createRenderContext(drawing, tags = new Map()) {
     },
     fillText(text, x, y) {
       if (!text) return;
-      drawing.addText(text, x, y, fontSize, pendingTag);
+      stamp.texts.push({ text, x, y, fontSize, tag: pendingTag });
       pendingTag = undefined;
     },
   };
+}
+
+/** Returns a stave whose top line is at y = 0. Only what is put on it is drawn, never its lines. */
+export function createStave() {
+  const stave = new Stave(0, 0, 0, { spaceAboveStaffLn: 0, leftBar: false, rightBar: false });
+  stave.setDefaultLedgerLineStyle({ lineWidth: LEDGER_LINE_THICKNESS });
+  return stave;
+}
+
+const stamps = new Map();
+
+/**
+ * Returns a stamp: what VexFlow draws during `draw(context, tags)`,
+ * as `{texts, lines, beams}` plus the fields that `draw` returns. `tags` maps an element's id to a
+ * tag for its glyph. Music repeats its shapes, so each `cacheKey` is engraved once.
+ */
+export function recordStamp(cacheKey, draw) {
+  if (!stamps.has(cacheKey)) {
+    if (stamps.size >= MAX_STAMP_COUNT) stamps.clear();
+    const stamp = { texts: [], lines: [], beams: [] };
+    const tags = new Map();
+    stamps.set(cacheKey, Object.assign(stamp, draw(createRenderContext(stamp, tags), tags)));
+  }
+  return stamps.get(cacheKey);
 }

@@ -1,4 +1,4 @@
-import { BEAT_EPSILON, findBar } from '../../music/meter';
+import { findBar } from '../../music/meter';
 import { planClefs } from './planClefs';
 import { spellNote } from './spellNotes';
 
@@ -6,7 +6,6 @@ import { spellNote } from './spellNotes';
 const MIN_TIE_BEATS = 0.015;
 // Written times are rounded, so a register applies from slightly before its `startBeat`.
 const REGISTER_LEAD_BEATS = 0.017;
-const MAX_LOOK_AHEAD_COUNT = 12;
 
 function indexByBar(notes, barTable) {
   const indexesByBar = barTable.map(() => []);
@@ -19,32 +18,17 @@ function indexByBar(notes, barTable) {
   return indexesByBar;
 }
 
-function risesBySemitone(notes, noteIndex) {
-  const { pitch, startBeat } = notes[noteIndex];
-  const laterNotes = notes
-    .slice(noteIndex + 1, noteIndex + MAX_LOOK_AHEAD_COUNT)
-    .filter((note) => note.startBeat > startBeat + BEAT_EPSILON);
-  return laterNotes.some(
-    (note) => note.startBeat === laterNotes[0].startBeat && note.pitch === pitch + 1
-  );
-}
-
 /** Indexes the notes of one hand by bar and plans their clefs. */
 export function createHandPart(allNotes, hand, { barTable, keyMode, changesClef }) {
   const notes = allNotes.filter((note) => note.hand === hand);
   const indexesByBar = indexByBar(notes, barTable);
   const clefPlan = planClefs(changesClef ? notes : [], barTable, hand);
-  const spellings = new Map();
 
   const getKey = (bar) => ({ fifths: barTable[bar - 1].keyFifths, mode: keyMode });
 
   function createSegment(noteIndex, bar) {
     const note = notes[noteIndex];
     const { startBeat, durationBeats } = barTable[bar - 1];
-    if (!spellings.has(note)) {
-      const isRising = !note.spelling && risesBySemitone(notes, noteIndex);
-      spellings.set(note, spellNote(note, getKey(note.bar), isRising));
-    }
     const end = note.startBeat + note.durationBeats - startBeat;
     return {
       note,
@@ -61,8 +45,7 @@ export function createHandPart(allNotes, hand, { barTable, keyMode, changesClef 
     getKey,
     /** Returns the parts of notes that sound in `bar`, with times counted from its start. */
     listSegments: (bar) => (indexesByBar[bar - 1] ?? []).map((index) => createSegment(index, bar)),
-    /** Defined for the notes that `listSegments` has returned. */
-    getSpelling: (note) => spellings.get(note),
+    getSpelling: (note) => spellNote(note, getKey(note.bar)),
     getRegister: (beat) => clefPlan[findBar(clefPlan, beat + REGISTER_LEAD_BEATS) - 1],
   };
 }

@@ -30,6 +30,7 @@ function canJoin(first, second, barNode) {
   return (
     isSameTime(first[first.length - 1].end, second[0].start) &&
     second.length > 1 &&
+    second[0].graceHeads.length === 0 &&
     // Three eighths that end a 3/4 bar would read as 6/8.
     (first.length > 1 || isPowerOfTwo(barNode.end) || start < 1) &&
     events.every(

@@ -16,7 +16,8 @@ function describeSpan(node, children, start, end) {
   const length = node.end - node.start;
   return {
     fraction: (end - start) / length,
-    isCentred: isSameTime(start - node.start, node.end - end),
+    isMiddleHalf:
+      isSameTime(start - node.start, length / 4) && isSameTime(node.end - end, length / 4),
     startsNode: isSameTime(start, node.start),
     endsNode: isSameTime(end, node.end),
     startsChild: children.some((child) => isSameTime(child.start, start)),
@@ -29,7 +30,7 @@ function describeSpan(node, children, start, end) {
 function canWriteNote(span, { dotCount }) {
   if (span.hasDottedChild) return span.startsChild && span.endsChild;
   if (span.startsChild) return dotCount < 2 || span.startsNode;
-  if (span.isBinary) return span.endsNode ? dotCount === 1 : span.isCentred && dotCount === 0;
+  if (span.isBinary) return span.endsNode ? dotCount === 1 : span.isMiddleHalf;
   // Off the beat in triple time: one beat's length, or the second note of a duplet.
   return isSameTime(span.fraction, 1 / 3) || (span.endsNode && isSameTime(span.fraction, 0.5));
 }

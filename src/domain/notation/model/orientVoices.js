@@ -3,10 +3,12 @@ import { EPSILON, getBeatStart, isSameTime, sumValues } from './meterTree';
 export const UP = 1;
 export const DOWN = -1;
 
+function overlaps(event, start, end) {
+  return event.start < end - EPSILON && event.end > start + EPSILON;
+}
+
 function listNotesDuring(events, start, end) {
-  return events.filter(
-    (event) => event.heads.length > 0 && event.start < end - EPSILON && event.end > start + EPSILON
-  );
+  return events.filter((event) => event.heads.length > 0 && overlaps(event, start, end));
 }
 
 export function listPositions(events) {
@@ -52,26 +54,33 @@ function getRestPosition(rest, otherEvents, side) {
 }
 
 /**
- * Sets `stemDirection` and `isShared` (another voice sounds meanwhile) on the notes of one staff,
+ * Sets `stemDirection`, `isBeamed` and `isShared` (the other voice is drawn meanwhile) on the notes of one staff,
  * and `isHidden` and `restPosition` on its rests. `voices` are `{events, stemGroups}`, upper first.
  */
 export function orientVoices(voices, barNode) {
   const soundingBeats = voices.map(({ events }) => getSoundingBeats(events));
   const mainIndex = soundingBeats.indexOf(Math.max(...soundingBeats));
 
-  voices.forEach(({ events, stemGroups }, index) => {
-    const otherEvents = voices[1 - index]?.events ?? [];
-    const side = index === 0 ? UP : DOWN;
+  const getOtherEvents = (index) => voices[1 - index]?.events ?? [];
+  const sides = [UP, DOWN];
+
+  if (voices.length > 1) {
+    voices.forEach(({ events }, index) => {
+      const otherEvents = getOtherEvents(index);
+      for (const rest of events.filter((event) => event.heads.length === 0)) {
+        rest.isHidden = !isRestNeeded(rest, events, otherEvents, index === mainIndex, barNode);
+        rest.restPosition = getRestPosition(rest, otherEvents, sides[index]);
+      }
+    });
+  }
+  voices.forEach(({ stemGroups }, index) => {
     for (const group of stemGroups) {
-      const isShared =
-        listNotesDuring(otherEvents, group[0].start, group[group.length - 1].end).length > 0;
-      const stemDirection = isShared ? side : chooseStemDirection(group);
-      group.forEach((event) => Object.assign(event, { stemDirection, isShared }));
-    }
-    if (voices.length === 1) return;
-    for (const rest of events.filter((event) => event.heads.length === 0)) {
-      rest.isHidden = !isRestNeeded(rest, events, otherEvents, index === mainIndex, barNode);
-      rest.restPosition = getRestPosition(rest, otherEvents, side);
+      const isShared = getOtherEvents(index).some(
+        (event) => !event.isHidden && overlaps(event, group[0].start, group[group.length - 1].end)
+      );
+      const stemDirection = isShared ? sides[index] : chooseStemDirection(group);
+      const isBeamed = group.length > 1;
+      group.forEach((event) => Object.assign(event, { stemDirection, isShared, isBeamed }));
     }
   });
 }

@@ -12,6 +12,7 @@ const COSTS = {
   crossing: 2.5,
   semitone: 0.06,
   gap: 0.5,
+  newVoice: 2.5,
   sourceVoiceChange: 1.5,
 };
 
@@ -28,6 +29,22 @@ export function groupByOnset(segments) {
 
 function endTogether(first, second) {
   return Math.abs(first.end - second.end) < TIME_TOLERANCE;
+}
+
+/**
+ * Without source voices, keys of a chord that are all released by the next onset share one length:
+ * their differences come from the player's touch, not from the counterpoint.
+ */
+function evenOutReleases(groups) {
+  return groups.map((group, index) => {
+    const nextStart = groups[index + 1]?.[0].start ?? Infinity;
+    const released = group.filter(
+      ({ note, end, isTiedOut }) =>
+        note.voice === undefined && !isTiedOut && end < nextStart + TIME_TOLERANCE
+    );
+    const end = Math.max(...released.map((segment) => segment.end));
+    return group.map((segment) => (released.includes(segment) ? { ...segment, end } : segment));
+  });
 }
 
 function isHomophonic(groups) {
@@ -57,7 +74,7 @@ function describeChord(segments) {
 function getAppendCost(previous, chord) {
   if (!chord) return 0;
   const cost = chord.hasMixedLengths ? COSTS.mixedLengths : 0;
-  if (!previous) return cost + COSTS.gap;
+  if (!previous) return cost + COSTS.newVoice;
   const leap =
     Math.abs(chord.lowPitch - previous.lowPitch) + Math.abs(chord.highPitch - previous.highPitch);
   const lineCost =
@@ -67,7 +84,9 @@ function getAppendCost(previous, chord) {
   if (overlap < -TIME_TOLERANCE) return cost + lineCost + COSTS.gap;
   if (overlap < TIME_TOLERANCE) return cost + lineCost;
   const lostShare = overlap / (previous.end - previous.start);
-  const overlapCost = previous.isTiedOut ? COSTS.carriedTie : COSTS.truncation * (0.5 + lostShare);
+  const truncationCost =
+    COSTS.truncation * (lostShare + (chord.sourceVoice === undefined ? 0 : 0.5));
+  const overlapCost = previous.isTiedOut ? COSTS.carriedTie : truncationCost;
   return cost + lineCost + overlapCost;
 }
 
@@ -109,8 +128,8 @@ function extendPath(path, chords, time) {
 
 /** Shares one staff's segments of a bar between one voice, or an upper and a lower one. */
 export function separateVoices(segments) {
-  const groups = groupByOnset(segments);
-  if (isHomophonic(groups)) return [segments];
+  const groups = evenOutReleases(groupByOnset(segments));
+  if (isHomophonic(groups)) return [groups.flat()];
 
   let paths = [{ cost: 0, lastChords: [null, null], previous: null }];
   for (const group of groups) {

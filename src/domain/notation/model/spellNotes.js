@@ -7,25 +7,11 @@ function matchesPitch(spelling, pitch) {
   return Boolean(spelling) && getPitchClass(getPitch(spelling, 0) - pitch) === 0;
 }
 
-/** Spells `pitch` on the step below `resolution`, as D♯ before E, if that needs no double sign. */
-function spellAsLeadingNote(pitch, resolution) {
-  const step = STEPS[(STEPS.indexOf(resolution.step) + 6) % 7];
-  return [0, 1].map((alter) => ({ step, alter })).find((spelling) => matchesPitch(spelling, pitch));
-}
-
-/**
- * Returns `{step, alter, diatonicIndex}` for a note. The source's spelling is kept. Otherwise the
- * key decides, except that a chromatic note that `risesBySemitone` is a leading note.
- */
-export function spellNote({ pitch, spelling: sourceSpelling }, key, risesBySemitone = false) {
-  let spelling = sourceSpelling;
-  if (!matchesPitch(spelling, pitch)) {
-    spelling = spellPitch(pitch, key.fifths, key.mode);
-    if (risesBySemitone && spelling.alter < getKeyAlter(spelling.step, key.fifths)) {
-      const resolution = spellPitch(pitch + 1, key.fifths, key.mode);
-      spelling = spellAsLeadingNote(pitch, resolution) ?? spelling;
-    }
-  }
+/** Returns `{step, alter, diatonicIndex}` for a note: its own spelling, or else that of `key`. */
+export function spellNote({ pitch, spelling: noteSpelling }, key) {
+  const spelling = matchesPitch(noteSpelling, pitch)
+    ? noteSpelling
+    : spellPitch(pitch, key.fifths, key.mode);
   const diatonicIndex = 7 * getOctave(pitch, spelling) + STEPS.indexOf(spelling.step);
   return { step: spelling.step, alter: spelling.alter, diatonicIndex };
 }

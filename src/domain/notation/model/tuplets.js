@@ -8,6 +8,7 @@ const MAX_TUPLET_TOLERANCE = 0.012;
 const MAX_STEP_COUNT = 64;
 const MIN_NODE_BEATS = 1 / 8;
 const OFF_GRID_COST = 4;
+const TIE_COST = 0.4;
 
 function isOnGrid(time, step, tolerance) {
   return Math.abs(time - Math.round(time / step) * step) <= tolerance;
@@ -60,9 +61,15 @@ function solveNode(node, allTimes) {
   if (offGridCount === 0) return best;
 
   if (node.end - node.start > MIN_NODE_BEATS) {
-    const solutions = divideNode(node).map((child) => solveNode(child, times));
+    const children = divideNode(node);
+    const solutions = children.map((child) => solveNode(child, times));
+    const tieCount = children
+      .slice(1)
+      .filter(
+        ({ start }) => !times.some((time) => Math.abs(time - start) <= GRID_TOLERANCE)
+      ).length;
     best = {
-      cost: solutions.reduce((sum, { cost }) => sum + cost, 0),
+      cost: solutions.reduce((sum, { cost }) => sum + cost, tieCount * TIE_COST),
       tuplets: solutions.flatMap(({ tuplets }) => tuplets),
     };
   }

@@ -1,15 +1,19 @@
 import { UP } from '../model/orientVoices';
 import {
   Accidental,
+  createStave,
   GraceNote,
   GraceNoteGroup,
   ModifierContext,
+  recordStamp,
   StaveNote,
   TickContext,
 } from './vexflow';
 
 const ACCIDENTAL_CODES = ['bb', 'b', 'n', '#', '##'];
 const TREBLE_MIDDLE_LINE = 34;
+
+let sharedStave;
 
 /** Every note goes to VexFlow in the treble clef, by staff position, whatever clef is drawn. */
 function toKey(position) {
@@ -45,23 +49,20 @@ export function getRestPosition({ restPosition, valueBeats }) {
 }
 
 function createStaveNote(event, xShift) {
-  const { heads, valueBeats, stemDirection } = event;
-  const duration = String(4 / valueBeats);
+  const { heads, valueBeats, stemDirection, isBeamed } = event;
+  const duration = String(isBeamed ? 4 : 4 / valueBeats);
   if (heads.length === 0) {
     return new StaveNote({ keys: [toKey(getRestPosition(event))], duration, type: 'r' });
   }
   const keys = heads.map((head) => toKey(head.position));
   const staveNote = new StaveNote({ keys, duration, stemDirection }).setXShift(xShift);
+  if (isBeamed) staveNote.getStem().setVisibility(false);
   addAccidentals(staveNote, heads);
   if (event.graceHeads.length > 0) staveNote.addModifier(createGraceNoteGroup(event));
   return staveNote;
 }
 
-/**
- * Creates the VexFlow notes of one staff's column, with their accidentals and grace notes stacked
- * together. Returns `{staveNotes, tickContext, modifierWidth}`.
- */
-export function createStaveNotes({ events, xShifts }) {
+function drawChords({ events, xShifts }, context, tags) {
   const tickContext = new TickContext();
   const modifierContext = new ModifierContext();
   const staveNotes = events.map((event, index) => {
@@ -73,5 +74,36 @@ export function createStaveNotes({ events, xShifts }) {
     return staveNote;
   });
   tickContext.preFormat();
-  return { staveNotes, tickContext, modifierWidth: modifierContext.getLeftShift() };
+
+  sharedStave ??= createStave();
+  staveNotes.forEach((staveNote) => staveNote.setStave(sharedStave));
+  tickContext.setX(-staveNotes[0].getAbsoluteX());
+  staveNotes.forEach((staveNote, eventIndex) => {
+    events[eventIndex].heads.forEach((_, headIndex) => {
+      tags.set(staveNote.noteHeads[headIndex].getAttribute('id'), { eventIndex, headIndex });
+    });
+    staveNote.setContext(context).draw();
+  });
+  return { modifierWidth: modifierContext.getLeftShift() };
+}
+
+function describeHeads(heads) {
+  return heads.map(({ position, accidental }) => `${position}:${accidental ?? ''}`).join();
+}
+
+function describeShape(event) {
+  const { heads, graceHeads, valueBeats, stemDirection, isBeamed, isShared } = event;
+  if (heads.length === 0) return `rest ${valueBeats} ${getRestPosition(event)}`;
+  const graces = graceHeads.length > 0 ? `${describeHeads(graceHeads)} ${isShared}` : '';
+  return `${isBeamed ? 'beamed' : valueBeats} ${stemDirection} ${describeHeads(heads)} ${graces}`;
+}
+
+/**
+ * Returns the stamp of the chords and rests that one staff starts in a column, at x = 0: heads,
+ * ledger lines, accidentals, grace notes, and the stems and flags of unbeamed notes. A head's tag
+ * is `{eventIndex, headIndex}`, and `modifierWidth` is the room needed on the left.
+ */
+export function getChordStamp(cell) {
+  const cacheKey = `${cell.events.map(describeShape).join('|')} ${cell.xShifts}`;
+  return recordStamp(cacheKey, (context, tags) => drawChords(cell, context, tags));
 }
