@@ -37,5 +37,5 @@ export default function AdjustPanels({ song, parts, adjustments, onChange }) {
 
 const styles = StyleSheet.create({
   // The height of the tallest panel, so that the tabs do not move under the finger.
-  panel: { minHeight: 300, gap: spacing.md },
+  panel: { minHeight: 322, gap: spacing.md },
 });

@@ -1,4 +1,3 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useMemo } from 'react';
@@ -9,6 +8,7 @@ import { useStore } from '../../hooks/useStore';
 import { createAdjustmentEditor } from '../../services/songs/createAdjustmentEditor';
 import Banner from '../Banner';
 import Button from '../Button';
+import IconButton from '../IconButton';
 import LoadingState from '../LoadingState';
 import Sheet from '../Sheet';
 import AdjustPanels from './AdjustPanels';
@@ -18,7 +18,7 @@ import AdjustPreview from './AdjustPreview';
 export default function AdjustSheet({ songId, visible, onClose }) {
   const { songs } = useServices();
   const editor = useMemo(() => createAdjustmentEditor({ songs, songId }), [songs, songId]);
-  const { status, parts, adjustments, history } = useStore(editor.store, (state) => state);
+  const { status, parts, adjustments, history } = useStore(editor.store);
   const { lesson, error: lessonError } = useLesson(songId, 'pro');
 
   useEffect(() => {
@@ -67,18 +67,16 @@ export default function AdjustSheet({ songId, visible, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <Button
-            title="Undo"
+          <IconButton
             icon={Undo2}
-            variant="secondary"
-            isCompact
+            label="Undo"
             disabled={history.length === 0}
             onPress={editor.undo}
           />
           <Button
             title="Reset"
             label="Reset all adjustments"
-            icon={RotateCcw}
+
             variant="secondary"
             isCompact
             disabled={Object.keys(adjustments).length === 0}
@@ -94,6 +92,6 @@ export default function AdjustSheet({ songId, visible, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  loading: { minHeight: 420 },
+  loading: { minHeight: 550 },
   done: { flex: 1 },
 });

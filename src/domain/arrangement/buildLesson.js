@@ -11,11 +11,12 @@ import { buildLevels, LEVELS } from './levels/buildLevels';
 import { mapInSteps } from './mapInSteps';
 import { sortNotes } from './onsetGroups';
 import { prepareScore } from './prepareScore';
+import { spellNotes } from './spellNotes';
 import { transposeScore } from './transposeScore';
 import { mergeUnisons } from './unisons';
 import { toLessonNote } from './workingNotes';
 
-const PROGRESS = { score: 0.3, hands: 0.55, levels: 0.65 };
+const PROGRESS = { score: 0.3, hands: 0.5, spelling: 0.55, levels: 0.65 };
 
 function describeSong(source, { barTable, tempoMap, playOrder, keyMode }) {
   return {
@@ -87,13 +88,18 @@ export function* buildLesson(source, { adjustments = {}, corrections = [] } = {}
     { ...prepared, notes: notesWithHands },
     adjustments.transposeSemitones ?? 0
   );
-  const notes = mergeUnisons(sortNotes(applyCorrections(score.notes, corrections)));
-  requireNotes(notes);
-  yield PROGRESS.hands;
+  const correctedNotes = mergeUnisons(sortNotes(applyCorrections(score.notes, corrections)));
+  requireNotes(correctedNotes);
+  const notes = yield* scaleProgress(
+    spellNotes(correctedNotes, score),
+    PROGRESS.hands,
+    PROGRESS.spelling
+  );
+  yield PROGRESS.spelling;
 
   const notesByLevel = yield* scaleProgress(
     buildLevels(notes, score.barTable),
-    PROGRESS.hands,
+    PROGRESS.spelling,
     PROGRESS.levels
   );
   const arrangements = yield* scaleProgress(

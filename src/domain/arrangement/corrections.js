@@ -67,7 +67,10 @@ export function applyLevelCorrections(notes, level, corrections) {
     if (note === undefined) return;
     if (correction.type === 'finger') {
       if (correction.level !== level) return;
-      notesById.set(note.id, changeNote(note, { finger: correction.finger }));
+      notesById.set(
+        note.id,
+        changeNote(note, { finger: correction.finger, isFingerCorrected: true })
+      );
     } else if (levelNoteIds.has(note.id)) {
       applyCorrection(notesById, correction, index);
       if (correction.type === 'add') levelNoteIds.add(getAddedNoteId(index));

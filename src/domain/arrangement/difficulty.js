@@ -43,7 +43,7 @@ function sumExcessSpans(chords) {
 }
 
 /** Returns notes per second, scaled up by the hand span. `notes` are sorted working notes. */
-export function measureLoad(notes) {
+function measureLoad(notes) {
   if (notes.length === 0) return 0;
   const leftChords = groupByOnset(notes.filter((note) => note.hand === 'L'));
   const rightChords = groupByOnset(notes.filter((note) => note.hand === 'R'));

@@ -2,7 +2,7 @@ import { spellPitch } from '../music/key';
 import { foldIntoPianoRange } from '../music/pitch';
 
 /**
- * A note while it is being arranged: the Note of docs/data-model.md with two flags, and with
+ * A note while it is being arranged: the Note of docs/data-model.md with three flags, and with
  * `onsetSec` and `durationSec` at the written tempo. Every field is always present, so that the
  * engine sees one object shape. Stages copy a note with `changeNote` and never modify it.
  *
@@ -24,6 +24,7 @@ export function createWorkingNote(note, onsetSec, durationSec) {
     sourceOnsetSec: note.sourceOnsetSec,
     isInMelodyPart: note.isInMelodyPart === true,
     isPitchCorrected: note.isPitchCorrected === true,
+    isFingerCorrected: note.isFingerCorrected === true,
     onsetSec,
     durationSec,
   };
@@ -46,7 +47,7 @@ export function moveToHand(note, hand) {
   return changeNote(note, { hand, finger: undefined, voice: undefined });
 }
 
-/** Converts a working note to a Note, spelled in its bar's key if the source gave no spelling. */
+/** Converts a working note to a Note, spelled in its bar's key if it still has no spelling. */
 export function toLessonNote(note, finger, { barTable, keyMode }) {
   const lessonNote = {
     id: note.id,

@@ -7,6 +7,11 @@ import { searchFingerings } from './searchFingerings';
 const CHORDS_PER_STEP = 1000;
 const THUMB = 1;
 
+/** The search overrules a printed finger only where no finger is left for the rest of its chord. */
+function isFingerFixed(note, chord) {
+  return note.isFingerCorrected || chord.every(({ finger }) => finger !== undefined);
+}
+
 /** Returns the fingers of one hand's notes, in order. */
 function listFingers(chords, events, path) {
   const fingers = [];
@@ -17,7 +22,8 @@ function listFingers(chords, events, path) {
       const note = chord[noteIndex];
       const keyIndex = notes.length === 1 ? 0 : notes.indexOf(note);
 
-      fingers[fingers.length] = note.finger ?? path[index][keyIndex] ?? THUMB;
+      const isFixed = note.finger !== undefined && isFingerFixed(note, chord);
+      fingers[fingers.length] = isFixed ? note.finger : (path[index][keyIndex] ?? THUMB);
     }
   }
   return fingers;

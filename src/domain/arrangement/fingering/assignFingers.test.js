@@ -50,3 +50,7 @@ test('lets the thumb take two keys of a six-note chord', () => {
   expect(getFingers('R', 'C4+D4+E4+G4+A4+C5')).toBe('1+1+2+3+4+5');
   expect(getFingers('L', 'C3+E3+G3+A3+B3+C4')).toBe('5+4+3+2+1+1');
 });
+
+test('overrules a printed finger that leaves none for the rest of its chord', () => {
+  expect(getFingers('R', 'C4+E4+G4(1)')).toBe('1+3+5');
+});

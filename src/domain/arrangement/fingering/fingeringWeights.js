@@ -40,6 +40,7 @@ export const FINGERING_WEIGHTS = {
   shiftDistance: 0.16,
   changeOnRepeat: 1.3,
   fastRepeat: 1,
+  fastSameFinger: 4,
   // Factors on a transition's cost.
   afterLongNote: 0.47,
   afterRest: 0.34,

@@ -3,7 +3,7 @@ import { FINGER_COUNT } from './fingeringModel';
 import { suggestFingers } from './suggestFingers';
 
 const EVENTS_PER_STEP = 200;
-const MAX_FAST_REPEAT_SEC = 0.2;
+const MAX_FAST_NOTE_SEC = 0.2;
 const RELEASED_KEY_COST = 200;
 // A path this far behind the best one is not extended, unless it may be the one that holds a key.
 const PATH_MARGIN = 6;
@@ -36,8 +36,8 @@ function connectNotes(events, index, fromColumn, column, model) {
   const pitch = event.pitches[0];
   const moveCosts = model.getMoveCosts(previous.pitches[0], pitch);
   const moveFactor = getMoveFactor(event, weights);
-  const isFastRepeat = previous.pitches[0] === pitch && event.intervalSec <= MAX_FAST_REPEAT_SEC;
-  const repeatCost = isFastRepeat ? weights.fastRepeat : 0;
+  const fastCost = previous.pitches[0] === pitch ? weights.fastRepeat : weights.fastSameFinger;
+  const sameFingerCost = event.intervalSec <= MAX_FAST_NOTE_SEC ? fastCost : 0;
   const hasSkip = index > 1 && events[index - 2].pitches.length === 1;
   const skipCosts = hasSkip
     ? model.getSkipCosts(events[index - 2].pitches[0], pitch)
@@ -56,7 +56,7 @@ function connectNotes(events, index, fromColumn, column, model) {
     for (let toIndex = 0; toIndex < FINGER_COUNT; toIndex++) {
       const to = moveRow + toIndex;
       let cost = fromCost + moveCosts[to] * moveFactor + skipCosts[skipRow + toIndex] * skipFactor;
-      if (toIndex === fromIndex) cost += repeatCost;
+      if (toIndex === fromIndex) cost += sameFingerCost;
       if (cost < costs[to]) {
         costs[to] = cost;
         origins[to] = from;

@@ -8,7 +8,7 @@ export const HAND_WEIGHTS = {
   overHeldNote: 0.81,
   leftNote: 0.056,
   // The notes that one hand strikes together.
-  leftChordNote: 0.086,
+  leftChordNote: 0.087,
   rightChordNote: 0.28,
   fourthNote: 1.2,
   beyondOctave: 0.83,
@@ -44,6 +44,6 @@ export const HAND_WEIGHTS = {
   chordOverlap: 0.63,
   heldBeyondOctave: 0.38,
   reentry: 0.91,
-  longRest: 0.12,
+  longRest: 0.16,
   firstStroke: 2.5,
 };

@@ -58,7 +58,7 @@ function liftTune({ melody, leftBars, tuneFlags }) {
 function* buildEasy(texture) {
   const { melody, leftBars } = liftTune(texture);
   const roots = yield* buildRoots({ ...texture, melody, leftBars });
-  return joinHands(roots, melody);
+  return joinHands(removeOverlaps(roots), melody);
 }
 
 /** Returns the first Medium, in order of preference, that differs from both Easy and Pro. */
