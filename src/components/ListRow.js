@@ -34,10 +34,14 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 60,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 12,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  text: { flex: 1, gap: 1 },
+  // A wide trailing control moves to its own line before the text gets narrower than this.
+  text: { flex: 1, minWidth: 120, gap: 1 },
 });

@@ -1,8 +1,10 @@
+import KeyboardMusic from 'lucide-react-native/icons/keyboard-music';
 import Radar from 'lucide-react-native/icons/radar';
 import Usb from 'lucide-react-native/icons/usb';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
 import BluetoothStatusRow from '../components/input/BluetoothStatusRow';
 import ConnectedDeviceSection from '../components/input/ConnectedDeviceSection';
 import MidiDeviceRow from '../components/input/MidiDeviceRow';
@@ -44,7 +46,15 @@ export default function MidiDevicesScreen({ navigation }) {
         />
       }
     >
-      {connectedDevice && <ConnectedDeviceSection device={connectedDevice} />}
+      {connectedDevice ? (
+        <ConnectedDeviceSection device={connectedDevice} />
+      ) : (
+        <EmptyState
+          icon={KeyboardMusic}
+          title="Connect your keyboard"
+          message="Fermata then hears every note and chord exactly, even with headphones on."
+        />
+      )}
       {(usbRows.length > 0 || usbDevices.length === 0) && (
         <ListSection title="USB">
           {usbRows}

@@ -1,11 +1,11 @@
-import SignalHigh from 'lucide-react-native/icons/signal-high';
-import SignalLow from 'lucide-react-native/icons/signal-low';
-import SignalMedium from 'lucide-react-native/icons/signal-medium';
+import Crown from 'lucide-react-native/icons/crown';
+import Music from 'lucide-react-native/icons/music';
+import Sprout from 'lucide-react-native/icons/sprout';
 import { LEVEL_DESCRIPTIONS, LEVEL_NAMES, LEVELS } from '../../constants/levels';
 import ListRow from '../ListRow';
 import ListSection from '../ListSection';
 
-const ICONS = { easy: SignalLow, medium: SignalMedium, pro: SignalHigh };
+const ICONS = { easy: Sprout, medium: Music, pro: Crown };
 
 export default function LevelsPreview() {
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { INPUT_OPTIONS } from '../../constants/inputOptions';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStore } from '../../hooks/useStore';
@@ -46,12 +47,20 @@ export default function InputSection() {
         />
       </ListSection>
       {isChoosing && (
-        <Sheet visible title="Default input" onClose={handleClose}>
+        <Sheet
+          visible
+          title="Default input"
+          onClose={handleClose}
+          footer={<Button title="Done" onPress={handleClose} style={styles.fill} />}
+        >
           <InputChoice />
           <InputCheck key={defaultInput} input={defaultInput} onLeave={handleClose} />
-          <Button title="Done" onPress={handleClose} />
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

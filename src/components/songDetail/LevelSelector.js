@@ -37,9 +37,7 @@ export default function LevelSelector({ levels, bestByLevel = {}, value, onChang
             onPress={() => onChange(level)}
             style={styles.card}
           >
-            <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit>
-              {LEVEL_NAMES[level]}
-            </AppText>
+            <AppText variant="strong">{LEVEL_NAMES[level]}</AppText>
             <DifficultyMeter difficulty={levels[level].difficulty} />
             <View>
               <AppText variant="secondary">Difficulty {levels[level].difficulty}</AppText>
@@ -65,5 +63,5 @@ export default function LevelSelector({ levels, bestByLevel = {}, value, onChang
 const styles = StyleSheet.create({
   selector: { gap: spacing.sm + 2 },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  card: { flexGrow: 1, flexBasis: 0, minWidth: 80, gap: 6, padding: 12, paddingRight: spacing.xs },
+  card: { flexGrow: 1, gap: 6, padding: 12, paddingRight: spacing.xs },
 });
