@@ -52,7 +52,6 @@ export function createTestSession(
       onTakeEnd(score) {
         record.score = score;
       },
-      onTempoRaise: () => {},
     },
     services
   );

@@ -3,15 +3,12 @@ import { useCallback, useId } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { useLayout } from './useLayout';
 
-const MAX_PHONE_SHORT_SIDE = 600;
-
 const reportError = (error) => console.warn('Changing the display mode failed', error);
 
 /** While the screen is focused, keeps the display awake and holds a phone in landscape. */
 export function useMusicStand() {
   const { keepAwake, orientation } = useServices();
-  const { width, height } = useLayout();
-  const isPhone = Math.min(width, height) < MAX_PHONE_SHORT_SIDE;
+  const { isPhone } = useLayout();
   const tag = useId();
 
   useFocusEffect(

@@ -28,23 +28,27 @@ function listUpcomingPitches({ dueNotes, notes }) {
 export function usePracticeKeyboard({ session, arrangement, width }) {
   const { inputs } = useServices();
   const { isTablet } = useLayout();
-  const isTouch = useStore(inputs.store, (state) => state.activeInput === 'onscreen');
+  const activeInput = useStore(inputs.store, (state) => state.activeInput);
+  // The computer keyboard's labels need keys as wide as a finger does.
+  const hasWideKeys = activeInput === 'onscreen' || activeInput === 'computer';
   const hands = useStore(session.store, (state) => state.options.hands);
   const [scrollOffset, setScrollOffset] = useState(0);
 
   const fit = useMemo(() => {
     const { notes } = arrangement;
-    const shownNotes = isTouch ? notes.filter((note) => isHandSelected(hands, note.hand)) : notes;
+    const shownNotes = hasWideKeys
+      ? notes.filter((note) => isHandSelected(hands, note.hand))
+      : notes;
     const layout = layOutKeyboard({
       pitchRange: getPitchRange(shownNotes),
       viewportWidth: width,
-      minKeyWidth: isTouch ? MIN_TOUCH_KEY_WIDTH : 0,
-      maxKeyWidth: (isTablet ? 48 : 36) + (isTouch ? 10 : 0),
+      minKeyWidth: hasWideKeys ? MIN_TOUCH_KEY_WIDTH : 0,
+      maxKeyWidth: (isTablet ? 48 : 36) + (hasWideKeys ? 10 : 0),
     });
     const isTooNarrow =
       hands === 'both' && getWidestChordSpan(shownNotes) * layout.whiteKeyWidth > width + 1;
     return { layout, isTooNarrow };
-  }, [arrangement, hands, isTablet, isTouch, width]);
+  }, [arrangement, hands, isTablet, hasWideKeys, width]);
 
   useEffect(() => {
     let dueNotes = null;
@@ -61,5 +65,5 @@ export function usePracticeKeyboard({ session, arrangement, width }) {
     return fit.layout.width > width ? session.store.subscribe(followMusic) : undefined;
   }, [fit, session, width]);
 
-  return { ...fit, scrollOffset, isTouch };
+  return { ...fit, scrollOffset, hasWideKeys };
 }

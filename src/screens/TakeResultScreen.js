@@ -4,13 +4,13 @@ import Banner from '../components/Banner';
 import Button from '../components/Button';
 import LessonOutcome from '../components/course/LessonOutcome';
 import LoadingState from '../components/LoadingState';
-import Panes from '../components/Panes';
 import AccuracySummary from '../components/result/AccuracySummary';
 import BarByBarCard from '../components/result/BarByBarCard';
 import { getCoachAdvice } from '../components/result/coachAdvice';
 import CoachCard from '../components/result/CoachCard';
 import TakeFigures from '../components/result/TakeFigures';
 import Screen from '../components/Screen';
+import { spacing } from '../constants/tokens';
 import { useServices } from '../contexts/ServicesContext';
 import { getTakeOptions } from '../domain/practice/coach';
 import { useLayout } from '../hooks/useLayout';
@@ -19,7 +19,8 @@ import { useLesson } from '../hooks/useLesson';
 export default function TakeResultScreen({ navigation, route }) {
   const { take, previousBest, requiredHands, isSaved } = route.params;
   const { takes, toasts } = useServices();
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscape } = useLayout();
+  const hasTwoPanes = isTablet && isLandscape;
   const { lesson, error } = useLesson(take.songId, take.level);
   const advice = lesson && getCoachAdvice(lesson, take, requiredHands);
 
@@ -36,6 +37,7 @@ export default function TakeResultScreen({ navigation, route }) {
     });
   }
 
+  const paneStyle = [styles.stack, hasTwoPanes && styles.pane];
   const footer = (
     <>
       <Button title="Done" variant="secondary" onPress={navigation.goBack} style={styles.done} />
@@ -50,7 +52,7 @@ export default function TakeResultScreen({ navigation, route }) {
   );
 
   return (
-    <Screen isWide footer={footer} contentStyle={isTablet && styles.centred}>
+    <Screen isWide={hasTwoPanes} footer={footer} contentStyle={isTablet && styles.centred}>
       {!isSaved && (
         <Banner
           icon={CircleAlert}
@@ -62,12 +64,12 @@ export default function TakeResultScreen({ navigation, route }) {
       {error && <TakeFigures take={take} />}
       {!lesson && !error && <LoadingState message="Scoring your take…" />}
       {lesson && (
-        <Panes>
-          <View style={styles.pane}>
+        <View style={hasTwoPanes ? styles.twoPanes : styles.stack}>
+          <View style={paneStyle}>
             <AccuracySummary song={lesson.song} take={take} previousBest={previousBest} />
             <TakeFigures take={take} />
           </View>
-          <View style={[styles.pane, isTablet && styles.centredPane]}>
+          <View style={paneStyle}>
             {isSaved && <LessonOutcome take={take} />}
             <CoachCard title={advice.title} lines={advice.lines} />
             <BarByBarCard
@@ -76,7 +78,7 @@ export default function TakeResultScreen({ navigation, route }) {
               onBarPress={(bar) => handlePractise({ ...getTakeOptions(take), loop: [bar, bar] })}
             />
           </View>
-        </Panes>
+        </View>
       )}
     </Screen>
   );
@@ -84,8 +86,9 @@ export default function TakeResultScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   centred: { justifyContent: 'center' },
-  pane: { gap: 12 },
-  centredPane: { flexGrow: 1, justifyContent: 'center' },
+  stack: { gap: 12 },
+  twoPanes: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  pane: { flex: 1 },
   done: { flex: 1 },
   action: { flex: 2 },
 });

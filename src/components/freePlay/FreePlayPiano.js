@@ -2,18 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
 import { getNoteLabel } from '../../domain/practice/noteLabels';
+import { useLayout } from '../../hooks/useLayout';
 import { useStore } from '../../hooks/useStore';
 import AppText from '../AppText';
 import PianoKeyboard from '../keyboard/PianoKeyboard';
+import PianoKeys from '../keyboard/PianoKeys';
 import KeyboardOverview from './KeyboardOverview';
+import KeyGlows from './KeyGlows';
 
-const MAX_KEY_LENGTH_RATIO = 5.5;
-const MIN_READOUT_HEIGHT = 76;
+const MAX_KEY_LENGTH_RATIO = 6;
+const MIN_READOUT_HEIGHT = 80;
 const HELD_KEY = { color: 'accentFill', isHeld: true };
 
 /** The open keyboard, under the names of the held notes and a map of the whole piano. */
 export default function FreePlayPiano({ keyMonitor, layout, height, octave }) {
   const { settings } = useServices();
+  const { isTablet } = useLayout();
   const noteNames = useStore(settings.store, (state) =>
     state.noteNames === 'off' ? 'letters' : state.noteNames
   );
@@ -21,12 +25,22 @@ export default function FreePlayPiano({ keyMonitor, layout, height, octave }) {
   const heldNames = [...heldPitches]
     .sort((a, b) => a - b)
     .map((pitch) => getNoteLabel(noteNames, pitch));
+  const keyHeight = Math.min(
+    height - MIN_READOUT_HEIGHT,
+    layout.whiteKeyWidth * MAX_KEY_LENGTH_RATIO
+  );
 
   return (
     <View style={styles.piano}>
+      <KeyboardOverview
+        width={layout.viewportWidth}
+        lowPitch={layout.lowPitch}
+        highPitch={layout.highPitch}
+      />
       <View style={styles.readout}>
+        <KeyGlows layout={layout} pitches={heldPitches} />
         {heldNames.length > 0 ? (
-          <AppText variant="title" numberOfLines={1} testID="held-notes">
+          <AppText variant={isTablet ? 'display' : 'title'} numberOfLines={1} testID="held-notes">
             {heldNames.join('  ')}
           </AppText>
         ) : (
@@ -35,23 +49,20 @@ export default function FreePlayPiano({ keyMonitor, layout, height, octave }) {
           </AppText>
         )}
       </View>
-      <KeyboardOverview
-        width={layout.viewportWidth}
-        lowPitch={layout.lowPitch}
-        highPitch={layout.highPitch}
-      />
-      <PianoKeyboard
-        layout={layout}
-        height={Math.min(height - MIN_READOUT_HEIGHT, layout.whiteKeyWidth * MAX_KEY_LENGTH_RATIO)}
-        keyStates={Object.fromEntries(heldPitches.map((pitch) => [pitch, HELD_KEY]))}
-        noteNames={noteNames}
-        computerOctave={octave}
-      />
+      <PianoKeyboard layout={layout} height={keyHeight}>
+        <PianoKeys
+          layout={layout}
+          height={keyHeight}
+          keyStates={Object.fromEntries(heldPitches.map((pitch) => [pitch, HELD_KEY]))}
+          noteNames={noteNames}
+          computerOctave={octave}
+        />
+      </PianoKeyboard>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  piano: { position: 'absolute', inset: 0, gap: spacing.sm },
+  piano: { position: 'absolute', inset: 0, paddingTop: spacing.sm },
   readout: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,13 +1,14 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../contexts/PaletteContext';
+import { useStore } from '../../hooks/useStore';
 import { getBarNumber } from '../../utils/formatBars';
 import AppText from '../AppText';
 
 const LINE_BOX_HEIGHT = 28;
 
-/** A numbered line at the start of each of `bars`, among the falling notes. */
-function BarLines({ song, bars, pixelsPerMs }) {
+/** A numbered line at the start of each loaded bar, among the falling notes. */
+export default function BarLines({ session, song, pixelsPerMs }) {
+  const bars = useStore(session.store, (state) => state.bars);
   const styles = useThemedStyles(createStyles);
 
   return bars.map(({ barIndex, bar, startMs }) => (
@@ -18,8 +19,6 @@ function BarLines({ song, bars, pixelsPerMs }) {
     </View>
   ));
 }
-
-export default memo(BarLines);
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -8,7 +8,6 @@ import { useStore } from '../../hooks/useStore';
 import Touchable from '../Touchable';
 
 const MAX_SEGMENT_COUNT = 48;
-const HIT_SLOP = { bottom: 30 };
 
 function getSegmentColor({ firstBar, lastBar, accuracy }, currentBar, loop) {
   if (currentBar >= firstBar && currentBar <= lastBar) return 'text';
@@ -24,7 +23,7 @@ export default function BarStrip({ session, onPress }) {
   const perBarAccuracy = useStore(session.store, (state) => state.perBarAccuracy);
 
   return (
-    <Touchable label="Show bars" hitSlop={HIT_SLOP} onPress={onPress} style={styles.strip}>
+    <Touchable label="Show bars" onPress={onPress} style={styles.strip}>
       {groupBars(perBarAccuracy, MAX_SEGMENT_COUNT).map((group) => {
         const backgroundColor = colors[getSegmentColor(group, currentBar, loop)];
         return <View key={group.firstBar} style={[styles.segment, { backgroundColor }]} />;

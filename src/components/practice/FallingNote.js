@@ -37,6 +37,7 @@ function FallingNote({ note, pianoKey, pixelsPerMs, isDue, isListening, noteName
     width,
     height,
     borderRadius: Math.min(7, width / 3),
+    paddingBottom: Math.min(4, (height - MIN_HEIGHT) / 3),
   };
   const name =
     height >= MIN_HEIGHT_FOR_NAME ? getNoteLabel(noteNames, note.pitch, note.spelling) : null;

@@ -1,16 +1,13 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useServices } from '../../contexts/ServicesContext';
-import { getVisibleDuration, listVisibleNotes } from '../../domain/practice/fallingNotes';
-import { getKey } from '../../domain/practice/keyboardLayout';
+import { getVisibleDuration } from '../../domain/practice/fallingNotes';
 import { useScrollStyle } from '../../hooks/useScrollStyle';
-import { useStore } from '../../hooks/useStore';
 import BarLines from './BarLines';
-import FallingNote from './FallingNote';
+import NoteLayer from './NoteLayer';
 import OctaveGuides from './OctaveGuides';
 
-/** The New layout. Notes keep their place in one layer, which the UI thread moves by `position`. */
+/** The New layout. Notes have fixed offsets in one layer, which the UI thread moves by `position`. */
 export default function FallingNotes({
   session,
   song,
@@ -20,14 +17,6 @@ export default function FallingNotes({
   scrollOffset,
   height,
 }) {
-  const { settings } = useServices();
-  const noteNames = useStore(settings.store, (state) => state.noteNames);
-  const notes = useStore(session.store, (state) => state.notes);
-  const bars = useStore(session.store, (state) => state.bars);
-  const scrollMs = useStore(session.store, (state) => state.scrollMs);
-  const dueNotes = useStore(session.store, (state) => state.dueNotes);
-  const isListening = useStore(session.store, (state) => state.isListening);
-
   const visibleMs = useMemo(
     () => getVisibleDuration(song, arrangement.notes, height),
     [arrangement, height, song]
@@ -42,27 +31,17 @@ export default function FallingNotes({
   return (
     <View testID="falling-notes" accessible aria-label="Falling notes" style={styles.viewport}>
       <Animated.View style={[styles.layer, fallStyle]}>
-        <BarLines song={song} bars={bars} pixelsPerMs={pixelsPerMs} />
+        <BarLines session={session} song={song} pixelsPerMs={pixelsPerMs} />
       </Animated.View>
       <Animated.View style={[styles.columns, { width: layout.width }, scrollStyle]}>
         <OctaveGuides layout={layout} />
         <Animated.View style={[styles.layer, fallStyle]}>
-          {listVisibleNotes(notes, scrollMs, visibleMs).map((note) => {
-            const pianoKey = getKey(layout, note.pitch);
-            return (
-              pianoKey && (
-                <FallingNote
-                  key={note.key}
-                  note={note}
-                  pianoKey={pianoKey}
-                  pixelsPerMs={pixelsPerMs}
-                  isDue={dueNotes.includes(note)}
-                  isListening={isListening}
-                  noteNames={noteNames}
-                />
-              )
-            );
-          })}
+          <NoteLayer
+            session={session}
+            layout={layout}
+            visibleMs={visibleMs}
+            pixelsPerMs={pixelsPerMs}
+          />
         </Animated.View>
       </Animated.View>
     </View>

@@ -27,16 +27,17 @@ const APPEARANCES = {
 };
 
 /** Says above a key why its note counted or did not, then fades. Each result has its own shape. */
-function NoteMark({ result, left, hasTitle }) {
+function NoteMark({ mark, left, hasTitle }) {
   const { colors } = useTheme();
-  const { icon: Icon, color, title, visibleMs } = APPEARANCES[result];
+  const { icon: Icon, color, title, visibleMs } = APPEARANCES[mark.result];
   const opacity = useSharedValue(1);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
     const fade = withTiming(0, { duration: MOTION_DURATION_MS });
+    opacity.set(1);
     opacity.set(withDelay(visibleMs, fade, ReduceMotion.Never));
-  }, [opacity, visibleMs]);
+  }, [mark, opacity, visibleMs]);
 
   return (
     <Animated.View style={[styles.mark, { left }, hasTitle && styles.raised, fadeStyle]}>

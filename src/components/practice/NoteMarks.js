@@ -21,8 +21,8 @@ export default function NoteMarks({ session, layout, scrollOffset }) {
     <View style={styles.overlay}>
       {marks.map((mark) => (
         <NoteMark
-          key={mark.key}
-          result={mark.result}
+          key={mark.slotIndex}
+          mark={mark}
           left={getCentre(mark) - MARK_WIDTH / 2}
           hasTitle={mark === newestFault}
         />

@@ -26,7 +26,7 @@ function getDensity(width, fontScale) {
 export default function PracticeRoom({ song, arrangement, rememberedOptions, request }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width: windowWidth, fontScale, isLandscape, isTablet } = useLayout();
+  const { width: windowWidth, fontScale, isLandscape, isPhone } = useLayout();
   const { session, lesson } = usePracticeSession({ song, arrangement, rememberedOptions, request });
   // One of 'seek', 'loop', 'tempo', 'input' and 'options', or null.
   const [panelName, setPanelName] = useState(null);
@@ -65,7 +65,7 @@ export default function PracticeRoom({ song, arrangement, rememberedOptions, req
         <PracticeHeader
           session={session}
           song={song}
-          isStacked={!isLandscape && !isTablet}
+          isStacked={isPhone && !isLandscape}
           onBarsPress={() => handlePanelToggle('seek')}
           controls={
             <PracticeControls

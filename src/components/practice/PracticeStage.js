@@ -9,11 +9,12 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { usePracticeKeyboard } from '../../hooks/usePracticeKeyboard';
 import { useStore } from '../../hooks/useStore';
+import PianoKeyboard from '../keyboard/PianoKeyboard';
 import ClassicScore from './ClassicScore';
 import CountIn from './CountIn';
 import FallingNotes from './FallingNotes';
 import NoteMarks from './NoteMarks';
-import PracticeKeyboard from './PracticeKeyboard';
+import PracticeKeys from './PracticeKeys';
 import StageNotice from './StageNotice';
 import StagePrompts from './StagePrompts';
 
@@ -38,11 +39,15 @@ export default function PracticeStage({
   const { height: windowHeight } = useLayout();
   const isClassic = useStore(settings.store, (state) => state.practiceStyle === 'classic');
   const computerOctave = useStore(inputs.store, selectComputerOctave);
+  const isMicrophone = useStore(inputs.store, (state) => state.activeInput === 'mic');
   const position = useCursorPosition(session);
   const keyMonitor = useKeyMonitor(
-    useMemo(() => listPitchesByFrequency(arrangement.notes), [arrangement])
+    useMemo(
+      () => (isMicrophone ? [] : listPitchesByFrequency(arrangement.notes)),
+      [arrangement, isMicrophone]
+    )
   );
-  const { layout, scrollOffset, isTouch, isTooNarrow } = usePracticeKeyboard({
+  const { layout, scrollOffset, hasWideKeys, isTooNarrow } = usePracticeKeyboard({
     session,
     arrangement,
     width,
@@ -50,7 +55,7 @@ export default function PracticeStage({
   const [{ height }, handleLayout] = useMeasuredSize({ height: windowHeight / 2 });
   const keyboardHeight = Math.max(
     MIN_KEYBOARD_HEIGHT,
-    Math.min(windowHeight * (isTouch ? 0.3 : 0.26), layout.whiteKeyWidth * MAX_KEY_LENGTH_RATIO)
+    Math.min(windowHeight * (hasWideKeys ? 0.3 : 0.26), layout.whiteKeyWidth * MAX_KEY_LENGTH_RATIO)
   );
   const music = { session, song, arrangement, position };
 
@@ -67,18 +72,23 @@ export default function PracticeStage({
         <NoteMarks session={session} layout={layout} scrollOffset={scrollOffset} />
         <CountIn session={session} />
       </View>
-      <PracticeKeyboard
-        session={session}
-        keyMonitor={keyMonitor}
-        layout={layout}
-        scrollOffset={scrollOffset}
-        height={keyboardHeight}
-        computerOctave={computerOctave}
-      />
+      <PianoKeyboard layout={layout} scrollOffset={scrollOffset} height={keyboardHeight}>
+        <PracticeKeys
+          session={session}
+          keyMonitor={keyMonitor}
+          layout={layout}
+          height={keyboardHeight}
+          computerOctave={computerOctave}
+        />
+      </PianoKeyboard>
       <View style={styles.overlay}>
         {panel ?? (
           <StageNotice session={session} isTooNarrow={isTooNarrow}>
-            <StagePrompts session={session} hasOctaveControl={computerOctave !== null} />
+            <StagePrompts
+              session={session}
+              isOnRight={isClassic}
+              hasOctaveControl={computerOctave !== null}
+            />
           </StageNotice>
         )}
       </View>

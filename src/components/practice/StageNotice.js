@@ -31,14 +31,15 @@ function listNotices({ input, isTooNarrow, session, navigation, systemSettings }
         message: 'No MIDI keyboard is connected.',
         actions: [{ title: 'Connect', onPress: () => navigation.navigate('MidiDevices') }],
       },
-    isTooNarrow && {
-      icon: Hand,
-      message: 'Both hands don’t fit on this screen. Try one at a time.',
-      actions: ['L', 'R'].map((hands) => ({
-        title: HAND_NAMES[hands],
-        onPress: () => session.setOptions({ hands }),
-      })),
-    },
+    input.activeInput === 'onscreen' &&
+      isTooNarrow && {
+        icon: Hand,
+        message: 'Both hands don’t fit on this screen. Try one at a time.',
+        actions: ['L', 'R'].map((hands) => ({
+          title: HAND_NAMES[hands],
+          onPress: () => session.setOptions({ hands }),
+        })),
+      },
   ].filter(Boolean);
 }
 

@@ -33,6 +33,9 @@ function getMessage(state, noteNames) {
     const system = noteNames === 'off' ? 'letters' : noteNames;
     return `Play ${dueNotes.map((note) => getNoteLabel(system, note.pitch, note.spelling)).join(' + ')}`;
   }
+  if (state.raisedPassIndex === state.playedBar.passIndex) {
+    return `Good pass. Now at ${state.options.tempoPct}%`;
+  }
   const unscoredNote = notes.find(
     (note) =>
       UNSCORED_MESSAGES[note.role] &&
@@ -42,8 +45,8 @@ function getMessage(state, noteNames) {
   return unscoredNote ? UNSCORED_MESSAGES[unscoredNote.role] : null;
 }
 
-/** What the player can do next, in a corner of the stage. */
-export default function StagePrompts({ session, hasOctaveControl }) {
+/** What the player can do next, in the corner of the stage where the music is least likely to be. */
+export default function StagePrompts({ session, isOnRight, hasOctaveControl }) {
   const { inputs, settings } = useServices();
   const styles = useThemedStyles(createStyles);
   const noteNames = useStore(settings.store, (state) => state.noteNames);
@@ -61,7 +64,7 @@ export default function StagePrompts({ session, hasOctaveControl }) {
   );
 
   return (
-    <View style={styles.prompts}>
+    <View style={[styles.prompts, isOnRight && styles.onRight]}>
       {message ? (
         <View style={[styles.message, styles.floating]}>
           <AppText variant="secondaryStrong" color="accentText" aria-live="polite">
@@ -85,10 +88,10 @@ const createStyles = (colors) =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      justifyContent: 'flex-end',
       gap: spacing.sm,
       pointerEvents: 'box-none',
     },
+    onRight: { justifyContent: 'flex-end' },
     floating: { boxShadow: `0 2px 10px ${colors.border}` },
     message: {
       paddingHorizontal: 14,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { HAND_COLORS, HAND_NAMES } from '../../constants/hands';
 import { spacing } from '../../constants/tokens';
+import { useLayout } from '../../hooks/useLayout';
 import AppText from '../AppText';
 import Card from '../Card';
 import ProgressBar from '../ProgressBar';
@@ -10,6 +11,7 @@ const SHORT_HAND_NAMES = { R: 'Right', L: 'Left' };
 
 /** A take's accuracy by bar and by hand. */
 export default function BarByBarCard({ song, take, onBarPress }) {
+  const { isTablet } = useLayout();
   const { perBarAccuracy, perHandAccuracy } = take;
   const isScored = perBarAccuracy.map((accuracy) => accuracy !== null);
   const range = [isScored.indexOf(true) + 1, isScored.lastIndexOf(true) + 1];
@@ -26,7 +28,7 @@ export default function BarByBarCard({ song, take, onBarPress }) {
         song={song}
         perBarAccuracy={perBarAccuracy}
         range={range}
-        height={48}
+        height={isTablet ? 120 : 48}
         onBarPress={onBarPress}
       />
       {['R', 'L']

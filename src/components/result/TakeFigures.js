@@ -8,7 +8,7 @@ import Card from '../Card';
 const MISS_REASON_NAMES = {
   early: 'early',
   late: 'late',
-  wrongKey: 'on a wrong key',
+  wrongKey: 'wrong key',
   missed: 'not played',
 };
 
@@ -25,7 +25,7 @@ function describeMisses({ missReasons }) {
   const reasons = Object.entries(MISS_REASON_NAMES)
     .filter(([reason]) => missReasons[reason] > 0)
     .map(([reason, name]) => `${missReasons[reason]} ${name}`);
-  return reasons.length > 0 ? `Missed notes: ${reasons.join(', ')}.` : undefined;
+  return reasons.length > 0 ? `Missed: ${reasons.join(', ')}.` : undefined;
 }
 
 export default function TakeFigures({ take }) {
@@ -37,7 +37,7 @@ export default function TakeFigures({ take }) {
     { title: 'Extra', value: take.extras },
     { title: 'Timing', value: timing },
   ];
-  const explanation = [describeTiming(take), describeMisses(take)].filter(Boolean).join(' ');
+  const explanation = [describeTiming(take), describeMisses(take)].filter(Boolean).join('\n');
 
   return (
     <View style={styles.section}>
@@ -49,7 +49,7 @@ export default function TakeFigures({ take }) {
             aria-label={`${title}: ${value}`}
             style={[styles.figure, { flexBasis: fontScale > 1.2 ? '40%' : '20%' }]}
           >
-            <AppText variant="section" color={color} numberOfLines={1}>
+            <AppText variant="section" color={color} numberOfLines={1} adjustsFontSizeToFit>
               {value}
             </AppText>
             <AppText variant="secondary">{title}</AppText>

@@ -13,13 +13,14 @@ const RUN_OPTION_NAMES = ['hands', 'waitMode', 'loop'];
 
 /**
  * The state of the Practice screen, outside React. `store` holds `status` (`'ready'`, `'playing'`,
- * `'paused'` or `'ended'`), `isListening`, `options`, the fields of `getRunView` and the recorder's
+ * `'paused'` or `'ended'`), `isListening`, `options`, `raisedPassIndex` (the loop pass that
+ * the speed trainer last sped up), the fields of `getRunView` and the recorder's
  * feedback. It changes on notes and bars, never on frames.
  *
  * `onTakeEnd(score)` fires once: with the take's score fields, or `null` if no note was scored.
  */
 export function createPracticeSession(
-  { lesson, options: initialOptions, startBar = 1, requiredHands, onTakeEnd, onTempoRaise },
+  { lesson, options: initialOptions, startBar = 1, requiredHands, onTakeEnd },
   { clock, haptics, inputs, practiceTime, settings, sound }
 ) {
   const runSound = createRunSound({ lesson, sound });
@@ -33,6 +34,7 @@ export function createPracticeSession(
   let recorder = createRecorder();
   let lastInput = null;
   let listenStartBar = null;
+  let raisedPassIndex = null;
   let tickInterval = null;
   let run = openRun(startBar);
   const store = createStore(readState({}));
@@ -43,6 +45,7 @@ export function createPracticeSession(
 
   function openRun(bar) {
     recorder.startRun();
+    raisedPassIndex = null;
     return createRun({
       lesson,
       startBar: bar,
@@ -67,8 +70,8 @@ export function createPracticeSession(
     const tempoPct = getTrainerTempo(options.tempoPct, recorder.closePass(passIndex));
     const isTraining = settings.store.getState().speedTrainer && run.isWholePass(passIndex);
     if (!isTraining || tempoPct === options.tempoPct) return;
+    raisedPassIndex = passIndex + 1;
     setOptions({ tempoPct });
-    onTempoRaise(tempoPct);
   }
 
   function readState(previousState) {
@@ -78,6 +81,7 @@ export function createPracticeSession(
       ...getRunView(run, clock.now(), previousState, mode),
       ...recorder.getFeedback(),
       hasScoredNotes: recorder.hasScoredNotes(),
+      raisedPassIndex,
     };
   }
 

@@ -20,9 +20,11 @@ export function createTakeRecorder({ lesson, requiredHands, clock, haptics, prac
   const listOtherMarks = (pitch) => feedback.marks.filter((mark) => mark.pitch !== pitch);
 
   function addMark(pitch, result, hand) {
+    // Marks take turns in a few slots, so that the screen updates a view instead of mounting one.
+    const slotIndex = markCount % MAX_MARK_COUNT;
+    const otherMarks = listOtherMarks(pitch).filter((mark) => mark.slotIndex !== slotIndex);
     markCount += 1;
-    const mark = { key: markCount, pitch, result, hand };
-    update({ marks: [...listOtherMarks(pitch), mark].slice(-MAX_MARK_COUNT) });
+    update({ marks: [...otherMarks, { slotIndex, pitch, result, hand }] });
   }
 
   function addJudgement(judgement, conditions) {

@@ -39,8 +39,6 @@ export function openPractice({ song, arrangement, rememberedOptions, request }, 
       startBar: request.startBar ?? song.playOrder[0],
       requiredHands,
       onTakeEnd: async (score) => results.emit(score && (await saveTake(score))),
-      onTempoRaise: (tempoPct) =>
-        toasts.show(`Good pass. The tempo is now ${tempoPct}%.`, { tone: 'success' }),
     },
     services
   );

@@ -2,20 +2,15 @@ import { HAND_COLORS } from '../../constants/hands';
 import { useServices } from '../../contexts/ServicesContext';
 import { WRONG_KEYS_BEFORE_HINT } from '../../domain/practice/waitMatcher';
 import { useStore } from '../../hooks/useStore';
-import PianoKeyboard from '../keyboard/PianoKeyboard';
+import PianoKeys from '../keyboard/PianoKeys';
 
 function getHeldColor(mark) {
   if (!mark) return 'accentFill';
   return mark.result === 'hit' ? HAND_COLORS[mark.hand] : 'danger';
 }
 
-/** The keyboard with finger hints on the due keys, and held keys coloured by their result. */
-export default function PracticeKeyboard({
-  session,
-  keyMonitor,
-  computerOctave,
-  ...keyboardProps
-}) {
+/** The keys, with finger hints on those that are due, and held keys coloured by their result. */
+export default function PracticeKeys({ session, keyMonitor, ...keyProps }) {
   const { settings } = useServices();
   const noteNames = useStore(settings.store, (state) => state.noteNames);
   const dueNotes = useStore(session.store, (state) => state.dueNotes);
@@ -35,12 +30,5 @@ export default function PracticeKeyboard({
     keyStates[pitch] = { color: HAND_COLORS[hand], ...keyStates[pitch], finger, isEmphasised };
   }
 
-  return (
-    <PianoKeyboard
-      keyStates={keyStates}
-      noteNames={noteNames}
-      computerOctave={computerOctave}
-      {...keyboardProps}
-    />
-  );
+  return <PianoKeys keyStates={keyStates} noteNames={noteNames} {...keyProps} />;
 }
