@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { arrange, createScore } from '../../../dev/testing/writtenScore';
 import { compareNotes } from '../music/notes';
 import { runSteps } from '../steps';

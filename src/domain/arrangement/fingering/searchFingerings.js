@@ -121,7 +121,7 @@ function createColumn(events, index, fromColumn, suggestions, model) {
   const isLine = pitches.length === 1 && events[index - 1].pitches.length === 1;
   const stateCount = isLine ? FINGER_COUNT * FINGER_COUNT : fingerings.length;
   const costs = new Array(stateCount).fill(Infinity);
-  const column = { fingerings, costs, origins: new Array(stateCount) };
+  const column = { fingerings, costs, origins: new Array(stateCount).fill(0) };
   (isLine ? connectNotes : connectChords)(events, index, fromColumn, column, model);
   for (let state = 0; state < stateCount; state++)
     costs[state] += eventCosts[state % fingerings.length];
@@ -134,14 +134,14 @@ function hasGivenFinger(note) {
 }
 
 function tracePath(columns) {
-  const path = new Array(columns.length);
+  const path = [];
   let state = findCheapestIndex(columns[columns.length - 1].costs);
   for (let index = columns.length - 1; index >= 0; index--) {
     const { fingerings, origins } = columns[index];
-    path[index] = fingerings[state % fingerings.length];
+    path.push(fingerings[state % fingerings.length]);
     state = origins[state];
   }
-  return path;
+  return path.reverse();
 }
 
 /** Returns the cheapest fingering of one hand: for each HandEvent, the fingers of its keys. */
