@@ -12,7 +12,7 @@ import (
 )
 
 // minTieProbability applies to the product of the evidence at a tie's two ends.
-const minTieProbability = 0.12
+const minTieProbability = 0.35
 
 // openTie is a note that a later one may continue.
 type openTie struct {

@@ -40,8 +40,9 @@ func ReadPage(ctx context.Context, page dewarp.Page) (symbol.Page, error) {
 	result.BarLines = findBarLines(output.masks[barLineChannel], result.Staves)
 	fitLedgerStretch(result.Staves, result.Heads)
 	result.Ledgers = findLedgers(page.Ink, result.Staves, result.Heads)
-	result.DashedLines = findHorizontals(output.masks[octaveLineChannel])
-	for _, line := range findHorizontals(output.masks[voltaLineChannel]) {
+	result.Arcs = findArcs(output.masks[arcChannel])
+	result.DashedLines = findHorizontals(output.masks[octaveLineChannel], page.Ink, maxDashGap)
+	for _, line := range findHorizontals(output.masks[voltaLineChannel], page.Ink, 0.25) {
 		result.Voltas = append(result.Voltas, symbol.Volta{Horizontal: line})
 	}
 	refineStaffEnds(&result)
@@ -116,10 +117,15 @@ func refineStaffEnds(page *symbol.Page) {
 				staff.Right = max(staff.Right, head.X+1.5)
 			}
 		}
-		right := staff.Right
+		lastX := staff.Right - reach
+		for _, glyph := range page.Glyphs {
+			if staff.GetDistance(glyph.Y) < 1 && glyph.X < staff.Right {
+				lastX = max(lastX, glyph.X)
+			}
+		}
 		for _, line := range page.BarLines {
-			if line.Top <= staff.Top && line.Bottom >= staff.GetBottom() && line.X > right-1.5 {
-				staff.Right = max(line.X, min(staff.Right, line.X+0.5))
+			if line.Top <= staff.Top && line.Bottom >= staff.GetBottom() && line.X > lastX {
+				staff.Right = line.X
 			}
 		}
 	}

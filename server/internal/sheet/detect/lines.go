@@ -13,9 +13,11 @@ import (
 const (
 	cellSize         = 1.0 / cellsPerSpace
 	minLineEvidence  = 0.4
+	minSeedEvidence  = 0.3
+	maxDashGap       = 1.0
 	minJoinEvidence  = 0.35
 	minLineLength    = 2.0
-	minLedgerDensity = 0.22
+	minLedgerDensity = 0.16
 )
 
 // findBarLines returns the lines across each staff, and those that continue to the next staff.
@@ -56,32 +58,49 @@ func findStaffBarLines(lines mask, staff symbol.Staff) []symbol.Vertical {
 	return result
 }
 
-// findHorizontals returns the long horizontal runs of a mask, bridging short gaps.
-func findHorizontals(lines mask) []symbol.Horizontal {
-	const maxGap = 1.2
+// findHorizontals returns the lines that a mask marks. The network is surest near their labels,
+// so each run of the mask is followed through the ink, across gaps of up to maxGap.
+func findHorizontals(lines mask, ink *picture.Plane, maxGap float64) []symbol.Horizontal {
+	const minSeedCells = 5
 	var result []symbol.Horizontal
 	for row := range lines.Height {
+		runLength := 0
 		for column, value := range lines.GetRow(row) {
-			if value < minLineEvidence {
-				continue
+			if runLength++; value < minSeedEvidence {
+				runLength = 0
 			}
 			x, y := (float64(column)+0.5)*cellSize, (float64(row)+0.5)*cellSize
-			result = append(result, symbol.Horizontal{Left: x, Right: x, Y: y})
-			// Merging repeats, because a new cell may bridge two runs.
-			for last := len(result) - 1; ; last-- {
-				run := result[last]
-				index := slices.IndexFunc(result[:last], func(line symbol.Horizontal) bool {
-					return math.Abs(line.Y-run.Y) < 0.8 && run.Right > line.Left-maxGap && run.Left < line.Right+maxGap
-				})
-				if index < 0 {
-					break
-				}
-				result[last] = symbol.Horizontal{Left: min(run.Left, result[index].Left), Right: max(run.Right, result[index].Right), Y: result[index].Y}
-				result = slices.Delete(result, index, index+1)
+			if runLength < minSeedCells || slices.ContainsFunc(result, func(line symbol.Horizontal) bool {
+				return math.Abs(line.Y-y) < 0.9 && x > line.Left-1 && x < line.Right+1
+			}) {
+				continue
+			}
+			line := symbol.Horizontal{Left: followLine(ink, x, y, -1, maxGap), Right: followLine(ink, x, y, 1, maxGap), Y: y}
+			if line.Right-line.Left > minLineLength {
+				result = append(result, line)
 			}
 		}
 	}
-	return slices.DeleteFunc(result, func(line symbol.Horizontal) bool { return line.Right-line.Left < minLineLength })
+	return result
+}
+
+// followLine returns the x at which the thin line near (x, y) ends in the given direction.
+func followLine(ink *picture.Plane, x, y, direction, maxGap float64) float64 {
+	const step, clearance, minRidge = 0.1, 0.4, 0.1
+	getInk := func(x, y float64) float32 { return ink.Sample(x*dewarp.PixelsPerSpace, y*dewarp.PixelsPerSpace) }
+	end, radius := x, 0.4
+	for ; math.Abs(x-end) < maxGap+radius && x > 0 && x*dewarp.PixelsPerSpace < float64(ink.Width); x += direction * step {
+		bestY, bestRidge := y, float32(minRidge)
+		for dy := -radius; dy <= radius; dy += step {
+			if ridge := getInk(x, y+dy) - max(getInk(x, y+dy-clearance), getInk(x, y+dy+clearance)); ridge > bestRidge {
+				bestY, bestRidge = y+dy, ridge
+			}
+		}
+		if bestRidge > minRidge {
+			end, y, radius = x, y+(bestY-y)*radius, step
+		}
+	}
+	return end
 }
 
 // fitLedgerStretch sets the stretch at which the heads outside the staves best fall on lines and
@@ -112,7 +131,7 @@ func findLedgers(ink *picture.Plane, staves []symbol.Staff, heads []symbol.Head)
 		for _, staff := range staves {
 			distance, direction := staff.GetDistance(head.Y), cmp.Compare(staff.Top, head.Y)
 			for line := 1; float64(line) < distance+0.3 && distance < 9; line++ {
-				if y := staff.GetLedgerY(direction * line); hasLedger(ink, head.X, y, 0.15+0.05*float64(line)) {
+				if y := staff.GetLedgerY(direction * line); hasLedger(ink, head, y, 0.15+0.05*float64(line)) {
 					ledgers = append(ledgers, symbol.Horizontal{Left: head.X, Right: head.X, Y: y})
 				}
 			}
@@ -121,13 +140,18 @@ func findLedgers(ink *picture.Plane, staves []symbol.Staff, heads []symbol.Head)
 	return ledgers
 }
 
-func hasLedger(ink *picture.Plane, x, y, tolerance float64) bool {
-	for dy := -tolerance; dy <= tolerance; dy += 0.08 {
-		lightest := float32(1)
+// hasLedger reports whether ink runs across the head's width near y. Through the head itself, it
+// must also stick out on one side.
+func hasLedger(ink *picture.Plane, head symbol.Head, y, tolerance float64) bool {
+	isInked := func(dx, y float64) bool {
+		return ink.Sample((head.X+dx)*dewarp.PixelsPerSpace, y*dewarp.PixelsPerSpace) > minLedgerDensity
+	}
+	for row := y - tolerance; row <= y+tolerance; row += 0.08 {
+		isLine := math.Abs(row-head.Y) > 0.45 || isInked(-head.Width/2-0.2, row) || isInked(head.Width/2+0.2, row)
 		for dx := -0.5; dx <= 0.5; dx += 0.125 {
-			lightest = min(lightest, ink.Sample((x+dx)*dewarp.PixelsPerSpace, (y+dy)*dewarp.PixelsPerSpace))
+			isLine = isLine && isInked(dx, row)
 		}
-		if lightest > minLedgerDensity {
+		if isLine {
 			return true
 		}
 	}

@@ -29,6 +29,7 @@ func ReadSystems(page symbol.Page) []System {
 	for i, staff := range page.Staves {
 		staves[i] = staffContent{Staff: staff, barLines: findBarLines(page.BarLines, staff)}
 	}
+	markTies(&page)
 	distributeSymbols(page, staves)
 	groups := groupStaves(page, staves)
 	addOctaveLines(page, staves, groups)

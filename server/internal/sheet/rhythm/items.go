@@ -152,7 +152,7 @@ func listTuplets(it *item, group []*item, following []item) []option {
 		return tuplets
 	}
 	// n notes take the time of the next lower power of two, or in compound time of 3, 6 or 12.
-	for _, base := range []int{3, 4, 6, 8, 12, 16, 24, 32} {
+	for _, base := range []int{4, 8, 16, 32, 3, 6, 12, 24} {
 		isDuplet := count == 2 && base == 3
 		if ratio := float64(base) / float64(count); (ratio > 0.5 && ratio < 1 && ratio != triplet) || isDuplet {
 			tuplets = append(tuplets, option{ratio, cost + 0.05*float64(len(tuplets))})

@@ -21,6 +21,7 @@ type Page struct {
 	// DashedLines are candidates for octave lines.
 	DashedLines []Horizontal
 	Voltas      []Volta
+	Arcs        []Arc
 	Texts       []Text
 }
 
@@ -116,6 +117,11 @@ func (v Vertical) GetSide(head Head) int {
 		return 0
 	}
 	return int(math.Copysign(1, offset))
+}
+
+// Arc is a tie or a slur. Bulge is the height of its middle over its chord, and is negative upwards.
+type Arc struct {
+	Left, LeftY, Right, RightY, Bulge float64
 }
 
 // Volta is the bracket of an ending. Passes is empty if its numbers were not read.

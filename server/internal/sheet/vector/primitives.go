@@ -24,19 +24,13 @@ func (b beam) getY(x float64) float64 {
 	return b.left.Y + (x-b.left.X)/(b.right.X-b.left.X)*(b.right.Y-b.left.Y)
 }
 
-// arc is a tie or a slur. bulge is negative where its middle is above its ends.
-type arc struct {
-	left, right drawing.Point
-	bulge       float64
-}
-
 // primitives are the shapes of a page sorted by geometry. figures is the remainder.
 type primitives struct {
 	verticals   []symbol.Vertical
 	horizontals []symbol.Horizontal
 	dashed      []symbol.Horizontal
 	beams       []beam
-	arcs        []arc
+	arcs        []symbol.Arc
 	figures     []drawing.Shape
 }
 
@@ -142,7 +136,7 @@ func (p *primitives) addSegment(a, b drawing.Point, width float64, isDashed bool
 
 func (p *primitives) addArc(left, right drawing.Point, bulge float64) {
 	if math.Abs(bulge) > 0.06 {
-		p.arcs = append(p.arcs, arc{left, right, bulge})
+		p.arcs = append(p.arcs, symbol.Arc{Left: left.X, LeftY: left.Y, Right: right.X, RightY: right.Y, Bulge: bulge})
 	}
 }
 

@@ -49,7 +49,7 @@ func ReadPage(shapes []drawing.Shape) (page symbol.Page, spacePt float64, err er
 		return page, 0, err
 	}
 	addBeams(&page, parts.beams, figures)
-	addTies(&page, parts.arcs)
+	page.Arcs = parts.arcs
 	addHorizontals(&page, &parts, figures)
 	return page, spacePt, nil
 }
@@ -105,7 +105,11 @@ func isItalic(f figure) bool {
 			}
 		}
 	}
-	return top/topCount-bottom/bottomCount > 0.11*f.GetHeight()
+	minLean := 0.11
+	if f.kind == symbol.Digit0+5 { // An upright 5 already leans to the right.
+		minLean = 0.22
+	}
+	return top/topCount-bottom/bottomCount > minLean*f.GetHeight()
 }
 
 // findEight returns the y of the 8 in an octave clef, which shows as two small holes, one above the other.

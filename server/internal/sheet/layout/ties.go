@@ -1,9 +1,9 @@
-package vector
+package layout
 
 import (
 	"math"
+	"slices"
 
-	"fermata/server/internal/sheet/drawing"
 	"fermata/server/internal/sheet/symbol"
 )
 
@@ -14,10 +14,11 @@ const (
 	maxTieGap = 3.2
 )
 
-// addTies marks the heads that a level arc joins. An arc that a system break cuts marks one head.
-func addTies(page *symbol.Page, arcs []arc) {
-	for _, a := range arcs {
-		slant := math.Abs(a.left.Y - a.right.Y)
+// markTies marks the heads that a level arc joins. An arc that a system break cuts marks one head.
+func markTies(page *symbol.Page) {
+	page.Heads = slices.Clone(page.Heads)
+	for _, a := range page.Arcs {
+		slant := math.Abs(a.LeftY - a.RightY)
 		if slant > 0.8 {
 			continue
 		}
@@ -26,19 +27,27 @@ func addTies(page *symbol.Page, arcs []arc) {
 			page.Heads[start].StartsTie, page.Heads[end].EndsTie = 1, 1
 			continue
 		}
-		staff := page.Staves[symbol.FindNearestStaff(page.Staves, a.left.Y)]
-		if start = findNearestHead(page.Heads, a.left, a.bulge, 1); start >= 0 && a.right.X > staff.Right-2.5 {
+		staff := page.Staves[symbol.FindNearestStaff(page.Staves, a.LeftY)]
+		if start = findNearestHead(page.Heads, a, 1); start >= 0 && a.Right > staff.Right-2.5 {
 			page.Heads[start].StartsTie = 1
 		}
-		if end = findNearestHead(page.Heads, a.right, a.bulge, -1); end >= 0 && isAtSystemStart(page.Heads, staff, a) {
+		if !isAtSystemStart(page.Heads, staff, a) {
+			continue
+		}
+		if end = findNearestHead(page.Heads, a, -1); end < 0 {
+			// The arc may be raised to clear a reminder accidental.
+			a.RightY -= math.Copysign(0.8, a.Bulge)
+			end = findNearestHead(page.Heads, a, -1)
+		}
+		if end >= 0 {
 			page.Heads[end].EndsTie = 1
 		}
 	}
 }
 
-func isAtSystemStart(heads []symbol.Head, staff symbol.Staff, a arc) bool {
+func isAtSystemStart(heads []symbol.Head, staff symbol.Staff, a symbol.Arc) bool {
 	for _, head := range heads {
-		if head.X < a.left.X+0.3 && staff.GetDistance(head.Y) < 3 {
+		if head.X < a.Left+0.3 && staff.GetDistance(head.Y) < 3 {
 			return false
 		}
 	}
@@ -46,9 +55,12 @@ func isAtSystemStart(heads []symbol.Head, staff symbol.Staff, a arc) bool {
 }
 
 // measureTieEnd returns how badly a head fits an arc's end, or +Inf. direction is 1 at the left end.
-func measureTieEnd(head symbol.Head, end drawing.Point, bulge, direction float64) float64 {
-	gap := (end.X - head.X) * direction
-	rise := (end.Y - head.Y) * math.Copysign(1, bulge)
+func measureTieEnd(head symbol.Head, a symbol.Arc, direction float64) float64 {
+	gap, rise := a.Left-head.X, a.LeftY-head.Y
+	if direction < 0 {
+		gap, rise = head.X-a.Right, a.RightY-head.Y
+	}
+	rise *= math.Copysign(1, a.Bulge)
 	if gap < -0.7 || gap > maxTieGap || rise < -0.35 || rise > maxTieRise {
 		return math.Inf(1)
 	}
@@ -60,10 +72,10 @@ func measureTieEnd(head symbol.Head, end drawing.Point, bulge, direction float64
 	return math.Abs(rise-expectedRise) + 0.2*math.Abs(gap-0.5)
 }
 
-func findNearestHead(heads []symbol.Head, end drawing.Point, bulge, direction float64) int {
+func findNearestHead(heads []symbol.Head, a symbol.Arc, direction float64) int {
 	nearest, lowestCost := -1, math.Inf(1)
 	for i, head := range heads {
-		if cost := measureTieEnd(head, end, bulge, direction); cost < lowestCost {
+		if cost := measureTieEnd(head, a, direction); cost < lowestCost {
 			nearest, lowestCost = i, cost
 		}
 	}
@@ -71,11 +83,11 @@ func findNearestHead(heads []symbol.Head, end drawing.Point, bulge, direction fl
 }
 
 // findTiedHeads returns the two heads of one pitch that best fit the arc's ends, or -1 twice.
-func findTiedHeads(heads []symbol.Head, a arc) (start, end int) {
+func findTiedHeads(heads []symbol.Head, a symbol.Arc) (start, end int) {
 	start, end = -1, -1
 	lowestCost := math.Inf(1)
 	for i, first := range heads {
-		startCost := measureTieEnd(first, a.left, a.bulge, 1)
+		startCost := measureTieEnd(first, a, 1)
 		if startCost >= lowestCost {
 			continue
 		}
@@ -83,7 +95,7 @@ func findTiedHeads(heads []symbol.Head, a arc) (start, end int) {
 			if second.X < first.X+1 || math.Abs(second.Y-first.Y) > 0.2 {
 				continue
 			}
-			if cost := startCost + measureTieEnd(second, a.right, a.bulge, -1); cost < lowestCost {
+			if cost := startCost + measureTieEnd(second, a, -1); cost < lowestCost {
 				start, end, lowestCost = i, j, cost
 			}
 		}

@@ -1,0 +1,55 @@
+package detect
+
+import (
+	"math"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"fermata/server/internal/sheet/dewarp"
+	"fermata/server/internal/sheet/picture"
+	"fermata/server/internal/sheet/symbol"
+)
+
+// drawPage draws a staff from top with one stem-up quarter note on its fourth line at x 10.
+func drawPage(widthSpaces, heightSpaces int, top float64) dewarp.Page {
+	ink := picture.NewPlane(widthSpaces*dewarp.PixelsPerSpace, heightSpaces*dewarp.PixelsPerSpace)
+	for i := range ink.Pixels {
+		x := (float64(i%ink.Width)+0.5)/dewarp.PixelsPerSpace - 10
+		y := (float64(i/ink.Width)+0.5)/dewarp.PixelsPerSpace - top - 3
+		if math.Hypot(x/0.62, (y+0.27*x)/0.48) < 1 || (math.Abs(x-0.55) < 0.06 && y < 0 && y > -3.5) {
+			ink.Pixels[i] = 1
+		} else if y > -3.5 && y < 1.5 && math.Abs(math.Remainder(y, 1)) < 0.1 {
+			ink.Pixels[i] = 0.6
+		}
+	}
+	return dewarp.Page{Ink: ink, Staves: []symbol.Staff{{Right: float64(widthSpaces), Top: top, Space: 1}}}
+}
+
+func TestNoteIsFoundOnceWhereTwoBandsMeet(t *testing.T) {
+	const heightSpaces = 210
+	for _, top := range []float64{102.4, 102.6} {
+		page, err := ReadPage(t.Context(), drawPage(30, heightSpaces, top))
+
+		require.NoError(t, err)
+		require.Len(t, page.Heads, 1)
+		assert.InDelta(t, top+3, page.Heads[0].Y, 0.1)
+		require.Len(t, page.Stems, 1)
+		assert.True(t, page.Stems[0].IsUp)
+		assert.Greater(t, page.Stems[0].BeamCounts[0], 0.5)
+	}
+}
+
+func TestLedgerStretchIsFittedFromTheHeads(t *testing.T) {
+	staves := []symbol.Staff{{Top: 10, Space: 1}}
+	var heads []symbol.Head
+	for i := range 40 {
+		halfSpaces := 2 + i%6
+		heads = append(heads, symbol.Head{Y: 10 - 0.6*float64(halfSpaces), OnLine: float64(1 - halfSpaces%2)})
+	}
+
+	fitLedgerStretch(staves, heads)
+
+	assert.InDelta(t, 0.2, staves[0].LedgerStretch, 0.03)
+}
