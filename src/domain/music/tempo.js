@@ -1,3 +1,6 @@
+export const MIN_BPM = 10;
+export const MAX_BPM = 600;
+
 /** Returns the index of the last element of sorted `values` that is at most `target`, or 0. */
 export function findFloorIndex(values, target) {
   let lowIndex = 0;

@@ -15,6 +15,7 @@ import { trackPerformance } from './tracking/trackPerformance';
 
 const CHORD_WINDOW_SEC = 0.035;
 const EXACT_CHORD_WINDOW_SEC = 0.012;
+const MAX_FINAL_NOTE_BEATS = 16;
 const TIMING_PROGRESS = 0.7;
 
 /**
@@ -67,7 +68,8 @@ function trimOpening(bars, firstBeat) {
 
 /** The last bar is the one that holds the last onset, unless a sequencer holds notes beyond it. */
 function findEndBeat(notes, timing) {
-  const getEndBeat = (note) => note.startBeat + (timing.isExact ? note.durationBeats : 0.01);
+  const maxHeldBeats = timing.isExact ? MAX_FINAL_NOTE_BEATS : 0.01;
+  const getEndBeat = (note) => note.startBeat + Math.min(note.durationBeats, maxHeldBeats);
   return notes.reduce((endBeat, note) => Math.max(endBeat, getEndBeat(note)), -Infinity);
 }
 

@@ -9,24 +9,42 @@ const NEARBY_ONSET_COUNT = 2;
 const EXACT_TOLERANCE_BEATS = 0.01;
 const NEIGHBOUR_SEMITONES = 4;
 const ARPEGGIO_SEMITONES = 9;
+const MIN_OVERHANG_SEC = 0.15;
 
 // Keys are released early far more often than late, so lengthening costs less than shortening.
-const COSTS = { shorten: 1.5, tie: 0.3, restOnUnit: 0.12, restOffUnit: 0.35, exact: -0.4 };
+const COSTS = {
+  shorten: 1.5,
+  tie: 0.3,
+  endOffUnit: 0.15,
+  restOnUnit: 0.12,
+  restOffUnit: 0.35,
+  exact: -0.4,
+};
+
+/** True if `note` is still held well after the lower note `later` is released, as a melody is. */
+function isHeldOver(note, later) {
+  const overhangSec = note.onsetSec + note.durationSec - (later.onsetSec + later.durationSec);
+  return later.pitch < note.pitch && overhangSec > MIN_OVERHANG_SEC;
+}
 
 /**
- * Returns the beat at which a later note takes over from `pitch`: the same key, or in a performance
+ * Returns the beat at which a later note takes over from `note`: the same key, or in a performance
  * a neighbouring key or a rising arpeggio, over which only the pedal holds the note.
  */
-function findTakeoverBeat(onsets, onsetIndex, pitch, releaseBeat, isPerformed) {
+function findTakeoverBeat(onsets, onsetIndex, note, releaseBeat, isPerformed) {
+  const { pitch } = note;
   const { startBeat } = onsets[onsetIndex];
   const reach = isPerformed ? NEIGHBOUR_SEMITONES : 0;
   const endIndex = Math.min(onsets.length, onsetIndex + MAX_LOOKAHEAD_COUNT);
   let arpeggioBeat = null;
+  let isMelody = false;
   for (let index = onsetIndex + 1; index < endIndex; index++) {
     const onset = onsets[index];
     if (onset.startBeat === startBeat) continue;
-    for (const note of onset.notes) {
-      if (Math.abs(note.pitch - pitch) <= reach) return arpeggioBeat ?? onset.startBeat;
+    for (const later of onset.notes) {
+      if (later.pitch > pitch + reach || later.pitch < pitch - reach) continue;
+      isMelody ||= isHeldOver(note, later);
+      if (!isMelody || later.pitch >= pitch) return arpeggioBeat ?? onset.startBeat;
     }
     if (onset.startBeat >= releaseBeat) break;
     if (isPerformed && onset.lowPitch > pitch && onset.lowPitch <= pitch + ARPEGGIO_SEMITONES) {
@@ -49,6 +67,11 @@ function getLengthCost(lengthBeats, heldBeats, isExact) {
   );
 }
 
+function isOnUnit(beat, { startBeat, unitBeats }) {
+  const unitCount = (beat - startBeat) / unitBeats;
+  return Math.abs(unitCount - Math.round(unitCount)) < BEAT_EPSILON;
+}
+
 /** Chooses the end of a note among the nearby onsets and the points of the grid. */
 function chooseLength(onset, onsetBeats, releaseBeat, maxEndBeat, isExact) {
   const { startBeat, unit } = onset;
@@ -68,7 +91,9 @@ function chooseLength(onset, onsetBeats, releaseBeat, maxEndBeat, isExact) {
   const floorIndex = findFloorIndex(onsetBeats, startBeat + heldBeats);
   const endIndex = Math.min(onsetBeats.length - 1, floorIndex + NEARBY_ONSET_COUNT);
   for (let index = Math.max(0, floorIndex - 1); index <= endIndex; index++) {
-    consider(onsetBeats[index], 0);
+    const isInsideLaterUnit =
+      onsetBeats[index] - startBeat > unit.unitBeats && !isOnUnit(onsetBeats[index], unit);
+    consider(onsetBeats[index], isInsideLaterUnit ? COSTS.endOffUnit : 0);
   }
   const unitCount = (startBeat + heldBeats - unit.startBeat) / unit.unitBeats;
   consider(unit.startBeat + Math.floor(unitCount) * unit.unitBeats, COSTS.restOnUnit);
@@ -86,7 +111,7 @@ export function* assignNoteValues(onsets, { timeMap, isExact }) {
     const onset = onsets[index];
     for (const note of onset.notes) {
       const releaseBeat = timeMap.toBeat(note.onsetSec + note.durationSec);
-      const maxEndBeat = findTakeoverBeat(onsets, index, note.pitch, releaseBeat, !isExact);
+      const maxEndBeat = findTakeoverBeat(onsets, index, note, releaseBeat, !isExact);
       const endBeat = Math.min(releaseBeat, maxEndBeat);
       note.startBeat = onset.startBeat;
       note.durationBeats = chooseLength(onset, onsetBeats, endBeat, maxEndBeat, isExact);

@@ -1,12 +1,13 @@
 const MIN_REPEAT_SEC = 0.015;
+const MAX_COMPARED_COUNT = 32;
 
-function isRepeatedIn(onset, note) {
-  return onset.notes.some(
-    (other) =>
-      other.pitch === note.pitch &&
-      other.partId === note.partId &&
-      note.onsetSec - other.onsetSec > MIN_REPEAT_SEC
-  );
+function isRepeatedIn({ notes }, note) {
+  for (let index = Math.min(notes.length, MAX_COMPARED_COUNT) - 1; index >= 0; index--) {
+    const other = notes[index];
+    const isSameKey = other.pitch === note.pitch && other.partId === note.partId;
+    if (isSameKey && note.onsetSec - other.onsetSec > MIN_REPEAT_SEC) return true;
+  }
+  return false;
 }
 
 function addNote(onset, note) {

@@ -1,5 +1,5 @@
 import { roundBeats } from '../music/notes';
-import { normaliseTempoMap } from '../music/tempo';
+import { MAX_BPM, MIN_BPM, normaliseTempoMap } from '../music/tempo';
 import { getMedian, getRelativeChange } from './statistics';
 
 // A sequencer writes rubato as many tempo events a bar; a score has a few tempo marks.
@@ -35,7 +35,7 @@ function buildSteadyTempoMap(bars, timeMap) {
   }
   return sectionIndexes.map((barIndex, index) => ({
     startBeat: bars[barIndex].startBeat,
-    bpm: Math.max(1, Math.round(getMedian(barBpms.slice(barIndex, sectionIndexes[index + 1])))),
+    bpm: Math.round(getMedian(barBpms.slice(barIndex, sectionIndexes[index + 1]))),
   }));
 }
 
@@ -47,7 +47,7 @@ export function buildPracticeTempoMap(bars, { timeMap, declaredTempoMap }) {
   return normaliseTempoMap(
     tempos.map(({ startBeat, bpm }) => ({
       startBeat: Math.max(0, roundBeats(startBeat - bars[0].startBeat)),
-      bpm: Math.round(bpm * 100) / 100,
+      bpm: Math.min(MAX_BPM, Math.max(MIN_BPM, Math.round(bpm * 100) / 100)),
     }))
   );
 }

@@ -4,8 +4,8 @@ import { getMean } from './statistics';
 import { findDownbeatOffset, inferGridMeter } from './tracking/gridMeter';
 
 const SLOT_COUNTS = [1, 2, 3, 4, 6];
-const EXACT_SLOT_COUNT = 24;
-const EXACT_TOLERANCE_SLOTS = 0.07;
+const EXACT_SLOT_COUNTS = [8, 6];
+const EXACT_TOLERANCE_BEATS = 0.005;
 const MIN_EXACT_SHARE = 0.6;
 const MIN_ALIGNMENT = 0.2;
 
@@ -17,12 +17,14 @@ function getSlotDistance(beat, slotCount) {
 function isAligned(beats) {
   const minAlignment = MIN_ALIGNMENT + 1.5 / Math.sqrt(beats.length);
   return SLOT_COUNTS.some(
-    (slotCount) => 1 - 4 * getMean(beats.map((b) => getSlotDistance(b, slotCount))) > minAlignment
+    (slotCount) =>
+      1 - 4 * getMean(beats.map((beat) => getSlotDistance(beat, slotCount))) > minAlignment
   );
 }
 
 function isQuantised(beats) {
-  const isOnGrid = (beat) => getSlotDistance(beat, EXACT_SLOT_COUNT) < EXACT_TOLERANCE_SLOTS;
+  const isOnGrid = (beat) =>
+    EXACT_SLOT_COUNTS.some((count) => getSlotDistance(beat, count) < EXACT_TOLERANCE_BEATS * count);
   return beats.filter(isOnGrid).length >= MIN_EXACT_SHARE * beats.length;
 }
 

@@ -8,6 +8,7 @@ export const DRUM_CHANNEL = 9;
 
 // 80 bytes for each permitted note: room for dense controller data, yet a bound on parsing time.
 const MAX_TRACK_BYTES = 80 * MAX_NOTE_COUNT;
+const MAX_TRACK_COUNT = 1000;
 const SEQUENTIAL_FORMAT = 2;
 
 function parseTrack(headerChunk, trackChunk) {
@@ -26,6 +27,7 @@ function parseTrack(headerChunk, trackChunk) {
 export function* readEvents(bytes) {
   const { headerChunk, trackChunks } = splitChunks(bytes);
   if (trackChunks.length === 0) throw new ImportError('no_notes', 'The file has no track');
+  assertWithinLimit('Track count', trackChunks.length, MAX_TRACK_COUNT);
   const byteCount = trackChunks.reduce((sum, chunk) => sum + chunk.length, 0);
   assertWithinLimit('Track data size', byteCount, MAX_TRACK_BYTES);
 

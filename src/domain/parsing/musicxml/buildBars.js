@@ -1,4 +1,5 @@
-import { BEAT_EPSILON, getBarBeats, getPulseBeats } from '../../music/meter';
+import { assertWithinLimit } from '../../music/limits';
+import { getBarBeats, getPickupBeats, isCompoundMeter } from '../../music/meter';
 import { roundBeats } from '../../music/notes';
 import { normaliseTempoMap } from '../../music/tempo';
 import { addNavigation } from './addNavigation';
@@ -7,6 +8,8 @@ import { snapBeats } from './snapBeats';
 const DEFAULT_TIME_SIG = '4/4';
 const DEFAULT_BPM = 100;
 const OPENING_BAR_COUNT = 2;
+// Room for a whole piece written without bar lines.
+const MAX_BAR_BEATS = 4096;
 // A bar this close to its meter is full: the difference is the rounding of tuplets.
 const FULL_BAR_TOLERANCE_BEATS = 0.03;
 
@@ -29,9 +32,7 @@ function getDurationBeats(column, timeSig) {
 
 /** Sets the printed bar numbers. A pickup that the file numbers 1 shifts them all down by one. */
 function addDisplayNumbers(barTable, columns) {
-  const [firstBar] = barTable;
-  const hasPickup =
-    barTable.length > 1 && firstBar.durationBeats < getBarBeats(firstBar.timeSig) - BEAT_EPSILON;
+  const hasPickup = getPickupBeats(barTable) > 0;
   const shift = hasPickup && columns[0][0].number === '1' ? 1 : 0;
   barTable.forEach((bar, index) => {
     const number = parseInt(columns[index][0].number, 10) - shift;
@@ -44,8 +45,8 @@ function getOpeningBpm(barTable, openingMeasures) {
   const markedBpm = openingMeasures.find(({ tempos }) => tempos.length > 0)?.tempos[0].bpm;
   const pulseRate = openingMeasures.find((measure) => measure.pulseRate)?.pulseRate;
   if (markedBpm || !pulseRate) return markedBpm ?? DEFAULT_BPM;
-  // A tempo word counts the meter's pulse only loosely, so the pulse length is applied by half.
-  return Math.round((pulseRate * (1 + Math.min(getPulseBeats(barTable[0].timeSig), 1.5))) / 2);
+  // A dotted pulse is taken a little slower than a plain one with the same tempo word.
+  return isCompoundMeter(barTable[0].timeSig) ? Math.round(pulseRate * 1.25) : pulseRate;
 }
 
 function buildTempoMap(barTable, columns) {
@@ -76,6 +77,7 @@ export function buildBars(parts) {
     timeSig = column.find((measure) => measure.timeSig)?.timeSig ?? timeSig;
     keyFifths = column[0].key?.keyFifths ?? keyFifths;
     const durationBeats = getDurationBeats(column, timeSig);
+    assertWithinLimit('Bar length in beats', durationBeats, MAX_BAR_BEATS);
     const bar = {
       startBeat: roundBeats(startBeat),
       durationBeats: roundBeats(durationBeats),

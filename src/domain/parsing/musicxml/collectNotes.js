@@ -2,9 +2,10 @@ import { roundBeats } from '../../music/notes';
 import { snapBeats } from './snapBeats';
 
 const TIE_TOLERANCE_BEATS = 0.02;
+const FINGER_COUNT = 5;
 const HANDS_BY_CLEF_SIGN = { G: 'R', F: 'L' };
 
-/** The outer staves give the hand. A middle staff, and an organ's pedal, is left to inference. */
+/** The outer staves give the hand. A middle staff is left to inference. */
 function getStaffHand(written, part) {
   if (part.staffCount === 1) return undefined;
   if (written.staff === 1) return 'R';
@@ -14,8 +15,9 @@ function getStaffHand(written, part) {
 /** Some editors attach a chord's whole fingering to one of its notes. */
 function getFinger(written, hand) {
   const { chord, fingers } = written;
-  const stack = chord.find((member) => member.fingers.length === chord.length)?.fingers;
-  if (!stack || chord.length === 1 || !hand) return fingers[0];
+  const canStack = hand && chord.length > 1 && chord.length <= FINGER_COUNT;
+  const stack = canStack && chord.find((member) => member.fingers.length === chord.length)?.fingers;
+  if (!stack) return fingers[0];
   const rank = chord.filter((member) => member.sound.pitch < written.sound.pitch).length;
   return [...stack].sort((left, right) => (hand === 'R' ? left - right : right - left))[rank];
 }
@@ -53,7 +55,9 @@ function takeOpenTie(openTies, written, startBeat) {
 
 /** Returns the hand that the clefs of a one-staff part suggest, or undefined if they change. */
 export function getClefHand(part) {
-  const clefSigns = new Set(part.measures.flatMap(({ notes }) => notes.map((n) => n.clefSign)));
+  const clefSigns = new Set(
+    part.measures.flatMap(({ notes }) => notes.map((note) => note.clefSign))
+  );
   return clefSigns.size === 1 ? HANDS_BY_CLEF_SIGN[[...clefSigns][0]] : undefined;
 }
 

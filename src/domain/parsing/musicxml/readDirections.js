@@ -1,3 +1,4 @@
+import { MAX_BPM, MIN_BPM } from '../../music/tempo';
 import { findChild, findChildren, getAttribute, getChildText, getText } from './xml';
 
 export const NOTE_TYPE_BEATS = new Map([
@@ -11,8 +12,6 @@ export const NOTE_TYPE_BEATS = new Map([
   ['64th', 0.0625],
 ]);
 
-const MIN_BPM = 10;
-const MAX_BPM = 500;
 const MAX_PASS_COUNT = 16;
 
 const MARKS_BY_SOUND_ATTRIBUTE = Object.entries({

@@ -50,8 +50,8 @@ function readComposer(header, credits) {
     credits.find(({ type }) => type === 'composer') ??
     credits.find(({ type, isRightAligned }) => !type && isRightAligned);
   const composer = cleanLabel(getText(creator)) ?? credit?.text;
-  // Drops a trailing remark, such as the dates in "Claude Debussy (1862–1918)".
-  return cleanLabel(composer?.replace(/[([].*$/, ''));
+  // Drops a remark in brackets, such as the dates in "Claude Debussy (1862–1918)".
+  return cleanLabel(composer?.replace(/[([][^)\]]*[)\]]?/g, ' '));
 }
 
 function readPartInfo(scorePart) {

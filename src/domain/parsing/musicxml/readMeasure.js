@@ -49,6 +49,7 @@ function addNote(note, part, measure, cursor) {
   if (!isPlayable(note, part) || note.durationBeats === 0) return;
 
   note.offsetBeats = cursor.chordOffsetBeats;
+  measure.contentBeats = Math.max(measure.contentBeats, note.offsetBeats + note.durationBeats);
   note.clefSign = part.clefSigns[note.staff];
   note.chord = cursor.chord;
   cursor.chord.push(note);

@@ -66,7 +66,10 @@ function readPrintedBeats(element) {
   return typeBeats * (2 - 1 / 2 ** findChildren(element, 'dot').length) * tupletRatio;
 }
 
-/** Reads a `note` element. `sound` is `{pitch, spelling}`, or null for a rest or a drum. */
+/**
+ * Reads a `note` element. `sound` is `{pitch, spelling}`, or null for a rest or a drum. Cue notes
+ * count as notes, because editors export the small notes of a cadenza as cues.
+ */
 export function readNote(element, part) {
   const note = {
     sound: null,
@@ -75,7 +78,7 @@ export function readNote(element, part) {
     voice: '1',
     isChordMember: false,
     isGrace: false,
-    isCue: false,
+
     isMeasureRest: false,
     startsTie: false,
     stopsTie: false,
@@ -101,9 +104,7 @@ export function readNote(element, part) {
       case 'grace':
         note.isGrace = true;
         break;
-      case 'cue':
-        note.isCue = true;
-        break;
+
       case 'rest':
         note.isMeasureRest = getAttribute(child, 'measure') === 'yes';
         break;

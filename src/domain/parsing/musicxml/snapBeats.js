@@ -1,5 +1,5 @@
 const DENOMINATORS = [4, 3, 8, 6, 16, 12, 5, 10, 7, 24, 32];
-const TOLERANCE_BEATS = 0.008;
+const TOLERANCE_BEATS = 0.005;
 
 /**
  * Returns the simple fraction that `beats` approximates. Editors round tuplets to whole divisions,

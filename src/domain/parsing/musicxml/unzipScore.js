@@ -25,6 +25,8 @@ function concatenateChunks(chunks, byteCount) {
 
 /** Inflates `entry`, counting the output because the size that an archive declares may be false. */
 function inflateEntry(entry) {
+  // JSZip has no public accessor for the declared size, which spares inflating 50 MB to refuse it.
+  assertWithinLimit('Unzipped size', entry._data?.uncompressedSize ?? 0, MAX_FILE_BYTES);
   return new Promise((resolve, reject) => {
     const stream = entry.internalStream('uint8array');
     const chunks = [];

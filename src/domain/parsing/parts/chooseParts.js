@@ -1,9 +1,17 @@
 import { chooseBandParts } from './chooseBandParts';
-import { findKeyboardPart, getNamedHand, isEffect, isPiano, isVoice } from './instruments';
+import {
+  findKeyboardPart,
+  getNamedHand,
+  isEffect,
+  isNamedKeyboard,
+  isPiano,
+  isVoice,
+} from './instruments';
 import { measurePart } from './measurePart';
 
 const MAX_CONSORT_PART_COUNT = 4;
 const MAX_LINE_NOTES_PER_CHORD = 1.3;
+const MIN_SUNG_LYRIC_SHARE = 0.5;
 const MIN_HAND_OVERLAP = 0.5;
 
 function measureParts(parts) {
@@ -40,30 +48,44 @@ function chooseAll(parts) {
   }));
 }
 
+/** True for singers with a piano. In a chorale on piano sounds, "Soprano" is only a line's name. */
+function isSong(parts, pianoParts) {
+  const voiceParts = parts.filter(isVoice);
+  const isOtherInstrument = (part) =>
+    isNamedKeyboard(part) || voiceParts.every((voice) => voice.program !== part.program);
+  return (
+    voiceParts.length > 0 &&
+    pianoParts.length > 0 &&
+    voiceParts.length + pianoParts.length === parts.length &&
+    pianoParts.every(isOtherInstrument)
+  );
+}
+
+/** True for one instrument on several tracks, or a few single lines: two hands can take it all. */
+function isPlayableWhole(parts, pianoParts) {
+  const [{ program }] = parts;
+  const isSingleLine = (part) => part.notesPerChord <= MAX_LINE_NOTES_PER_CHORD;
+  return (
+    pianoParts.length === parts.length ||
+    (program !== null && parts.every((part) => part.program === program)) ||
+    (parts.length <= MAX_CONSORT_PART_COUNT && parts.every(isSingleLine))
+  );
+}
+
 function selectParts(parts, hasDrums) {
   const keyboardPart = findKeyboardPart(parts);
   if (keyboardPart) return [{ part: keyboardPart }];
+  if (parts.length === 1) return chooseAll(parts);
 
   const pianoParts = parts.filter(isPiano);
-  const isSoloInstrument = parts.every((part) => part.program === parts[0].program);
-  const hasLyrics = parts.some((part) => part.lyricShare > 0.5);
-  if (parts.length === 1) return chooseAll(parts);
-  if (!hasDrums && !hasLyrics && (isSoloInstrument || pianoParts.length === parts.length)) {
-    return chooseAll(parts.some(isVoice) && pianoParts.length > 0 ? pianoParts : parts);
-  }
+  const isBand = hasDrums || parts.some((part) => part.lyricShare > MIN_SUNG_LYRIC_SHARE);
+  if (!isBand && isSong(parts, pianoParts)) return chooseAll(pianoParts);
+  if (!isBand && isPlayableWhole(parts, pianoParts)) return chooseAll(parts);
 
   const handParts = ['R', 'L'].map((hand) =>
     pianoParts.find((part) => getNamedHand(part) === hand)
   );
-  if (handParts.every(Boolean)) return chooseAll(handParts);
-
-  const isSong = pianoParts.length > 0 && parts.every((part) => isPiano(part) || isVoice(part));
-  if (isSong && !hasDrums && !hasLyrics) return chooseAll(pianoParts);
-
-  const isConsort =
-    parts.length <= MAX_CONSORT_PART_COUNT &&
-    parts.every((part) => part.notesPerChord <= MAX_LINE_NOTES_PER_CHORD);
-  return isConsort && !hasDrums && !hasLyrics ? chooseAll(parts) : chooseBandParts(parts);
+  return handParts.every(Boolean) ? chooseAll(handParts) : chooseBandParts(parts);
 }
 
 /** Returns display names, numbered where they would be equal. */

@@ -1,5 +1,6 @@
 const KEYBOARD_NAME = /pian|klavier|clavi|keyboard|cembalo|harpsichord|flügel|\borg(an|el|ue)|pno/i;
-const VOICE_NAME = /voice|vocal|\bvox\b|\bvoix\b|\bvoce\b|canto|sing|gesang|soprano|choir/i;
+const VOICE_NAME =
+  /voice|vocal|\bvox\b|\bvoix\b|\bvoce\b|canto|singer|singstimme|gesang|soprano|choir/i;
 const RIGHT_HAND_NAME = /\b(right|r\.?h|rechts?|rechte|droite|destra|derecha|treble|upper|up)\b/i;
 const LEFT_HAND_NAME = /\b(left|l\.?h|links|linke|gauche|sinistra|izquierda|lower|down)\b/i;
 
@@ -17,9 +18,13 @@ export function isVoice(part) {
   return VOICE_NAME.test(part.name ?? '') || hasProgramIn(part, VOICE_PROGRAMS);
 }
 
+export function isNamedKeyboard(part) {
+  return KEYBOARD_NAME.test(part.name ?? '');
+}
+
 export function isPiano(part) {
   if (isVoice(part)) return false;
-  if (part.program === null) return part.name === null || KEYBOARD_NAME.test(part.name);
+  if (part.program === null) return part.name === null || isNamedKeyboard(part);
   return part.program <= LAST_PIANO_PROGRAM;
 }
 
@@ -44,7 +49,7 @@ export function getNamedHand(part) {
 export function findKeyboardPart(parts) {
   const grandStaffParts = parts.filter((part) => part.staffCount > 1);
   return (
-    grandStaffParts.find((part) => KEYBOARD_NAME.test(part.name ?? '')) ??
+    grandStaffParts.find(isNamedKeyboard) ??
     grandStaffParts.find(isPiano) ??
     (grandStaffParts.length === 1 ? grandStaffParts[0] : undefined)
   );

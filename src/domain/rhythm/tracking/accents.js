@@ -1,4 +1,4 @@
-import { getRelativeChange, subtractLocalMean } from '../statistics';
+import { subtractLocalMean } from '../statistics';
 
 const NEIGHBOUR_COUNT = 8;
 const MAX_LENGTH_SEC = 2;
@@ -42,21 +42,11 @@ function measureNotes(onsets) {
   return series;
 }
 
-function getGapRatio(onsets, index) {
-  if (index === 0 || index === onsets.length - 1) return 0;
-  const { timeSec } = onsets[index];
-  return getRelativeChange(
-    onsets[index + 1].timeSec - timeSec,
-    timeSec - onsets[index - 1].timeSec
-  );
-}
-
 /** Yields between passes, and returns the cues that make each onset stand out from its neighbours. */
 export function* measureAccentCues(onsets) {
   const cues = measureNotes(onsets);
   yield 0;
   cues.depth = onsets.map((onset) => -onset.lowPitch / 12);
-  cues.gapRatio = onsets.map((onset, index) => getGapRatio(onsets, index));
   cues.bassSpan = onsets.map((onset, index) => getSpan(onsets, index, isNextBass));
   cues.melodySpan = onsets.map((onset, index) => getSpan(onsets, index, isNextMelody));
   yield 0;

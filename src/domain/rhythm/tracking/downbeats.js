@@ -2,21 +2,17 @@ import { mixSeries, subtractLocalMean } from '../statistics';
 import { getHarmonyChanges } from './describePulses';
 import { BAR_COSTS, DOWNBEAT_WEIGHTS } from './weights';
 
-const MAX_HARMONY_WINDOW = 6;
-
 /** Returns the cues that each pulse starts a bar of `barPulseCount` pulses. */
 export function measureDownbeatCues(pulses, barPulseCount) {
-  const { count, accent, bassPitch, lowestPitch, onsetCount } = pulses;
-  const halfBarCount = Math.min(barPulseCount >> 1, MAX_HARMONY_WINDOW / 2);
-  const farWindow = barPulseCount > MAX_HARMONY_WINDOW ? MAX_HARMONY_WINDOW : barPulseCount;
+  const { count, accent, bassPitch, lowestPitch } = pulses;
+  const halfBarCount = barPulseCount >> 1;
   const cues = {
     accent,
     isSilent: pulses.isSilent,
     nearHarmonyChange: getHarmonyChanges(pulses, halfBarCount),
-    farHarmonyChange: getHarmonyChanges(pulses, farWindow),
+    farHarmonyChange: getHarmonyChanges(pulses, barPulseCount),
     isLowestBass: new Float64Array(count),
     bassChange: new Float64Array(count),
-    activityChange: new Float64Array(count),
     previousAccent: new Float64Array(count),
     nextAccent: new Float64Array(count),
   };
@@ -30,8 +26,6 @@ export function measureDownbeatCues(pulses, barPulseCount) {
     const pitch = bassPitch[index];
     cues.isLowestBass[index] = (pitch <= lowestAfter ? 0.7 : 0) + (pitch < lowestBefore ? 0.3 : 0);
     cues.bassChange[index] = pitch <= lowestBefore + 7 && (pitch - lowestBefore) % 12 !== 0 ? 1 : 0;
-    const activity = onsetCount[index] + onsetCount[index - 1] + 1;
-    cues.activityChange[index] = (onsetCount[index] - onsetCount[index - 1]) / activity;
     cues.previousAccent[index] = accent[index - 1];
     cues.nextAccent[index] = accent[index + 1];
   }

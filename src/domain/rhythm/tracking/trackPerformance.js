@@ -1,7 +1,7 @@
-import { getBarBeats, getPulseCount, isCompoundMeter } from '../../music/meter';
+import { getBarBeats, getPulseCount, isCompoundMeter, parseTimeSig } from '../../music/meter';
 import { createTimeMap } from '../../music/tempo';
 import { scaleProgress } from '../../steps';
-import { mixSeries } from '../statistics';
+import { getRelativeChange, mixSeries } from '../statistics';
 import { measureAccentCues } from './accents';
 import { describePulses } from './describePulses';
 import { getGroupingTimeSig, GROUPINGS } from './groupings';
@@ -12,8 +12,10 @@ import { DOWNBEAT_ACCENT_WEIGHTS, PULSE_ACCENT_WEIGHTS } from './weights';
 
 const MOVEMENT_SILENCE_SEC = 2;
 const MIN_MOVEMENT_ONSET_COUNT = 60;
-// Longer silences are shortened to this for tracking, so that the work depends on the notes alone.
+// A longer gap always ends a movement, which bounds the number of pulses between two notes.
 const MAX_GAP_SEC = 30;
+const TYPICAL_COUNT_SEC = 0.6;
+const COUNTING_COST = 8;
 
 /** Splits a recording at long silences, after which tempo and meter may be new. */
 function splitMovements(onsets) {
@@ -40,6 +42,13 @@ function getChosenGroupings(timeSig) {
   return [1, isCompoundMeter(timeSig) ? 3 : 2].map((groupSize) => ({ groupCount, groupSize }));
 }
 
+/** With the meter given, a candidate also decides the tempo at which that meter is counted. */
+function addCountingCost(candidate) {
+  const countSec = candidate.periodSec * candidate.grouping.groupSize;
+  const change = getRelativeChange(countSec, TYPICAL_COUNT_SEC);
+  return { ...candidate, score: candidate.score - COUNTING_COST * change * change };
+}
+
 /** Yields progress, and returns every scored combination of a pulse and a grouping. */
 export function* listMeterCandidates(onsets, groupings) {
   const cues = yield* measureAccentCues(onsets);
@@ -59,9 +68,11 @@ export function* listMeterCandidates(onsets, groupings) {
   return candidates;
 }
 
-function formatTimeSig(barBeats) {
-  const denominator = [4, 8, 16, 32].find((value) => Number.isInteger((barBeats * value) / 4));
-  return `${Math.ceil((barBeats * (denominator ?? 4)) / 4)}/${denominator ?? 4}`;
+/** Returns the meter of a bar of `barBeats`, in the note value of `timeSig` where that divides it. */
+function resizeTimeSig(timeSig, barBeats) {
+  let { denominator } = parseTimeSig(timeSig);
+  while (!Number.isInteger((barBeats * denominator) / 4)) denominator *= 2;
+  return `${(barBeats * denominator) / 4}/${denominator}`;
 }
 
 /** Returns the pulse indexes of a bar. Empty pulses that make it too long are a pause, not rests. */
@@ -90,8 +101,8 @@ function appendMovement(layout, candidate, chosenTimeSig) {
   for (let barIndex = 0; barIndex < edges.length - 1; barIndex++) {
     const indexes = listBarPulses(pulses, edges[barIndex], edges[barIndex + 1], barPulseCount);
     const barBeats = indexes.length * pulseBeats;
-    const barTimeSig = indexes.length === barPulseCount ? timeSig : formatTimeSig(barBeats);
-    layout.meters.push({ startBeat: layout.endBeat, timeSig: barTimeSig });
+
+    layout.meters.push({ startBeat: layout.endBeat, timeSig: resizeTimeSig(timeSig, barBeats) });
     indexes.forEach((pulseIndex, order) => {
       const timeSec = track.pulseTimes[pulseIndex];
       const previousSec = layout.anchors[layout.anchors.length - 1]?.timeSec ?? -Infinity;
@@ -122,7 +133,8 @@ export function* trackPerformance(onsets, timeSig) {
     doneCount += movement.length;
     const steps = listMeterCandidates(movement, groupings);
     const candidates = yield* scaleProgress(steps, startProgress, doneCount / onsets.length);
-    appendMovement(layout, findBestCandidate(candidates), timeSig);
+    const candidate = findBestCandidate(timeSig ? candidates.map(addCountingCost) : candidates);
+    appendMovement(layout, candidate, timeSig);
   }
   const { meters } = layout;
   return { timeMap: toTimeMap(layout), meters, keys: [], isExact: false, followsTimeSig: true };

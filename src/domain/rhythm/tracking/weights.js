@@ -1,77 +1,105 @@
+// Weights are in units of log-odds. docs/import.md says how they were chosen.
+
+/** How much each cue of `measureAccentCues` says that an onset is on a pulse. */
 export const PULSE_ACCENT_WEIGHTS = {
-  noteCount: 1.5,
-  length: 1,
-  depth: 0.5,
-  loudness: 0.3,
-  gapRatio: 0.3,
-  bassSpan: 0.5,
-  melodySpan: 0.5,
-  novelty: 0.5,
+  noteCount: -1.55, // negative, because `length` and `novelty` already grow with the count
+  length: 2.8,
+  depth: 0.64,
+  loudness: 1.1,
+  bassSpan: 1.43,
+  melodySpan: 1.55,
+  novelty: 1.1,
 };
 
+/** The same cues, for an onset on a downbeat. */
+export const DOWNBEAT_ACCENT_WEIGHTS = {
+  noteCount: -1.98,
+  length: 2.09,
+  depth: 0.62,
+  loudness: 1.05,
+  bassSpan: 1.42,
+  melodySpan: 1.27,
+  novelty: 1.7,
+};
+
+/** The terms of the score that `trackPulses` maximises. */
 export const TRACKING_COSTS = {
-  pulseBonus: 0,
+  pulseBonus: 0.25, // for each pulse that has an onset
   accentScale: 1,
-  silentPulse: 1.2,
-  tempoChange: 25,
-  maxTempoChange: 4,
-  tempoDrift: 5,
-  divisionChange: 0.8,
-  toleranceSec: 0.012,
-  toleranceShare: 0.025,
-  half: 0.1,
+  silentPulse: 2.04, // for each pulse that has none
+  tempoChange: 42.5, // times the squared relative change from the previous pulse
+  maxTempoChange: 5.4, // bounds that term, so that a pause is survivable
+  tempoDrift: 5, // times the squared relative distance from the candidate period
+  divisionChange: 0.8, // between binary and ternary subdivision
+  toleranceSec: 0.012, // expected timing error: a constant part,
+  toleranceShare: 0.025, // and a share of the pulse
+  half: 0.1, // this and the rest: an onset at that position between pulses
   quarter: 0.6,
   firstQuarter: 0.7,
   eighth: 1.8,
   third: 0.5,
-  sixth: 1.3,
-  stray: 2.5,
-  anticipation: 1.5,
+  sixth: 0.84,
+  stray: 1.63, // at no position of the grid
+  anticipation: 1.5, // just before or after a pulse, as a grace note is
 };
 
-export const DOWNBEAT_ACCENT_WEIGHTS = { ...PULSE_ACCENT_WEIGHTS };
-
+/** How much each cue of `measureDownbeatCues` says that a pulse starts a bar. */
 export const DOWNBEAT_WEIGHTS = {
-  accent: 0.7,
-  isSilent: -1,
-  nearHarmonyChange: 1,
-  farHarmonyChange: 2,
-  isLowestBass: 0.5,
-  bassChange: 0.3,
-  activityChange: 0,
-  previousAccent: 0,
-  nextAccent: 0,
+  accent: 0.32,
+  isSilent: -0.87,
+  nearHarmonyChange: 1.01,
+  farHarmonyChange: 0.92,
+  isLowestBass: 0.54,
+  bassChange: 0.31,
+  previousAccent: -0.22,
+  nextAccent: -0.18,
 };
 
-export const BAR_COSTS = { offByOne: 4, irregular: 6, opening: 1.5 };
+/** The terms that `findDownbeats` adds to the evidence. */
+export const BAR_COSTS = {
+  offByOne: 4, // a bar one pulse too long or too short
+  irregular: 8.1, // a bar that is longer still
+  opening: 1.5, // a bonus for starting on a downbeat
+};
 
+/** How much each cue of `meterCues.js` favours a combination of pulse and grouping. */
 export const METER_WEIGHTS = {
-  evidencePerBar: 1,
-  evidencePerPulse: 1,
-  irregularShare: -1,
-  groupAccent: 0.5,
-  accentRepetition: 1,
-  rhythmRepetition: 1,
-  trackScore: 2,
-  roughness: -2,
-  silentShare: -1,
-  barLength: 0,
-  barLengthSquared: -1,
-  barDensity: 0,
-  barDensitySquared: -0.5,
-  pulseLength: 0,
-  pulseLengthSquared: -0.5,
-  isTernary: 0,
-  pulseAccent: 0,
+  evidencePerBar: 5.1,
+  evidencePerPulse: 2.21,
+  irregularShare: -1.5,
+  groupAccent: -0.81,
+  accentRepetition: 3.54,
+  rhythmRepetition: 1.81,
+  trackScore: 2.77,
+  roughness: -0.43,
+  silentShare: -1.99,
+  barLength: -2.8,
+  barLengthSquared: -2.84,
+  barDensity: -2.96,
+  barDensitySquared: -2.01,
+  pulseLength: -2.01,
+  pulseLengthSquared: -2.76,
+  isTernary: 0.19,
+  pulseAccent: 5.51,
+  pulseDensity: -1.68,
+  rivalEvidence: 0.49,
+  alternation: 1.02,
+  harmonyChange: 1.71,
+  rivalHarmonyChange: -1.68,
+  startsOnDownbeat: 0.76,
+  bassRepetition: 0.65,
+  downbeatAccent: 2.07,
+  silentDownbeatShare: -1.07,
 };
 
+/** The prior of each of GROUPINGS, by name. */
 export const METER_BIASES = {
-  2: 0,
-  3: 0,
-  4: 0,
-  '2x3': 0,
-  '3x2': 0,
-  '4x2': 0,
-  '3x3': -0.5,
-  '4x3': -0.5,
+  2: -0.1,
+  3: 0.46,
+  4: 1.39,
+  '2x3': -0.09,
+  '3x2': -1.67,
+  '4x2': 0.45,
+  '3x3': 0.52,
+  '4x3': -0.95,
 };
