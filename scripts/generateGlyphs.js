@@ -24,9 +24,10 @@ const MUSIC_RANGES = [
   [0xe51c, 0xe51c], // 8vb
   [0xe880, 0xe889], // tuplet digits
   [0xeca3, 0xeca7], // metronome notes
-  [0x266d, 0x266f], // flat, natural and sharp for use in text
 ];
 const TEXT_RANGES = [[0x20, 0x7e]];
+// Inter has no accidentals, so text takes those that Bravura draws for chord symbols.
+const TEXT_ACCIDENTALS = { '♭': '\ued60', '♯': '\ued62' };
 
 function loadFont(modulePath) {
   return parse(new Uint8Array(readFileSync(require.resolve(modulePath))).buffer);
@@ -66,6 +67,10 @@ const table = {
   glyphs: Object.fromEntries([
     ...describeRanges(textFont, TEXT_RANGES),
     ...describeRanges(musicFont, MUSIC_RANGES),
+    ...Object.entries(TEXT_ACCIDENTALS).map(([character, symbol]) => [
+      character.codePointAt(0),
+      describeGlyph(musicFont, symbol),
+    ]),
   ]),
 };
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(table)}\n`);

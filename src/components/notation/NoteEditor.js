@@ -5,7 +5,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
-import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
@@ -115,7 +114,6 @@ export default function NoteEditor({ song, arrangement, note, onSelect, onCorrec
           title="Add note"
           label="Add a note to this chord"
           variant="secondary"
-          icon={Plus}
           isCompact
           disabled={!addCorrection}
           onPress={() => onCorrect(addCorrection)}

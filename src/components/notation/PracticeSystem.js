@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { MOTION_DURATION_MS } from '../../constants/tokens';
+import { MOTION_DURATION_MS, spacing } from '../../constants/tokens';
 import { engraveToFit } from '../../domain/notation/layout/engraveToFit';
 import { createCursorTrack } from './cursorGeometry';
 import PracticeBars from './PracticeBars';
@@ -54,5 +54,5 @@ export default function PracticeSystem({
 }
 
 const styles = StyleSheet.create({
-  system: { flex: 1, justifyContent: 'center' },
+  system: { maxHeight: '100%', justifyContent: 'center', paddingVertical: spacing.md },
 });

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     minHeight: 250,
     justifyContent: 'center',
     padding: PADDING,
-    paddingBottom: sizes.touchTarget + spacing.sm,
+    paddingBottom: sizes.touchTarget + PADDING,
   },
   hint: {
     position: 'absolute',

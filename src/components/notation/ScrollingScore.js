@@ -1,7 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
-import { createStrip } from '../../domain/notation/layout/createStrip';
+import { useTheme } from '../../contexts/PaletteContext';
+import { createStrip, FADE_WIDTH } from '../../domain/notation/layout/createStrip';
 import { getFrameHeight } from '../../domain/notation/layout/estimateVerticalFrame';
 import { createCursorTrack } from './cursorGeometry';
 import PracticeBars from './PracticeBars';
@@ -44,6 +46,7 @@ export default function ScrollingScore({
   dimmedHand,
   onBarPress,
 }) {
+  const { colors } = useTheme();
   const width = size.width - spacing.sm;
   const heightScale = (size.height - spacing.xs) / getFrameHeight(verticalFrame);
   const scale = Math.max(0.2, Math.min(MAX_SCALE, width / MIN_WIDTH_UNITS, heightScale));
@@ -63,10 +66,7 @@ export default function ScrollingScore({
 
   return (
     <View testID="scrolling-score" style={styles.row}>
-      <View style={styles.header}>
-        <ScoreLine line={header} scale={scale} />
-      </View>
-      <View style={styles.viewport}>
+      <View style={[styles.viewport, { marginLeft: strip.headerWidth * scale }]}>
         {view.tiles.map(({ bar, left, line }, index) => (
           <StripTile key={`${bar} ${Math.round(left)}`} left={left} scale={scale} scrollX={scrollX}>
             <PracticeBars
@@ -91,6 +91,15 @@ export default function ScrollingScore({
           scale={scale}
           scrollX={scrollX}
         />
+        <LinearGradient
+          colors={[colors.scoreBackground, `${colors.scoreBackground}00`]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={[styles.overlay, { width: FADE_WIDTH * scale }]}
+        />
+      </View>
+      <View style={styles.overlay}>
+        <ScoreLine line={header} scale={scale} />
       </View>
     </View>
   );
@@ -98,6 +107,13 @@ export default function ScrollingScore({
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', inset: 0, left: spacing.sm, flexDirection: 'row' },
-  header: { justifyContent: 'center' },
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   viewport: { flex: 1, overflow: 'hidden' },
 });

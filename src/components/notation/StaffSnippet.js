@@ -11,12 +11,12 @@ const SCALE = 1.05;
 
 const getLabel = (note) => note.label;
 
-function SnippetLine({ notes, timeSig, keyFifths, width }) {
+function SnippetLine({ notes, timeSig, keyFifths, pickupBeats, width }) {
   const { line, scale } = useMemo(() => {
-    const notation = createSnippet({ notes, timeSig, keyFifths });
+    const notation = createSnippet({ notes, timeSig, keyFifths, pickupBeats });
     const spec = createSystemSpec(notation, 1, notation.barCount);
     return engraveToFit(notation, spec, { width, maxScale: SCALE, getLabel });
-  }, [notes, timeSig, keyFifths, width]);
+  }, [notes, timeSig, keyFifths, pickupBeats, width]);
 
   return <ScoreLine line={line} scale={scale} />;
 }

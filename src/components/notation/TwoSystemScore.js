@@ -6,9 +6,9 @@ import { getFrameHeight } from '../../domain/notation/layout/estimateVerticalFra
 import PracticeSystem from './PracticeSystem';
 import { useDerivedFromPrevious } from './useDerivedFromPrevious';
 
-const MAX_SCALE = 1.25;
-// Every system has room for at least this many drawing units, which is three or four bars.
-const MIN_WIDTH_UNITS = 700;
+const MAX_SCALE = 1.4;
+// Every system has room for at least this many drawing units, which is about three bars.
+const MIN_WIDTH_UNITS = 590;
 
 /** Two systems that take turns: the one being played stays, and the other shows what comes next. */
 export default function TwoSystemScore({
@@ -48,5 +48,5 @@ export default function TwoSystemScore({
 
 const styles = StyleSheet.create({
   page: { position: 'absolute', inset: 0, gap: spacing.xs, paddingHorizontal: spacing.md },
-  slot: { flex: 1 },
+  slot: { flex: 1, justifyContent: 'center' },
 });

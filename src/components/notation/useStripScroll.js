@@ -5,6 +5,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../../constants/tokens';
+import { FADE_WIDTH } from '../../domain/notation/layout/createStrip';
 import { findTrackBar, getSteadyX } from './cursorGeometry';
 
 // The cursor stays at this share of the view, which leaves most of it for reading ahead.
@@ -15,7 +16,7 @@ const END_MARGIN = 12;
 
 /** Returns the scroll range that keeps the ends of the piece, or all of a still loop, in view. */
 function getScrollRange({ tiles, isStill }, viewWidth, loop) {
-  const minScrollX = tiles[0].previousBar ? -Infinity : tiles[0].left;
+  const minScrollX = tiles[0].previousBar ? -Infinity : tiles[0].left - FADE_WIDTH / 2;
   const getRight = (tile) => tile.left + tile.line.width + END_MARGIN;
   if (!isStill) {
     return [minScrollX, Math.max(minScrollX, getRight(tiles[tiles.length - 1]) - viewWidth * 0.75)];
@@ -47,9 +48,8 @@ export function useStripScroll({ scoreBeat, view, track, viewWidth, loop }) {
       if (Math.abs(distance) > MAX_FRAME_DISTANCE && Math.abs(distance) < viewWidth) {
         glideOffset.value = current.offset + distance;
         glideOffset.value = withTiming(0, { duration: MOTION_DURATION_MS });
-      } else {
-        scrollX.value = current.x + current.offset;
       }
+      scrollX.value = current.x + glideOffset.value;
     }
   );
   return scrollX;

@@ -1,30 +1,32 @@
-import { BEAT_EPSILON, getBarBeats } from '../music/meter';
+import { BEAT_EPSILON, findBar, getBarBeats } from '../music/meter';
 import { compareNotes } from '../music/notes';
 import { createNotation } from './model/createNotation';
 
-/** Returns the notation of a few `notes`: on the staves of their hands, in one bar if no `timeSig`. */
-export function createSnippet({ notes, timeSig, keyFifths = 0 }) {
-  const endBeat = Math.max(1, ...notes.map((note) => note.startBeat + note.durationBeats));
+function createBarTable(endBeat, { timeSig, keyFifths = 0, pickupBeats }) {
   const meter = timeSig ?? `${Math.ceil(endBeat - BEAT_EPSILON)}/4`;
-  const barBeats = getBarBeats(meter);
-  const barCount = Math.ceil(endBeat / barBeats - BEAT_EPSILON);
-  const barTable = Array.from({ length: barCount }, (_, index) => ({
-    startBeat: index * barBeats,
-    durationBeats: barBeats,
-    timeSig: meter,
-    keyFifths,
-  }));
+  const barTable = [];
+  for (let startBeat = 0; startBeat < endBeat - BEAT_EPSILON;) {
+    const durationBeats = (startBeat === 0 && pickupBeats) || getBarBeats(meter);
+    barTable.push({ startBeat, durationBeats, timeSig: meter, keyFifths });
+    startBeat += durationBeats;
+  }
+  return barTable;
+}
+
+/**
+ * Returns the notation of a few `notes`, on the staves of their hands. `meter` may hold `timeSig`,
+ * `keyFifths` and `pickupBeats`; with no `timeSig` the notes share one bar.
+ */
+export function createSnippet({ notes, ...meter }) {
+  const endBeat = Math.max(1, ...notes.map((note) => note.startBeat + note.durationBeats));
+  const barTable = createBarTable(endBeat, meter);
   const barredNotes = notes
-    .map((note, id) => ({
-      ...note,
-      id,
-      bar: Math.floor(note.startBeat / barBeats + BEAT_EPSILON) + 1,
-    }))
+    .map((note, id) => ({ ...note, id, bar: findBar(barTable, note.startBeat) }))
     .sort(compareNotes);
   const hands = ['R', 'L'].filter((hand) => notes.some((note) => note.hand === hand));
   return createNotation({ barTable }, barredNotes, {
     hands: hands.length > 0 ? hands : ['R'],
-    hasTimeSig: Boolean(timeSig),
+    hasTimeSig: Boolean(meter.timeSig),
     changesClef: false,
   });
 }

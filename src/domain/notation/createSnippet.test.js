@@ -13,3 +13,12 @@ test('a snippet keeps the usual clef of a hand, however high its notes are', () 
   const notation = createSnippet({ notes: createScale('L', [72, 74, 76, 77]), timeSig: '2/4' });
   expect(notation.getBar(2).staves[0].startClef).toBe('bass');
 });
+
+test('a snippet may open with a pickup', () => {
+  const notation = createSnippet({
+    notes: createScale('R', [62, 67, 67, 71]),
+    timeSig: '3/4',
+    pickupBeats: 1,
+  });
+  expect(notation.barTable.map((bar) => bar.durationBeats)).toEqual([1, 3]);
+});

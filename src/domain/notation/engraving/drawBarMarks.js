@@ -3,6 +3,9 @@ import { ABOVE } from './skyline';
 
 const TEXT_FONT_SIZE = 15;
 const BAR_NUMBER_FONT_SIZE = 11;
+const BOXED_NUMBER_FONT_SIZE = 9.5;
+const BOX_PADDING = 2.5;
+const BOX_THICKNESS = 0.6;
 const SIGN_FONT_SIZE = 28;
 const METRONOME_FONT_SIZE = 26;
 const VOLTA_HEIGHT = 17;
@@ -16,6 +19,19 @@ function drawAbove(drawing, text, x, fontSize, role) {
   drawing.addText(text, x, y, fontSize, { role });
 }
 
+/** A number between notes is boxed, so that it cannot be read as a finger. */
+function drawBoxedNumber(drawing, text, centreX) {
+  const { width, top: textTop } = measureText(text, BOXED_NUMBER_FONT_SIZE);
+  const [left, right] = [centreX - width / 2 - BOX_PADDING, centreX + width / 2 + BOX_PADDING];
+  const bottom = Math.min(-18, drawing.skyline.getEdge(ABOVE, left, right) - 3);
+  const top = bottom + textTop - 2 * BOX_PADDING;
+  drawing.addText(text, left + BOX_PADDING, bottom - BOX_PADDING, BOXED_NUMBER_FONT_SIZE, {
+    role: 'barNumber',
+  });
+  for (const y of [top, bottom]) drawing.addLine(left, y, right, y, BOX_THICKNESS);
+  for (const x of [left, right]) drawing.addLine(x, top, x, bottom, BOX_THICKNESS);
+}
+
 function getEndText(mark, barTable) {
   if (mark !== 'daCapo' && mark !== 'dalSegno') return END_TEXTS[mark];
   const hasMark = (name) => barTable.some((entry) => entry.marks?.includes(name));
@@ -24,13 +40,16 @@ function getEndText(mark, barTable) {
 }
 
 function drawJumpMarks(drawing, { model, left, right, opening }, barTable) {
+  const drawAtEnd = (text) => {
+    const x = Math.max(0, right - measureText(text, TEXT_FONT_SIZE).width - 2);
+    drawAbove(drawing, text, x, TEXT_FONT_SIZE, 'mark');
+  };
+  if (model.repeatCount > 2) drawAtEnd(`Play ${model.repeatCount} times`);
   for (const mark of model.marks ?? []) {
     if (START_SIGNS[mark]) {
       drawAbove(drawing, START_SIGNS[mark], left + opening.width, SIGN_FONT_SIZE, 'mark');
     } else {
-      const text = getEndText(mark, barTable);
-      const x = Math.max(0, right - measureText(text, TEXT_FONT_SIZE).width - 2);
-      drawAbove(drawing, text, x, TEXT_FONT_SIZE, 'mark');
+      drawAtEnd(getEndText(mark, barTable));
     }
   }
 }
@@ -78,13 +97,13 @@ function drawVoltas(drawing, frames, barTable) {
  * A strip unrolls repeats and has its own tempo control, so it gets only the numbers.
  */
 export function drawBarMarks(drawing, frames, notation, { numbersEveryBar, isStrip }) {
-  frames.forEach(({ model, left }, index) => {
-    const isNumbered = numbersEveryBar || (index === 0 && model.displayNumber > 1);
-    if (!isNumbered || !(model.displayNumber > (isStrip ? 0 : 1))) return;
-    const text = String(model.displayNumber);
-    const width = measureText(text, BAR_NUMBER_FONT_SIZE).width;
-    const x = index === 0 && !isStrip ? left : left - width / 2;
-    drawAbove(drawing, text, x, BAR_NUMBER_FONT_SIZE, 'barNumber');
+  frames.forEach(({ model: { displayNumber }, left }, index) => {
+    if (index === 0 && !isStrip) {
+      if (displayNumber > 1)
+        drawAbove(drawing, String(displayNumber), left, BAR_NUMBER_FONT_SIZE, 'barNumber');
+    } else if (numbersEveryBar && displayNumber > 0) {
+      drawBoxedNumber(drawing, String(displayNumber), left);
+    }
   });
   if (isStrip) return;
   frames.forEach((frame) => drawJumpMarks(drawing, frame, notation.barTable));

@@ -70,7 +70,7 @@ export function createDrawing(width) {
       const height = side * Math.min(11, 3 + length * 0.07);
       const inset = Math.min(length / 4, 24);
       const format = (...values) => values.map(roundCoordinate).join(' ');
-      const inner = height - side * Math.min(2.6, 1.2 + length * 0.04);
+      const inner = height - side * Math.min(3, 1.7 + length * 0.04);
       ink.shapes.push(
         `M${format(x1, y1)}C${format(x1 + inset, y1 + height, x2 - inset, y2 + height, x2, y2)}` +
           `C${format(x2 - inset, y2 + inner, x1 + inset, y1 + inner, x1, y1)}Z`

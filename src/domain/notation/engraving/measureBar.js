@@ -11,6 +11,7 @@ const COLUMN_PADDING = 5;
 const BAR_LINE_PADDING = 9;
 const TIE_LENGTH = 13;
 const QUARTER_NOTE_SPACE = 38;
+const TWO_VOICE_ROOMINESS = 1.15;
 const TIME_RESOLUTION = 1920;
 
 export function getHeadWidth({ valueBeats, heads }) {
@@ -110,6 +111,9 @@ const measurements = new WeakMap();
 export function measureBar(barModel) {
   if (measurements.has(barModel)) return measurements.get(barModel);
   const columns = listColumns(barModel);
+  const roominess = barModel.staves.some(({ voices }) => voices.length > 1)
+    ? TWO_VOICE_ROOMINESS
+    : 1;
   let overhangs = barModel.staves.map(() => 0);
   columns.forEach((column, index) => {
     const next = columns[index + 1];
@@ -122,7 +126,7 @@ export function measureBar(barModel) {
     });
     const gapBeats = (next?.start ?? barModel.span.end) - column.start;
     column.minGap = Math.max(COLUMN_PADDING, ...clearances);
-    column.idealGap = getIdealGap(gapBeats, column.shortestBeats);
+    column.idealGap = getIdealGap(gapBeats, column.shortestBeats) * roominess;
     overhangs = overhangs.map((overhang) => overhang - column.minGap);
   });
   const firstLeft = Math.max(...columns[0].cells.map((cell) => cell?.left ?? 0));

@@ -11,6 +11,10 @@ export function assignSystems(notation, previousSpecs, { currentBar, upcomingBar
 
   const nextBar =
     upcomingBars.find((bar) => !current.bars.includes(bar)) ?? (other ? null : current.nextBar);
-  if (nextBar && !other?.bars.includes(nextBar)) other = fitSystem(notation, nextBar, width);
+  if (nextBar && !other?.bars.includes(nextBar)) {
+    // A system that a repeat leads back to stops before the current one, so no bar shows twice.
+    const lastAllowedBar = nextBar < current.bars[0] ? current.bars[0] - 1 : notation.barCount;
+    other = fitSystem(notation, nextBar, width, lastAllowedBar);
+  }
   return currentIndex === 1 ? [other, current] : [current, other];
 }

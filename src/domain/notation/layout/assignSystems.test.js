@@ -27,3 +27,10 @@ test('before a repeat the other system shows where it leads', () => {
 test('a loop inside one system changes nothing', () => {
   expect(moveTo(opening, 3, [4, 3, 4, 3])).toEqual(opening);
 });
+
+test('no bar is on screen twice', () => {
+  expect(moveTo([], 3, [4, 1, 2, 3]).map((spec) => spec.bars)).toEqual([
+    [3, 4, 5, 6],
+    [1, 2],
+  ]);
+});

@@ -16,12 +16,12 @@ export function createSystemSpec(notation, firstBar, lastBar) {
 }
 
 /** Returns the spec of the longest system from `firstBar` that fits `width`: one bar at least. */
-export function fitSystem(notation, firstBar, width, minStretch = MIN_STRETCH) {
-  const maxLastBar = Math.min(notation.barCount, firstBar + MAX_BARS_PER_SYSTEM - 1);
+export function fitSystem(notation, firstBar, width, lastAllowedBar = notation.barCount) {
+  const maxLastBar = Math.min(lastAllowedBar, firstBar + MAX_BARS_PER_SYSTEM - 1);
   let spec = createSystemSpec(notation, firstBar, firstBar);
   for (let lastBar = firstBar + 1; lastBar <= maxLastBar; lastBar++) {
     const longerSpec = createSystemSpec(notation, firstBar, lastBar);
-    if (frameLine(notation, longerSpec).getWidth(minStretch) > width) break;
+    if (frameLine(notation, longerSpec).getWidth(MIN_STRETCH) > width) break;
     spec = longerSpec;
   }
   return spec;

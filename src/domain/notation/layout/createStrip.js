@@ -1,10 +1,13 @@
 import { engraveHeader, engraveLine } from '../engraving/engraveLine';
 import { BRACE_WIDTH, frameLine, layOutOpening } from '../engraving/spaceBars';
 
+/** The header's staff lines run this far over the tiles, which fade out beneath them. */
+export const FADE_WIDTH = 22;
+
 const STRIP_STRETCH = 1.3;
-const HEADER_PADDING = 4;
+const HEADER_PADDING = 2;
 const MAX_CACHED_TILE_COUNT = 64;
-const LOOP_MARGIN = 30;
+const LOOP_MARGIN = 40;
 
 function getHeaderWidth(notation) {
   const { staves } = notation.getBar(1);
@@ -104,6 +107,7 @@ export function createStrip(notation, { width, verticalFrame, getLabel }) {
     headerWidth,
     viewWidth,
     getView,
-    getHeader: (bar) => engraveHeader(notation, bar, { width: headerWidth, verticalFrame }),
+    getHeader: (bar) =>
+      engraveHeader(notation, bar, { width: headerWidth + FADE_WIDTH, verticalFrame }),
   };
 }

@@ -47,7 +47,7 @@ function fillPages(systems, paper) {
   }
   // A last page never holds a lone system while the page before it can spare one.
   const [previousPage, lastPage] = pages.slice(-2);
-  if (lastPage?.length === 1 && previousPage.length > 3) {
+  if (lastPage?.length === 1 && previousPage.length > 4) {
     const systemPair = [previousPage[previousPage.length - 1], ...lastPage];
     if (fitsOnPage(systemPair, 1, paper)) lastPage.unshift(previousPage.pop());
   }

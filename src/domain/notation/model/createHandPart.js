@@ -42,6 +42,7 @@ export function createHandPart(allNotes, hand, { barTable, keyMode, changesClef 
   return {
     hand,
     notes,
+    clefPlan,
     getKey,
     /** Returns the parts of notes that sound in `bar`, with times counted from its start. */
     listSegments: (bar) => (indexesByBar[bar - 1] ?? []).map((index) => createSegment(index, bar)),

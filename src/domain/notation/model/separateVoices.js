@@ -11,7 +11,7 @@ const COSTS = {
   carriedTie: 6,
   crossing: 2.5,
   semitone: 0.06,
-  gap: 0.5,
+  gap: 1.2,
   newVoice: 2.5,
   sourceVoiceChange: 1.5,
 };
@@ -83,11 +83,12 @@ function getAppendCost(previous, chord) {
   const overlap = previous.end - chord.start;
   if (overlap < -TIME_TOLERANCE) return cost + lineCost + COSTS.gap;
   if (overlap < TIME_TOLERANCE) return cost + lineCost;
+  if (previous.isTiedOut) return cost + lineCost + COSTS.carriedTie;
+  // A brief overlap in a performance is legato, but a source's own voices are meant as written.
   const lostShare = overlap / (previous.end - previous.start);
-  const truncationCost =
-    COSTS.truncation * (lostShare + (chord.sourceVoice === undefined ? 0 : 0.5));
-  const overlapCost = previous.isTiedOut ? COSTS.carriedTie : truncationCost;
-  return cost + lineCost + overlapCost;
+  const severity =
+    chord.sourceVoice === undefined ? lostShare * Math.min(1, overlap) : lostShare + 0.5;
+  return cost + lineCost + COSTS.truncation * severity;
 }
 
 function getPairCost(upper, lower, time) {

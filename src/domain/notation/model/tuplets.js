@@ -9,6 +9,8 @@ const MAX_STEP_COUNT = 64;
 const MIN_NODE_BEATS = 1 / 8;
 const OFF_GRID_COST = 4;
 const TIE_COST = 0.4;
+const OFF_BEAT_COST = 1;
+const BOUNDARY_STEP = 1 / 4;
 
 function isOnGrid(time, step, tolerance) {
   return Math.abs(time - Math.round(time / step) * step) <= tolerance;
@@ -77,12 +79,37 @@ function solveNode(node, allTimes) {
   return whole && whole.cost < best.cost ? whole : best;
 }
 
+/** Fits one tuplet between each pair of plain boundaries, for tuplets that ignore the beats. */
+function solveBetweenBoundaries(times) {
+  const solution = { cost: 0, tuplets: [] };
+  let start = null;
+  let innerTimes = [];
+  for (const time of times) {
+    if (!isOnGrid(time, BOUNDARY_STEP, GRID_TOLERANCE)) {
+      innerTimes.push(time);
+      continue;
+    }
+    const end = Math.round(time / BOUNDARY_STEP) * BOUNDARY_STEP;
+    if (innerTimes.length > 0) {
+      const fit = start === null ? null : fitTuplet({ start, end }, innerTimes);
+      if (!fit) return null;
+      solution.cost += fit.cost + OFF_BEAT_COST;
+      solution.tuplets.push(...fit.tuplets);
+    }
+    start = end;
+    innerTimes = [];
+  }
+  return innerTimes.length > 0 ? null : solution;
+}
+
 /**
  * Returns the simplest tuplets `{start, end, count, unit, step}` that express the note boundaries
  * `times` of one voice. `count` written values of `unit` quarter notes fill a tuplet.
  */
 export function findTuplets(barNode, times) {
-  return solveNode(barNode, times).tuplets;
+  const metric = solveNode(barNode, times);
+  const free = metric.cost > 0 ? solveBetweenBoundaries(times) : null;
+  return (free && free.cost < metric.cost ? free : metric).tuplets;
 }
 
 function findGrid(tuplets, time) {
