@@ -20,7 +20,6 @@ export default function TakeResultScreen({ navigation, route }) {
   const { take, previousBest, requiredHands, isSaved } = route.params;
   const { takes, toasts } = useServices();
   const { isTablet, isLandscape } = useLayout();
-  const hasTwoPanes = isTablet && isLandscape;
   const { lesson, error } = useLesson(take.songId, take.level);
   const advice = lesson && getCoachAdvice(lesson, take, requiredHands);
 
@@ -37,7 +36,7 @@ export default function TakeResultScreen({ navigation, route }) {
     });
   }
 
-  const paneStyle = [styles.stack, hasTwoPanes && styles.pane];
+  const paneStyle = [styles.stack, isLandscape && styles.pane];
   const footer = (
     <>
       <Button title="Done" variant="secondary" onPress={navigation.goBack} style={styles.done} />
@@ -52,7 +51,7 @@ export default function TakeResultScreen({ navigation, route }) {
   );
 
   return (
-    <Screen isWide={hasTwoPanes} footer={footer} contentStyle={isTablet && styles.centred}>
+    <Screen isWide={isLandscape} footer={footer} contentStyle={isTablet && styles.centred}>
       {!isSaved && (
         <Banner
           icon={CircleAlert}
@@ -64,7 +63,7 @@ export default function TakeResultScreen({ navigation, route }) {
       {error && <TakeFigures take={take} />}
       {!lesson && !error && <LoadingState message="Scoring your take…" />}
       {lesson && (
-        <View style={hasTwoPanes ? styles.twoPanes : styles.stack}>
+        <View style={isLandscape ? styles.twoPanes : styles.stack}>
           <View style={paneStyle}>
             <AccuracySummary song={lesson.song} take={take} previousBest={previousBest} />
             <TakeFigures take={take} />

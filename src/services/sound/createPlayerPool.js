@@ -52,10 +52,15 @@ export function createPlayerPool({ audioOutput, onError }) {
     return slot;
   }
 
-  async function rewindSlot(slot) {
+  function rewindSlot(slot) {
     slot.state = 'rewinding';
-    await slot.player.rewind();
-    if (slot.state === 'rewinding') slot.state = 'idle';
+    // A slot that is removed during the seek may reject it, which is not a failure.
+    slot.player.rewind().then(
+      () => {
+        if (slot.state === 'rewinding') slot.state = 'idle';
+      },
+      (error) => slot.state === 'rewinding' && onError(error)
+    );
   }
 
   /** Starts a sound, and returns the function that releases it. */
@@ -69,7 +74,7 @@ export function createPlayerPool({ audioOutput, onError }) {
       if (isReleased || slot.state !== 'playing') return;
       isReleased = true;
       slot.state = 'fading';
-      slot.cancelFade = fadeOut(slot.player, volume, () => rewindSlot(slot).catch(onError));
+      slot.cancelFade = fadeOut(slot.player, volume, () => rewindSlot(slot));
     };
   }
 
