@@ -13,8 +13,6 @@ import { rebarScore } from './rebarScore';
 import { readSequencedTiming } from './sequencedTiming';
 import { trackPerformance } from './tracking/trackPerformance';
 
-const CHORD_WINDOW_SEC = 0.035;
-const EXACT_CHORD_WINDOW_SEC = 0.012;
 const MAX_FINAL_NOTE_BEATS = 16;
 const TIMING_PROGRESS = 0.7;
 
@@ -41,7 +39,7 @@ function splitLines(notes, timing) {
 function* quantiseNotes(notes, timing) {
   const lines = splitLines(notes, timing);
   for (const [index, line] of lines.entries()) {
-    const onsets = groupOnsets(line, timing.isExact ? EXACT_CHORD_WINDOW_SEC : CHORD_WINDOW_SEC);
+    const onsets = groupOnsets(line, timing.isExact);
     yield index / lines.length;
     quantiseOnsets(onsets, timing);
     yield index / lines.length;
@@ -119,7 +117,7 @@ function* assembleScore(performance, notes, timing) {
 }
 
 function* findTiming(notes, grid, timeSig) {
-  const onsets = groupOnsets(notes, CHORD_WINDOW_SEC);
+  const onsets = groupOnsets(notes, false);
   yield 0;
   const timing = grid ? yield* readSequencedTiming(onsets, grid) : null;
   return timing ?? (yield* trackPerformance(onsets, timeSig));

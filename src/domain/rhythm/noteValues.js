@@ -1,15 +1,15 @@
 import { BEAT_EPSILON } from '../music/meter';
 import { roundBeats } from '../music/notes';
 import { findFloorIndex } from '../music/tempo';
+import { findTakeoverBeat } from './takeover';
 
 // Lengths that one note head shows, in 24ths of a beat.
 const SINGLE_HEAD_LENGTHS = new Set([3, 4, 6, 8, 12, 16, 18, 24, 36, 48, 72, 96, 144]);
-const MAX_LOOKAHEAD_COUNT = 24;
 const NEARBY_ONSET_COUNT = 2;
 const EXACT_TOLERANCE_BEATS = 0.01;
-const NEIGHBOUR_SEMITONES = 4;
-const ARPEGGIO_SEMITONES = 9;
-const MIN_OVERHANG_SEC = 0.15;
+const MIN_WRITTEN_BEATS = 0.5;
+const MAX_CHORD_INTERVAL = 7;
+const MAX_CHORD_SPREAD_SEC = 0.3;
 
 // Keys are released early far more often than late, so lengthening costs less than shortening.
 const COSTS = {
@@ -18,52 +18,25 @@ const COSTS = {
   endOffUnit: 0.15,
   restOnUnit: 0.12,
   restOffUnit: 0.35,
+  performedRestOffUnit: 0.6,
   exact: -0.4,
 };
-
-/** True if `note` is still held well after the lower note `later` is released, as a melody is. */
-function isHeldOver(note, later) {
-  const overhangSec = note.onsetSec + note.durationSec - (later.onsetSec + later.durationSec);
-  return later.pitch < note.pitch && overhangSec > MIN_OVERHANG_SEC;
-}
-
-/**
- * Returns the beat at which a later note takes over from `note`: the same key, or in a performance
- * a neighbouring key or a rising arpeggio, over which only the pedal holds the note.
- */
-function findTakeoverBeat(onsets, onsetIndex, note, releaseBeat, isPerformed) {
-  const { pitch } = note;
-  const { startBeat } = onsets[onsetIndex];
-  const reach = isPerformed ? NEIGHBOUR_SEMITONES : 0;
-  const endIndex = Math.min(onsets.length, onsetIndex + MAX_LOOKAHEAD_COUNT);
-  let arpeggioBeat = null;
-  let isMelody = false;
-  for (let index = onsetIndex + 1; index < endIndex; index++) {
-    const onset = onsets[index];
-    if (onset.startBeat === startBeat) continue;
-    for (const later of onset.notes) {
-      if (later.pitch > pitch + reach || later.pitch < pitch - reach) continue;
-      isMelody ||= isHeldOver(note, later);
-      if (!isMelody || later.pitch >= pitch) return arpeggioBeat ?? onset.startBeat;
-    }
-    if (onset.startBeat >= releaseBeat) break;
-    if (isPerformed && onset.lowPitch > pitch && onset.lowPitch <= pitch + ARPEGGIO_SEMITONES) {
-      arpeggioBeat ??= onset.startBeat;
-    }
-  }
-  return Infinity;
-}
 
 function getLengthCost(lengthBeats, heldBeats, isExact) {
   const tickCount = lengthBeats * 24;
   const isSingleHead =
     Math.abs(tickCount - Math.round(tickCount)) < 0.01 &&
     SINGLE_HEAD_LENGTHS.has(Math.round(tickCount));
+  // A sequencer's exact length is the written one, unless it is short enough to be a staccato.
+  const isWritten =
+    isExact &&
+    lengthBeats >= MIN_WRITTEN_BEATS &&
+    Math.abs(lengthBeats - heldBeats) < EXACT_TOLERANCE_BEATS;
   const ratio = heldBeats / lengthBeats;
   return (
     (ratio <= 1 ? 1 - ratio : (ratio - 1) * COSTS.shorten) +
     (isSingleHead ? 0 : COSTS.tie * Math.min(1, 1 / lengthBeats)) +
-    (isExact && Math.abs(lengthBeats - heldBeats) < EXACT_TOLERANCE_BEATS ? COSTS.exact : 0)
+    (isWritten ? COSTS.exact : 0)
   );
 }
 
@@ -98,10 +71,21 @@ function chooseLength(onset, onsetBeats, releaseBeat, maxEndBeat, isExact) {
   const unitCount = (startBeat + heldBeats - unit.startBeat) / unit.unitBeats;
   consider(unit.startBeat + Math.floor(unitCount) * unit.unitBeats, COSTS.restOnUnit);
   consider(unit.startBeat + Math.ceil(unitCount) * unit.unitBeats, COSTS.restOnUnit);
-  const slotCount = (unit.isCompound ? 3 : 2) * (isExact ? 2 : 1);
+  const slotCount = unit.isCompound ? 3 : 2;
   const slotPhase = Math.ceil(unitCount * slotCount - 0.1) / slotCount;
-  consider(unit.startBeat + slotPhase * unit.unitBeats, COSTS.restOffUnit);
+  consider(
+    unit.startBeat + slotPhase * unit.unitBeats,
+    isExact ? COSTS.restOffUnit : COSTS.performedRestOffUnit
+  );
   return roundBeats(bestLength);
+}
+
+/** True if two notes of one onset are close in pitch and released at about the same time. */
+function isSameChord(upper, lower) {
+  return (
+    upper.pitch - lower.pitch <= MAX_CHORD_INTERVAL &&
+    Math.abs(upper.durationSec - lower.durationSec) <= MAX_CHORD_SPREAD_SEC
+  );
 }
 
 /** Yields progress, and sets `startBeat` and a readable `durationBeats` on the notes of `onsets`. */
@@ -109,13 +93,17 @@ export function* assignNoteValues(onsets, { timeMap, isExact }) {
   const onsetBeats = [...new Set(onsets.map((onset) => onset.startBeat))];
   for (let index = 0; index < onsets.length; index++) {
     const onset = onsets[index];
-    for (const note of onset.notes) {
+    let upper = null;
+    for (const note of onset.notes.sort((left, right) => right.pitch - left.pitch)) {
       const releaseBeat = timeMap.toBeat(note.onsetSec + note.durationSec);
       const maxEndBeat = findTakeoverBeat(onsets, index, note, releaseBeat, !isExact);
-      const endBeat = Math.min(releaseBeat, maxEndBeat);
       note.startBeat = onset.startBeat;
-      note.durationBeats = chooseLength(onset, onsetBeats, endBeat, maxEndBeat, isExact);
+      note.durationBeats =
+        !isExact && upper && isSameChord(upper, note)
+          ? Math.min(upper.durationBeats, roundBeats(maxEndBeat - onset.startBeat))
+          : chooseLength(onset, onsetBeats, Math.min(releaseBeat, maxEndBeat), maxEndBeat, isExact);
+      upper = note;
     }
-    if (index % 256 === 255) yield index / onsets.length;
+    if (index % 128 === 127) yield index / onsets.length;
   }
 }

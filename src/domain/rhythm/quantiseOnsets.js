@@ -23,9 +23,11 @@ const COMPOUND_DIVISIONS = [
   [9, 9],
   [24, 14],
 ];
-// The expected timing error: a constant part, and a part that grows with the unit.
-const EXACT_TOLERANCE = { seconds: 0.004, unitShare: 0.012 };
-const PERFORMED_TOLERANCE = { seconds: 0.015, unitShare: 0.03 };
+// The expected timing error: a constant part, and a part that grows with the unit. In a
+// performance, a fine subdivision with few notes in it is more likely rubato than written.
+const EXACT_TOLERANCE = { seconds: 0.004, unitShare: 0.012, emptySlotCost: 0 };
+const PERFORMED_TOLERANCE = { seconds: 0.015, unitShare: 0.035, emptySlotCost: 1 };
+const MAX_EMPTY_SLOT_COUNT = 3;
 const CONTINUED_DIVISION_BONUS = 1.5;
 const LOST_NOTE_COST = 30;
 const SEPARATION_SHARE = 1 / 8;
@@ -72,13 +74,15 @@ function getFitCost({ onsets, phases }, slotCount, tolerancePhase) {
   return cost;
 }
 
-function chooseSlotCount(unit, tolerancePhase, previousSlotCount) {
+function chooseSlotCount(unit, tolerancePhase, emptySlotCost, previousSlotCount) {
   let bestCost = Infinity;
   let bestSlotCount = 1;
   for (const [slotCount, readingCost] of unit.isCompound ? COMPOUND_DIVISIONS : SIMPLE_DIVISIONS) {
     if (readingCost - CONTINUED_DIVISION_BONUS >= bestCost) break;
     const bonus = slotCount === previousSlotCount && slotCount > 2 ? CONTINUED_DIVISION_BONUS : 0;
-    const cost = readingCost - bonus + getFitCost(unit, slotCount, tolerancePhase);
+    const emptyCount = readingCost > 1 ? Math.max(0, slotCount - unit.onsets.length) : 0;
+    const sparseCost = emptySlotCost * Math.min(emptyCount, MAX_EMPTY_SLOT_COUNT);
+    const cost = readingCost - bonus + sparseCost + getFitCost(unit, slotCount, tolerancePhase);
     if (cost < bestCost) {
       bestCost = cost;
       bestSlotCount = slotCount;
@@ -97,8 +101,13 @@ export function quantiseOnsets(onsets, timing) {
     const { startBeat, unitBeats } = unit;
     const unitSec = timeMap.toSeconds(startBeat + unitBeats) - timeMap.toSeconds(startBeat);
     const tolerancePhase = tolerance.unitShare + tolerance.seconds / unitSec;
-    const slotCount = chooseSlotCount(unit, tolerancePhase, previousSlotCount);
-    if (slotCount > 2) previousSlotCount = slotCount;
+    const slotCount = chooseSlotCount(
+      unit,
+      tolerancePhase,
+      tolerance.emptySlotCost,
+      previousSlotCount
+    );
+    if (slotCount > 1) previousSlotCount = slotCount;
     unit.onsets.forEach((onset, index) => {
       const phase = Math.round(unit.phases[index] * slotCount) / slotCount;
       const beat = Math.max(previousBeat, roundBeats(startBeat + phase * unitBeats));

@@ -8,6 +8,9 @@ const EXACT_SLOT_COUNTS = [8, 6];
 const EXACT_TOLERANCE_BEATS = 0.005;
 const MIN_EXACT_SHARE = 0.6;
 const MIN_ALIGNMENT = 0.2;
+const MAX_START_BEATS = 0.05;
+// A piece that opens with a deep bass note opens on a downbeat.
+const MIN_PICKUP_PITCH = 48;
 
 function getSlotDistance(beat, slotCount) {
   return Math.abs(beat * slotCount - Math.round(beat * slotCount));
@@ -45,7 +48,8 @@ function* placePickup(meters, onsets, timeMap) {
     if (!isPickup) return meters;
     return [{ ...second, startBeat: second.startBeat - fullBarBeats }, ...meters.slice(1)];
   }
-  if (timeMap.toBeat(onsets[0].timeSec) > 0.05) return meters;
+  const [{ timeSec, lowPitch }] = onsets;
+  if (timeMap.toBeat(timeSec) > MAX_START_BEATS || lowPitch < MIN_PICKUP_PITCH) return meters;
   const offsetBeats = yield* findDownbeatOffset(onsets, timeMap, first.timeSig);
   return offsetBeats > 0 ? [{ ...first, startBeat: offsetBeats - firstBarBeats }] : meters;
 }

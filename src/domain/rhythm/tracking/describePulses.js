@@ -2,6 +2,21 @@ const PITCH_CLASS_COUNT = 12;
 const ON_PULSE_SHARE = 0.1;
 const RHYTHM_SLOT_COUNT = 4;
 const NO_PITCH = 128;
+// Simple time is the commoner, so a ternary subdivision needs this many votes for each binary one.
+const TERNARY_MAJORITY = 1.3;
+const MIN_TERNARY_SHARE = 0.1;
+
+function getGridError(phase, slotCount) {
+  const error = phase - Math.round(phase * slotCount) / slotCount;
+  return error * error;
+}
+
+/** Returns the vote of a pulse with `innerCount` onsets between its ends. A full run is counted. */
+function getTernaryVote(innerCount, binaryError, ternaryError) {
+  if (innerCount === 0) return 0;
+  const isTernary = innerCount >= 3 ? (innerCount + 1) % 3 === 0 : ternaryError < binaryError;
+  return isTernary ? 1 : -TERNARY_MAJORITY;
+}
 
 /**
  * Summarises what sounds in each pulse. `chromaSums` holds running totals of 12 pitch classes, so
@@ -22,11 +37,15 @@ export function describePulses(onsets, onsetAccents, pulseTimes) {
   };
   const { chromaSums } = pulses;
   let onsetIndex = 0;
+  let ternaryVotes = 0;
   for (let index = 0; index < count; index++) {
     const periodSec = pulseTimes[index + 1] - pulseTimes[index];
     const endSec = pulseTimes[index + 1] - ON_PULSE_SHARE * periodSec;
     const rowIndex = (index + 1) * PITCH_CLASS_COUNT;
     chromaSums.copyWithin(rowIndex, rowIndex - PITCH_CLASS_COUNT, rowIndex);
+    let innerCount = 0;
+    let binaryError = 0;
+    let ternaryError = 0;
     for (; onsetIndex < onsets.length && onsets[onsetIndex].timeSec < endSec; onsetIndex++) {
       const { timeSec, notes, lowPitch } = onsets[onsetIndex];
       const phase = (timeSec - pulseTimes[index]) / periodSec;
@@ -35,6 +54,10 @@ export function describePulses(onsets, onsetAccents, pulseTimes) {
         if (pulses.isSilent[index] || accent > pulses.accent[index]) pulses.accent[index] = accent;
         pulses.isSilent[index] = 0;
         pulses.bassPitch[index] = Math.min(pulses.bassPitch[index], lowPitch);
+      } else {
+        innerCount += 1;
+        binaryError += getGridError(phase, 4);
+        ternaryError += getGridError(phase, 3);
       }
       pulses.onsetCount[index] += 1;
       pulses.rhythm[index] |= 1 << ((phase * RHYTHM_SLOT_COUNT + 0.45) | 0);
@@ -46,8 +69,10 @@ export function describePulses(onsets, onsetAccents, pulseTimes) {
         );
       }
     }
+    ternaryVotes += getTernaryVote(innerCount, binaryError, ternaryError);
   }
-  return pulses;
+  // A few triplets among undivided pulses do not make a compound meter.
+  return { ...pulses, isTernary: ternaryVotes > MIN_TERNARY_SHARE * count };
 }
 
 function measureHarmonyChanges({ count, chromaSums }, windowSize) {

@@ -11,7 +11,10 @@ const MIN_BAR_COUNT = 6;
 const MAX_PULSE_COUNT = 600;
 const MAX_ONSET_COUNT = 800;
 // How much more evidence than tick 0 another downbeat needs before it overrules the file.
-const MIN_PICKUP_ADVANTAGE = 1;
+const MIN_PICKUP_ADVANTAGE = 0.35;
+// The middle of a long bar is accented anyway, so it needs more.
+const MIN_HALF_BAR_ADVANTAGE = 1.2;
+const MIN_LONG_BAR_PULSE_COUNT = 6;
 
 /** Describes the opening of a sequenced piece in pulses of `pulseBeats`. */
 function* describeGrid(allOnsets, timeMap, pulseBeats) {
@@ -32,7 +35,10 @@ function findDownbeatPhase(pulses, barPulseCount) {
     getMean(evidence.filter((value, index) => index % barPulseCount === phase))
   );
   const bestMean = Math.max(...means);
-  return bestMean - means[0] > MIN_PICKUP_ADVANTAGE ? means.indexOf(bestMean) : 0;
+  const phase = means.indexOf(bestMean);
+  const isHalfBar = barPulseCount >= MIN_LONG_BAR_PULSE_COUNT && 2 * phase >= barPulseCount;
+  const minAdvantage = isHalfBar ? MIN_HALF_BAR_ADVANTAGE : MIN_PICKUP_ADVANTAGE;
+  return bestMean - means[0] > minAdvantage ? phase : 0;
 }
 
 /** Returns the beat of the first downbeat in a file of known meter: the length of its pickup. */
@@ -47,7 +53,7 @@ export function* inferGridMeter(onsets, timeMap) {
   const { pulseTimes, pulses } = yield* describeGrid(onsets, timeMap, 1);
   if (pulses.count < MIN_BAR_COUNT * 4) return { startBeat: 0, timeSig: '4/4' };
   const groupings = GROUPINGS.filter(({ name }) => ['2', '3', '4'].includes(name));
-  const track = { pulseTimes, isTernary: false, score: 0 };
+  const track = { pulseTimes, score: 0 };
   const { grouping } = findBestCandidate(yield* scoreMeters(track, pulses, groupings));
   const barBeats = grouping.name === '3' ? 3 : 4;
   const phase = findDownbeatPhase(pulses, barBeats);

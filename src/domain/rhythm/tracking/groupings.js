@@ -15,7 +15,7 @@ export const GROUPINGS = [
   { name: '4x3', groupCount: 4, groupSize: 3, binary: '12/8', ternary: '12/8' },
 ];
 
-export function getGroupingTimeSig(grouping, { isTernary, periodSec }) {
-  if (isTernary) return grouping.ternary;
+export function getCandidateTimeSig({ grouping, pulses, periodSec }) {
+  if (pulses.isTernary) return grouping.ternary;
   return (periodSec < SHORT_PULSE_SEC ? grouping.fast : undefined) ?? grouping.binary;
 }

@@ -60,7 +60,7 @@ export function getGroupAccent(accent, downbeatIndexes, { groupCount, groupSize 
 }
 
 /** Cues of whether a pulse track is right, and at the level that a musician would count. */
-export function measureTrackCues({ pulseTimes, score, isTernary }, pulses, periodSec) {
+export function measureTrackCues({ pulseTimes, score }, pulses, periodSec) {
   const onsetsPerPulse = getMean(pulses.onsetCount);
   let changeSum = 0;
   for (let index = 2; index < pulseTimes.length; index++) {
@@ -77,7 +77,7 @@ export function measureTrackCues({ pulseTimes, score, isTernary }, pulses, perio
     pulseDensity: getRelativeChange(onsetsPerPulse, TYPICAL_PULSE_ONSET_COUNT),
     pulseLength,
     pulseLengthSquared: pulseLength * pulseLength,
-    isTernary: Number(isTernary),
+    isTernary: Number(pulses.isTernary),
   };
 }
 

@@ -4,7 +4,7 @@ import { scaleProgress } from '../../steps';
 import { getRelativeChange, mixSeries } from '../statistics';
 import { measureAccentCues } from './accents';
 import { describePulses } from './describePulses';
-import { getGroupingTimeSig, GROUPINGS } from './groupings';
+import { getCandidateTimeSig, GROUPINGS } from './groupings';
 import { findPulsePeriods } from './periods';
 import { findBestCandidate, scoreMeters } from './scoreMeters';
 import { trackPulses } from './trackPulses';
@@ -16,6 +16,8 @@ const MIN_MOVEMENT_ONSET_COUNT = 60;
 const MAX_GAP_SEC = 30;
 const TYPICAL_COUNT_SEC = 0.6;
 const COUNTING_COST = 8;
+const CONTINUITY_BONUS = 2.5;
+const MAX_CONTINUED_TEMPO_CHANGE = 0.2;
 
 /** Splits a recording at long silences, after which tempo and meter may be new. */
 function splitMovements(onsets) {
@@ -43,10 +45,28 @@ function getChosenGroupings(timeSig) {
 }
 
 /** With the meter given, a candidate also decides the tempo at which that meter is counted. */
-function addCountingCost(candidate) {
-  const countSec = candidate.periodSec * candidate.grouping.groupSize;
-  const change = getRelativeChange(countSec, TYPICAL_COUNT_SEC);
-  return { ...candidate, score: candidate.score - COUNTING_COST * change * change };
+function getCountingCost({ periodSec, grouping }) {
+  const change = getRelativeChange(periodSec * grouping.groupSize, TYPICAL_COUNT_SEC);
+  return COUNTING_COST * change * change;
+}
+
+/** A silence is often only a pause, after which the music goes on as before. */
+function getContinuityBonus({ periodSec, grouping }, previous) {
+  if (grouping !== previous?.grouping) return 0;
+  const change = Math.abs(getRelativeChange(periodSec, previous.periodSec));
+  return change < MAX_CONTINUED_TEMPO_CHANGE ? CONTINUITY_BONUS : 0;
+}
+
+function chooseCandidate(candidates, previous, isMeterChosen) {
+  return findBestCandidate(
+    candidates.map((candidate) => {
+      const cost = isMeterChosen ? getCountingCost(candidate) : 0;
+      return {
+        ...candidate,
+        score: candidate.score - cost + getContinuityBonus(candidate, previous),
+      };
+    })
+  );
 }
 
 /** Yields progress, and returns every scored combination of a pulse and a grouping. */
@@ -89,7 +109,7 @@ function listBarPulses(pulses, startIndex, endIndex, barPulseCount) {
 /** Appends one movement to `layout`: a `{beat, timeSec}` anchor for each pulse, and its meters. */
 function appendMovement(layout, candidate, chosenTimeSig) {
   const { track, pulses, grouping, downbeatIndexes } = candidate;
-  const timeSig = chosenTimeSig ?? getGroupingTimeSig(grouping, { ...track, ...candidate });
+  const timeSig = chosenTimeSig ?? getCandidateTimeSig(candidate);
   const barPulseCount = grouping.groupCount * grouping.groupSize;
   const pulseBeats = getBarBeats(timeSig) / barPulseCount;
   const [firstIndex] = downbeatIndexes;
@@ -128,12 +148,13 @@ export function* trackPerformance(onsets, timeSig) {
   const groupings = timeSig ? getChosenGroupings(timeSig) : GROUPINGS;
   const layout = { anchors: [], meters: [], endBeat: 0, lastBpm: 0 };
   let doneCount = 0;
+  let candidate = null;
   for (const movement of splitMovements(onsets)) {
     const startProgress = doneCount / onsets.length;
     doneCount += movement.length;
     const steps = listMeterCandidates(movement, groupings);
     const candidates = yield* scaleProgress(steps, startProgress, doneCount / onsets.length);
-    const candidate = findBestCandidate(timeSig ? candidates.map(addCountingCost) : candidates);
+    candidate = chooseCandidate(candidates, candidate, Boolean(timeSig));
     appendMovement(layout, candidate, timeSig);
   }
   const { meters } = layout;

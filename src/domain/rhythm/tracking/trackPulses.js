@@ -20,7 +20,6 @@ function createStartStep(onsetIndex, periodSec) {
     onsetIndex,
     periodSec,
     pulseCount: 0,
-    ternaryVote: 0,
     isTernary: false,
     score,
     previous: null,
@@ -73,12 +72,10 @@ function addStep(search, startIndex, endIndex, pulseCount, isForced) {
     TRACKING_COSTS.accentScale * search.accents[endIndex] -
     TRACKING_COSTS.silentPulse * Math.min(pulseCount - 1, MAX_STEP_PULSE_COUNT) -
     TRACKING_COSTS.tempoDrift * drift * drift * Math.min(pulseCount, MAX_STEP_PULSE_COUNT);
-  const ternaryVote = endIndex - startIndex === 1 ? 0 : isTernary ? 1 : -1;
   const step = {
     onsetIndex: endIndex,
     periodSec,
     pulseCount,
-    ternaryVote,
     isTernary,
     score,
     previous,
@@ -145,12 +142,12 @@ function listPulses(finalStep, times) {
   }
   do pulseTimes.push(pulseTimes[pulseTimes.length - 1] + finalStep.periodSec);
   while (pulseTimes[pulseTimes.length - 1] <= times[times.length - 1]);
-  return { pulseTimes, isTernary: steps.reduce((sum, step) => sum + step.ternaryVote, 0) > 0 };
+  return pulseTimes;
 }
 
 /**
  * Follows a pulse of about `periodSec` through onset `times`. Yields progress, and returns
- * `{pulseTimes, isTernary, score}`. The last pulse is after the last onset.
+ * `{pulseTimes, score}`. The last pulse is after the last onset.
  */
 export function* trackPulses(times, accents, periodSec) {
   const stepsByOnset = times.map((timeSec, index) => {
@@ -168,5 +165,5 @@ export function* trackPulses(times, accents, periodSec) {
     if (index % 256 === 255) yield index / times.length;
   }
   const { step, score } = findBestFinalStep(search);
-  return { ...listPulses(step, times), score };
+  return { pulseTimes: listPulses(step, times), score };
 }
