@@ -7,35 +7,68 @@ import (
 	"os"
 	"slices"
 
+	"fermata/server/internal/sheet/assemble"
 	"fermata/server/internal/sheet/detect"
 	"fermata/server/internal/sheet/dewarp"
 	"fermata/server/internal/sheet/drawing"
+	"fermata/server/internal/sheet/layout"
 	"fermata/server/internal/sheet/picture"
 	"fermata/server/internal/sheet/poppler"
 	"fermata/server/internal/sheet/symbol"
 	"fermata/server/internal/sheet/vector"
 )
 
-// renderedSidePixels is the longer side of a rasterised PDF page: A4 at about 270 dpi.
-const renderedSidePixels = 3200
+const (
+	// renderedSidePixels is the longer side of a rasterised PDF page: A4 at about 270 dpi.
+	renderedSidePixels = 3200
+	// minVectorConfidence is the confidence below which a vector page is also read from its pixels.
+	minVectorConfidence = 0.6
+)
 
-// readPDFPage reads the page's vector content, or its pixels if that holds no readable music.
+// readPDFPage reads the page's vector content. If that holds no music, or little of it adds up, it
+// also reads the rendered page and returns the better reading.
 func readPDFPage(ctx context.Context, document *poppler.Document, number int) ([]symbol.Page, error) {
 	page, err := readVectorPage(ctx, document, number)
 	if err != nil && !errors.Is(err, drawing.ErrTooComplex) {
 		return nil, err
 	}
-	if len(page.Stems) > 0 || countOpeningClefs(page) > 0 {
+	confidence, noteCount := ratePages(page)
+	if confidence >= minVectorConfidence && noteCount > 0 && countOpeningClefs(page) > 0 {
 		return []symbol.Page{page}, nil
 	}
 	gray, err := document.RenderPage(ctx, number, renderedSidePixels)
 	if err != nil {
 		return nil, err
 	}
-	return readImage(ctx, gray)
+	pages, err := readImage(ctx, gray)
+	rasterConfidence, rasterNoteCount := ratePages(pages...)
+	if noteCount > 0 && countOpeningClefs(page) > 0 &&
+		1.1*confidence*float64(noteCount) >= rasterConfidence*float64(rasterNoteCount) {
+		pages = []symbol.Page{page}
+	}
+	return pages, err
+}
+
+func ratePages(pages ...symbol.Page) (confidence float64, noteCount int) {
+	var systems []layout.System
+	for _, page := range pages {
+		systems = append(systems, layout.ReadSystems(page)...)
+	}
+	result := assemble.BuildScore(systems)
+	return result.Confidence, len(result.Score.Notes)
 }
 
 func readVectorPage(ctx context.Context, document *poppler.Document, number int) (symbol.Page, error) {
+	texts, err := document.ReadTexts(ctx, number)
+	if err != nil {
+		return symbol.Page{}, err
+	}
+	// Converting a scan to SVG would take seconds and give nothing.
+	if len(texts) == 0 {
+		if isScan, err := document.HasLargeImage(ctx, number); isScan || err != nil {
+			return symbol.Page{}, err
+		}
+	}
 	shapes, err := document.ReadShapes(ctx, number)
 	if err != nil {
 		return symbol.Page{}, err
@@ -44,13 +77,12 @@ func readVectorPage(ctx context.Context, document *poppler.Document, number int)
 	if err != nil || len(page.Staves) == 0 {
 		return page, err
 	}
-	texts, err := document.ReadTexts(ctx, number)
 	for _, t := range texts {
 		page.Texts = append(page.Texts, symbol.Text{
 			Content: t.Content, Left: t.Left / spacePt, Right: t.Right / spacePt, Top: t.Top / spacePt, Bottom: t.Bottom / spacePt,
 		})
 	}
-	return page, err
+	return page, nil
 }
 
 func checkImage(path string) error {

@@ -31,7 +31,7 @@ func buildStems(heads []symbol.Head, peaks []peak, output *maps) []symbol.Stem {
 		isLinked := head.Kind == symbol.HeadWhole
 		up, down := peaks[i].getFlag(hasStemUpChannel), peaks[i].getFlag(hasStemDownChannel)
 		for direction, flag := range [2]float64{down, up} {
-			if head.Kind == symbol.HeadWhole || flag < min(0.3, max(up, down)) {
+			if head.Kind == symbol.HeadWhole || flag < min(0.5, max(up, down)) {
 				continue
 			}
 			tipIndex := findTip(head, direction == 1, tips, output.masks[stemChannel])
@@ -139,7 +139,29 @@ func groupByBeams(drafts []stemDraft, beams mask) {
 			break
 		}
 		if left.BeamGroup != 0 {
-			left.BeamCounts[0] *= 0.05
+			left.weighBeamCounts(beams)
 		}
 	}
+}
+
+// weighBeamCounts combines the tip's estimate with the width of the beam mask beside the stem.
+func (d *stemDraft) weighBeamCounts(beams mask) {
+	const beamWidth, step, sigma = 0.5, 0.2, 0.55
+	direction := -1.0
+	if d.IsUp {
+		direction = 1
+	}
+	measured := 0.0
+	for _, dx := range []float64{-0.45, 0.45} {
+		total := 0.0
+		for depth := -1.0; depth < min(3.2, d.Bottom-d.Top-0.9); depth += step {
+			total += beams.getValue(d.tip.x+dx, d.tip.y+direction*depth) * step / beamWidth
+		}
+		measured = max(measured, total)
+	}
+	for count := range d.BeamCounts {
+		deviation := (float64(count) - measured) / sigma
+		d.BeamCounts[count] *= 0.1 + math.Exp(-deviation*deviation/2)
+	}
+	d.BeamCounts[0] *= 0.2
 }

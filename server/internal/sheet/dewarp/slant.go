@@ -8,7 +8,7 @@ import (
 	"fermata/server/internal/sheet/picture"
 )
 
-const slantTermCount = 6
+const slantTermCount = 9
 
 // slantField gives dx/dy of the page's vertical direction, which perspective and curl make vary.
 // It is a polynomial in coordinates scaled to the image.
@@ -20,7 +20,7 @@ type slantField struct {
 
 func (f *slantField) getTerms(x, y float64) [slantTermCount]float64 {
 	u, v := 2*x/f.width-1, 2*y/f.height-1
-	return [...]float64{1, u, v, u * v, u * u, v * v}
+	return [...]float64{1, u, v, u * v, u * u, v * v, u * u * u, u * u * v, u * v * v}
 }
 
 func (f *slantField) getSlant(x, y float64) float64 {
@@ -48,7 +48,7 @@ func fitSlantField(ink *picture.Plane, tracks []track) *slantField {
 	for pass := range passCount {
 		normal, target := mat.NewSymDense(slantTermCount, nil), mat.NewVecDense(slantTermCount, nil)
 		for i := range slantTermCount {
-			normal.SetSym(i, i, ridgePenalty*float64(1+i*i))
+			normal.SetSym(i, i, ridgePenalty*float64(1+2*i))
 		}
 		for _, s := range samples {
 			residual := (s.slant - field.getSlant(s.x, s.y)) / (0.08 / float64(1+pass))

@@ -67,20 +67,25 @@ func attachAccidental(accidental symbol.Glyph, events []*Event) {
 
 // attachDots counts the augmentation dots of each event of a bar.
 func attachDots(dots []symbol.Glyph, events []*Event) {
+	const maxCloseDotCost = 0.68
 	owned := map[*Event][]symbol.Glyph{}
 	for _, dot := range dots {
-		if isStaccato(dot, events) {
-			continue
-		}
-		lowestCost := math.Inf(1)
+		nearest := 0
 		costs := make([]float64, len(events))
 		for i, event := range events {
 			costs[i] = measureDot(dot, event, owned[event])
-			lowestCost = min(lowestCost, costs[i])
+			if costs[i] < costs[nearest] {
+				nearest = i
+			}
+		}
+		if len(events) == 0 || (costs[nearest] > maxCloseDotCost && isStaccato(dot, events)) {
+			continue
 		}
 		var owners []*Event
 		for i, event := range events {
-			if costs[i] < lowestCost+0.6 {
+			// Two voices in one column may share a dot.
+			isOtherVoice := event.StemDirection*events[nearest].StemDirection < 0
+			if costs[i] < costs[nearest]+0.6 && (i == nearest || isOtherVoice) {
 				owners = append(owners, event)
 			}
 		}

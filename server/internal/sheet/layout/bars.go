@@ -67,7 +67,7 @@ func buildSystem(staves []staffContent, firstIndex int) System {
 			bar.Keys = carried.Keys
 		}
 		isInterior := i > 0 && i < len(lines)-2
-		if len(bar.Events) == 0 && (!isInterior || bar.Right-bar.Left < 6) {
+		if len(bar.Events) == 0 && (!isInterior || bar.Right-bar.Left < 6 || len(bar.Keys) > 0 || bar.Meter.Count > 0) {
 			carried = bar
 			continue
 		}

@@ -39,8 +39,10 @@ func buildChords(page symbol.Page) []*Event {
 		}
 		// The upper or lower note of a second is displaced to the stem's other side.
 		for _, note := range notes {
-			if !isAttached[note] && stem.GetSide(note.Head) == event.StemDirection &&
-				slices.ContainsFunc(members[i], func(main *Note) bool { return math.Abs(main.Y-note.Y) < 0.8 }) {
+			if !isAttached[note] && slices.ContainsFunc(members[i], func(main *Note) bool {
+				shift := (note.X - main.X) * float64(event.StemDirection)
+				return note.Kind != symbol.HeadWhole && shift > 0.5 && shift < main.Width+0.55 && math.Abs(main.Y-note.Y) < 0.8
+			}) {
 				event.Notes = append(event.Notes, *note)
 				isAttached[note] = true
 			}
@@ -165,7 +167,8 @@ func locateHead(page symbol.Page, head symbol.Head) *Note {
 		position, cost := snapPosition(staff, head)
 		expected, found := countLedgers(page.Ledgers, staff, head, position)
 		cost += 0.25*distance + 1.5*float64(expected-found)
-		if expected >= 2 && found == 0 {
+		// A scan may lose one ledger line, but a vector page does not.
+		if found == 0 && (expected >= 2 || (expected == 1 && head.Probability == 1)) {
 			cost += maxCost
 		}
 		if cost < lowestCost {

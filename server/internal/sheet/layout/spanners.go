@@ -37,7 +37,7 @@ func addOctaveLines(page symbol.Page, staves []staffContent, groups []staffRange
 			}
 			labelX, shift, octave.IsUnlabelled = staff.Left, 1, true
 		}
-		octave.Left, octave.Shift = labelX-1.6, shift
+		octave.Left, octave.Shift = labelX-1.1, shift
 		if line.Y > staff.Top {
 			octave.Shift = -shift
 		}

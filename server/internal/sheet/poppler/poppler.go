@@ -12,6 +12,7 @@ import (
 	"path/filepath"
 	"regexp"
 	"strconv"
+	"strings"
 	"time"
 
 	"fermata/server/internal/music"
@@ -67,6 +68,20 @@ func (d *Document) ReadShapes(ctx context.Context, page int) ([]drawing.Shape, e
 		return nil, fmt.Errorf("%w: page %d: %w", music.ErrUnreadable, page, err)
 	}
 	return shapes, err
+}
+
+// HasLargeImage reports whether a page holds an image big enough to be a scan of it.
+func (d *Document) HasLargeImage(ctx context.Context, page int) (bool, error) {
+	const minScanPixels = 400_000
+	report, err := runProgram(ctx, maxReportBytes, "pdfimages", d.listArguments(page, "-list", d.path)...)
+	for line := range strings.Lines(string(report)) {
+		var pageNumber, imageNumber, width, height int
+		var kind string
+		if _, err := fmt.Sscan(line, &pageNumber, &imageNumber, &kind, &width, &height); err == nil && width*height >= minScanPixels {
+			return true, nil
+		}
+	}
+	return false, err
 }
 
 // RenderPage rasterises a page so that its longer side has sidePixels pixels.

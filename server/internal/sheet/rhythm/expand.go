@@ -14,11 +14,11 @@ const (
 	overlapCost        = 1.1
 	brokenBeamCost     = 4
 	brokenTupletCost   = 3
-	hiddenRestCost     = 1.8
+	hiddenRestCost     = 1.5
 	spacingWeight      = 1.0
 	pickupCost         = 0.3
 	shortBarCost       = 3
-	overflowCost       = 5.5
+	overflowCost       = 8
 	// faultCost is the cost of one step from which a reading counts as incoherent.
 	faultCost = 3.95
 )
@@ -61,6 +61,9 @@ func (e *expansion) expandHypothesis(h *hypothesis) {
 	// A voice may enter after a rest that is not printed or was not detected.
 	for _, step := range [...]float64{1, 0.5, 0.25} {
 		tryLaterOnset((math.Floor(h.onset/step+Epsilon)+1)*step, hiddenRestCost+0.1/step)
+	}
+	if third := e.item.durations[0].value * triplet; e.item.BeamGroup != 0 && e.item.indexInGroup == 0 {
+		tryLaterOnset(h.onset+third, hiddenRestCost+0.5)
 	}
 	if onset := e.beats - e.item.runBeats; onset > h.onset+Epsilon {
 		tryLaterOnset(onset, hiddenRestCost)

@@ -17,7 +17,7 @@ const Epsilon = 1e-4
 const (
 	beamWidth = 120
 	// pruneMargin drops a hypothesis that costs this much more than the best one.
-	pruneMargin = 7.5
+	pruneMargin = 8.5
 	// maxEventCount bounds the search; a longer "bar" is decoded greedily.
 	maxEventCount = 200
 )
