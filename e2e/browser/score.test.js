@@ -81,3 +81,20 @@ test('the exported pages print to as many vector A4 sheets', async () => {
   assert.equal(pdf.match(/\/MediaBox \[0 0 59[45][.\d]* 84[12][.\d]*\]/g).length, pageCount);
   assert.doesNotMatch(pdf, /\/Subtype \/Image/);
 });
+
+test('the whole score scrolls to its last bar', async () => {
+  const preview = await openPreview(browser, server.url);
+  const { page } = preview;
+  await preview.navigate('Score', {
+    songId: await preview.importFile(createScaleFile(60)),
+    level: 'pro',
+  });
+  await page.getByTestId('system-list').waitFor();
+
+  await page.waitForFunction(() => {
+    const list = document.querySelector('[data-testid="system-list"]');
+    list.scrollTop += list.clientHeight / 4;
+    return list.querySelector('[aria-label$=" 60"]');
+  });
+  assert.deepEqual(preview.pageErrors, []);
+});
