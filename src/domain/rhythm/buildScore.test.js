@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { runSteps } from '../steps';
 import { buildScore } from './buildScore';
@@ -109,6 +109,19 @@ describe('a live performance', () => {
     const score = toScore(performPiece(piece, bpm));
     expect(score.barTable.map((bar) => bar.timeSig)).toEqual(Array(16).fill(timeSig));
     expect(toPiece(score)).toEqual(piece);
+  });
+
+  it('is followed to the end of a long piece', () => {
+    const piece = Array.from({ length: 14 }, (_, verse) =>
+      WALTZ.map(([pitch, beat, length]) => [pitch, beat + 48 * verse, length])
+    ).flat();
+    expect(toPiece(toScore(performPiece(piece, 112)))).toEqual(piece);
+  });
+
+  it('writes a rolled chord as one chord', () => {
+    const performance = performPiece(WALTZ, 112);
+    performance.notes[2].onsetSec += 0.1;
+    expect(toPiece(toScore(performance))).toEqual(WALTZ);
   });
 
   it('gets a pickup', () => {

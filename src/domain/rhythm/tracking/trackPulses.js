@@ -8,7 +8,7 @@ const MAX_STEP_ONSET_COUNT = 24;
 // A step may pass over a pulse only if no onset is this close to it, as a share of the period.
 const SILENT_PULSE_MARGIN = 0.14;
 const EDGE_PULSE_COUNT = 2;
-const BEAM_WIDTH = 5;
+const BEAM_WIDTH = 3;
 
 /**
  * The search is over steps. A step leads from one onset on a pulse to the next such onset, across
