@@ -1,6 +1,6 @@
 import { FULL_TEMPO_PCT, MIN_TEMPO_PCT } from './tempo';
 
-export const GOOD_BAR_ACCURACY = 80;
+const GOOD_BAR_ACCURACY = 80;
 export const GOOD_TAKE_ACCURACY = 90;
 export const LOW_ACCURACY = 70;
 

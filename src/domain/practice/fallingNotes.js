@@ -1,6 +1,6 @@
 import { SCROLL_STEP_MS } from './runView';
 
-export const MAX_MOUNTED_NOTE_COUNT = 120;
+const MAX_MOUNTED_NOTE_COUNT = 120;
 
 const MIN_VISIBLE_MS = 1200;
 const MAX_VISIBLE_MS = 5000;

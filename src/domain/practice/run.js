@@ -7,7 +7,7 @@ import { createTransport } from './transport';
 import { createWaitMatcher } from './waitMatcher';
 
 /** Score time ahead of the cursor for which notes are loaded. */
-export const LOOK_AHEAD_MS = 6000;
+const LOOK_AHEAD_MS = 6000;
 
 /** Real time before the first count-in click, and before the first note without a count-in. */
 const COUNT_IN_DELAY_MS = 400;
@@ -22,12 +22,14 @@ const POSITION_EPSILON_MS = 0.01;
  * One uninterrupted reading of the lesson, from `startBar` under fixed `rules` (see `assignRoles`), loop
  * and mode. A seek or a change to any of them starts a new run. Every `timeMs` is monotonic clock time.
  *
+ * `fromBarIndex` chooses among the repeats of `startBar` (see `findWrittenBar`).
  * `deliveryDelayMs` is the longest time between a key press and its event. `onBarEnd(playedBar)` fires
  * once every note of a bar is judged; the other callbacks are the matchers'.
  */
 export function createRun({
   lesson,
   startBar,
+  fromBarIndex,
   loop,
   waitMode,
   tempoPct,
@@ -38,7 +40,7 @@ export function createRun({
   onBarEnd,
 }) {
   const timeline = createTimeline(lesson, loop);
-  const startBarIndex = timeline.findFirstBarIndex(startBar);
+  const startBarIndex = timeline.findWrittenBar(startBar, fromBarIndex);
   let openBar = timeline.getPlayedBar(startBarIndex);
   let resumeMs = openBar.startMs;
   let countInClicks = [];

@@ -35,12 +35,17 @@ export function createTimeline(lesson, loop = null) {
     return passIndex * passBars.length + findFloorIndex(barStartsMs, offsetMs);
   }
 
-  /** Returns the index at which the written `bar` is first played, or 0 if it never is. */
-  function findFirstBarIndex(bar) {
-    return Math.max(
-      0,
-      passBars.findIndex((passBar) => passBar.bar === bar)
-    );
+  /**
+   * Returns the index at which the written `bar` is played, or 0 if it never is. A repeated bar is sought
+   * from `fromBarIndex` in the direction in which it is written, so that a seek stays in the same repeat.
+   */
+  function findWrittenBar(bar, fromBarIndex = 0) {
+    const bars = passBars.map((passBar) => passBar.bar);
+    const nearIndex =
+      bar <= bars[fromBarIndex]
+        ? bars.lastIndexOf(bar, fromBarIndex)
+        : bars.indexOf(bar, fromBarIndex);
+    return nearIndex >= 0 ? nearIndex : Math.max(0, bars.indexOf(bar));
   }
 
   /** Cuts a tied note at the first jump, so that a tie into one ending stays out of the other. */
@@ -81,7 +86,7 @@ export function createTimeline(lesson, loop = null) {
     durationMs: loop ? Infinity : passDurationMs,
     getPlayedBar,
     findBarIndex,
-    findFirstBarIndex,
+    findWrittenBar,
     listNotes,
   };
 }

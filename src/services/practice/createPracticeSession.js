@@ -33,22 +33,23 @@ export function createPracticeSession(
   let instrument = readInstrument();
   let recorder = createRecorder();
   let lastInput = null;
-  let listenStartBar = null;
+  let listenOrigin = null;
   let raisedPassIndex = null;
   let tickInterval = null;
-  let run = openRun(startBar);
+  let run = openRun({ bar: startBar });
   const store = createStore(readState({}));
 
   function isListening() {
-    return listenStartBar !== null;
+    return listenOrigin !== null;
   }
 
-  function openRun(bar) {
+  function openRun({ bar, barIndex }) {
     recorder.startRun();
     raisedPassIndex = null;
     return createRun({
       lesson,
       startBar: bar,
+      fromBarIndex: barIndex,
       loop: options.loop,
       waitMode: options.waitMode && !isListening(),
       tempoPct: options.tempoPct,
@@ -145,25 +146,29 @@ export function createPracticeSession(
     publish();
   }
 
-  /** Replaces the run with one from `bar`, after `applyChange`. Playing continues if it was. */
-  function reopenRun(bar, applyChange) {
+  /** Replaces the run with one from `origin` (`{bar, barIndex?}`), after `applyChange`. Playing continues if it was. */
+  function reopenRun(origin, applyChange) {
     if (status === 'ended') return;
     const wasPlaying = status === 'playing';
     stopTicking('ready');
     applyChange?.();
-    run = openRun(bar);
+    run = openRun(origin);
     if (wasPlaying) play();
     else publish();
   }
 
-  const getCurrentBar = () => run.getCurrentBar(clock.now()).bar;
+  const getCurrentBar = () => run.getCurrentBar(clock.now());
 
   function setOptions(patch) {
     const applyPatch = () => {
       options = { ...options, ...patch };
     };
     if (RUN_OPTION_NAMES.some((name) => name in patch && patch[name] !== options[name])) {
-      reopenRun(patch.loop?.[0] ?? getCurrentBar(), applyPatch);
+      const isLoopChanged = 'loop' in patch;
+      const origin = isLoopChanged
+        ? { bar: patch.loop?.[0] ?? getCurrentBar().bar }
+        : getCurrentBar();
+      reopenRun(origin, applyPatch);
       return;
     }
     applyPatch();
@@ -174,7 +179,7 @@ export function createPracticeSession(
 
   /** Moves to the start of `bar`. A bar outside the loop clears the loop. */
   function seek(bar) {
-    reopenRun(bar, () => {
+    reopenRun({ bar, barIndex: options.loop ? 0 : getCurrentBar().barIndex }, () => {
       if (!isBarInLoop(options.loop, bar)) options = { ...options, loop: null };
     });
   }
@@ -182,24 +187,24 @@ export function createPracticeSession(
   /** Discards the score, and returns to the start of the piece or the loop. */
   function restart() {
     pause();
-    reopenRun(lesson.playOrder[0], () => {
+    reopenRun({ bar: options.loop?.[0] ?? lesson.playOrder[0] }, () => {
       recorder = createRecorder();
     });
   }
 
   function startListening() {
     pause();
-    const bar = getCurrentBar();
-    reopenRun(bar, () => {
-      listenStartBar = bar;
+    const origin = getCurrentBar();
+    reopenRun(origin, () => {
+      listenOrigin = origin;
     });
     play();
   }
 
   function stopListening() {
     stopTicking('ready');
-    reopenRun(listenStartBar, () => {
-      listenStartBar = null;
+    reopenRun(listenOrigin, () => {
+      listenOrigin = null;
     });
   }
 
@@ -239,7 +244,7 @@ export function createPracticeSession(
     if (isListening()) stopListening();
     stopTicking('ended');
     publish();
-    const resumeBar = run.isFinished() ? null : getCurrentBar();
+    const resumeBar = run.isFinished() ? null : getCurrentBar().bar;
     onTakeEnd(recorder.hasScoredNotes() ? { ...recorder.summarise(), resumeBar } : null);
   }
 

@@ -126,6 +126,15 @@ test('awaits a repeated bar again', () => {
   expect(getDuePitches()).toEqual([60]);
 });
 
+test('stays in the second repeat through a seek and a change of hands', () => {
+  const { session, pressKey, getState } = startWaiting(MELODY, {}, { playOrder: [1, 2, 1, 2] });
+  [...MELODY, ...MELODY.slice(0, 5)].forEach(([pitch]) => pressKey(pitch));
+  session.setOptions({ hands: 'R' });
+  expect(getState().playedBar).toMatchObject({ bar: 2, barIndex: 3 });
+  session.seek(1);
+  expect(getState().playedBar).toMatchObject({ bar: 1, barIndex: 2 });
+});
+
 test('waits for a note that follows a long rest', () => {
   const { pressKey, getState } = startWaiting(
     [

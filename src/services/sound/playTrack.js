@@ -4,14 +4,14 @@ import { mixCues } from './mixCues';
 import { getCueSound } from './samples';
 
 /** Cues this soon after the start play on pooled players, while the first chunk is mixed. */
-export const DIRECT_WINDOW_MS = 700;
+const DIRECT_WINDOW_MS = 700;
 
 /** A cue this far in the past still plays: the key press that starts a take arrives late. */
 const OVERDUE_TOLERANCE_MS = 60;
 
 const FIRST_CHUNK_MS = 1500;
 const CHUNK_MS = 3000;
-export const MIX_SLICE_MS = 1.5;
+const MIX_SLICE_MS = 1.5;
 
 /** A chunk that starts later than this skips ahead, to stay in time. */
 const LATE_START_TOLERANCE_MS = 25;
