@@ -47,7 +47,7 @@ export default function LessonIllustrations({ lesson }) {
   }
   if (!piece) return <LoadingState message="Preparing the lesson…" style={styles.loading} />;
 
-  const { notes, timeSig, keyFifths } = getExcerpt(piece, lesson);
+  const { notes, ...staffProps } = getExcerpt(piece, lesson);
   const hasIllustration = (kind) => lesson.illustrations.includes(kind);
 
   return (
@@ -55,8 +55,7 @@ export default function LessonIllustrations({ lesson }) {
       {hasIllustration('staff') && (
         <StaffSnippet
           notes={labelMelody(notes)}
-          timeSig={timeSig}
-          keyFifths={keyFifths}
+          {...staffProps}
           accessibilityLabel={`An extract from ${piece.song.title}`}
         />
       )}

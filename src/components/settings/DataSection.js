@@ -38,7 +38,7 @@ export default function DataSection() {
       <ConfirmDialog
         visible={isConfirming}
         title="Delete your data?"
-        message="This removes your songs, takes, course progress, streak, medals and settings from this device. It can’t be undone, and it doesn’t cancel a subscription."
+        message="This removes your songs, takes, course progress, streak, medals and settings from this device, and signs you out. It can’t be undone, and it doesn’t cancel a subscription."
         confirmTitle="Delete everything"
         isBusy={isDeleting}
         onConfirm={handleConfirm}
