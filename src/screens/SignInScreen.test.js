@@ -64,7 +64,7 @@ test('deleting the account asks first', async () => {
   await press('Delete account');
   expect(server.countRequests('DELETE /account')).toBe(0);
 
-  await press('Delete my account');
+  await press('Delete');
   expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
   expect(server.accounts.countSessions()).toBe(0);
 });

@@ -9,6 +9,7 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/go-sql-driver/mysql"
 	"github.com/redis/go-redis/v9"
 
 	"fermata/server/internal/config"
@@ -59,6 +60,9 @@ func runCommand(run command, args []string) error {
 		slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, options)))
 	}
 	redis.SetLogger(redisLogger{})
+	if err := mysql.SetLogger(slog.NewLogLogger(slog.Default().Handler(), slog.LevelWarn)); err != nil {
+		return err
+	}
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()

@@ -79,10 +79,17 @@ func (h *handlers) authenticateRequest(c *gin.Context) (accountID string, err er
 }
 
 // loadOwnedFile authenticates the request and returns the file if its account owns it.
+// Success takes one query, because status requests are most of the traffic.
 func (h *handlers) loadOwnedFile(c *gin.Context, fileID string) (store.File, error) {
-	accountID, err := h.authenticateRequest(c)
+	sessionID, err := h.auth.ParseAccessToken(getAccessToken(c.Request))
 	if err != nil {
 		return store.File{}, err
 	}
-	return h.Store.GetFile(c.Request.Context(), accountID, fileID)
+	file, err := h.Store.GetSessionFile(c.Request.Context(), sessionID, fileID)
+	if errors.Is(err, store.ErrNotFound) {
+		if _, err := h.authenticateRequest(c); err != nil {
+			return store.File{}, err
+		}
+	}
+	return file, err
 }

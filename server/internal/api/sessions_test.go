@@ -106,6 +106,13 @@ func TestSignOutRevokesOnlyThatSession(t *testing.T) {
 	assert.Empty(t, tablet.ListFiles())
 }
 
+func TestRevokedSessionCannotReadItsFile(t *testing.T) {
+	client := testenv.New(t).NewClient().SignIn(email)
+	fileID := client.UploadFile("recording")
+	client.Send(http.MethodPost, "/auth/sign-out", testenv.JSON{"refreshToken": client.RefreshToken})
+	client.Send(http.MethodGet, "/files/"+fileID+"/status", nil).Expect(http.StatusUnauthorized)
+}
+
 func TestSignInAdoptsGuestFiles(t *testing.T) {
 	env := testenv.New(t)
 	client := env.NewGuest()

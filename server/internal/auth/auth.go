@@ -108,9 +108,9 @@ func (s *Service) SignOut(ctx context.Context, presentedToken string) error {
 
 // Authenticate returns the account of an access token whose session still exists.
 func (s *Service) Authenticate(ctx context.Context, accessToken string) (accountID string, err error) {
-	sessionID, err := s.parseAccessToken(accessToken)
+	sessionID, err := s.ParseAccessToken(accessToken)
 	if err != nil {
-		return "", ErrUnauthorized
+		return "", err
 	}
 	accountID, err = s.store.GetSessionAccountID(ctx, sessionID)
 	return accountID, replaceNotFound(err, ErrUnauthorized)

@@ -71,7 +71,8 @@ func (s *Service) issueTokens(token refreshToken, email *string) (Tokens, error)
 	return Tokens{AccessToken: accessToken, RefreshToken: string(token), Email: email}, nil
 }
 
-func (s *Service) parseAccessToken(accessToken string) (sessionID string, err error) {
+// ParseAccessToken verifies an access token and returns its session, which may have been revoked.
+func (s *Service) ParseAccessToken(accessToken string) (sessionID string, err error) {
 	var claims jwt.RegisteredClaims
 	_, err = jwt.ParseWithClaims(accessToken, &claims, func(*jwt.Token) (any, error) { return s.signingKey, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}),
@@ -79,7 +80,10 @@ func (s *Service) parseAccessToken(accessToken string) (sessionID string, err er
 		jwt.WithExpirationRequired(),
 		jwt.WithTimeFunc(s.now),
 	)
-	return claims.Subject, err
+	if err != nil {
+		return "", ErrUnauthorized
+	}
+	return claims.Subject, nil
 }
 
 // computeMAC separates the uses of the signing key by purpose.

@@ -64,7 +64,7 @@ type API struct {
 	ClientRequestsPerHour int      `env:"CLIENT_REQUESTS_PER_HOUR" envDefault:"60"`
 	EmailCodesPerHour     int      `env:"EMAIL_CODES_PER_HOUR" envDefault:"5"`
 	AccountMaxFiles       int64    `env:"ACCOUNT_MAX_FILES" envDefault:"500"`
-	AccountMaxMegabytes   int64    `env:"ACCOUNT_MAX_MEGABYTES" envDefault:"2048"`
+	AccountMaxMegabytes   int64    `env:"ACCOUNT_MAX_MEGABYTES" envDefault:"1024"`
 }
 
 // Worker configures the worker command.

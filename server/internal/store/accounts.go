@@ -9,6 +9,9 @@ import (
 	"gorm.io/gorm/clause"
 )
 
+// minAbandonedGuestAge protects a guest whose session commits during the deletion.
+const minAbandonedGuestAge = time.Minute
+
 // Account owns sessions and files. Email is nil for a guest.
 type Account struct {
 	ID        string
@@ -55,7 +58,8 @@ func (s *Store) DeleteExpired(ctx context.Context, now time.Time) error {
 		if err := tx.Delete(&Session{}, "expires_at <= ?", now).Error; err != nil {
 			return err
 		}
-		return tx.Delete(&Account{}, "email IS NULL AND NOT EXISTS (SELECT 1 FROM sessions WHERE account_id = accounts.id)").Error
+		return tx.Where("email IS NULL AND created_at < ?", now.Add(-minAbandonedGuestAge)).
+			Delete(&Account{}, "NOT EXISTS (SELECT 1 FROM sessions WHERE account_id = accounts.id)").Error
 	})
 }
 

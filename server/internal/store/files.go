@@ -98,9 +98,10 @@ func restartIfFailed(tx *gorm.DB, file *File) error {
 		Updates(File{Status: StatusProcessing}).Error
 }
 
-// GetFile returns one of the account's files.
-func (s *Store) GetFile(ctx context.Context, accountID, fileID string) (file File, err error) {
-	err = s.db.WithContext(ctx).Take(&file, matchesOwnedFile, fileID, accountID).Error
+// GetSessionFile returns a file if the session exists and its account owns the file.
+func (s *Store) GetSessionFile(ctx context.Context, sessionID, fileID string) (file File, err error) {
+	err = s.db.WithContext(ctx).
+		Take(&file, "id = ? AND account_id = (SELECT account_id FROM sessions WHERE sessions.id = ?)", fileID, sessionID).Error
 	return file, err
 }
 

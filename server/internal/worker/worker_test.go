@@ -129,6 +129,7 @@ func TestOnlyGuestsWithoutSessionAreDeleted(t *testing.T) {
 	env.NewClient().SignIn("learner@example.com")
 	env.MySQL.UpdateRows("sessions", "expires_at = '2000-01-01'")
 	activeGuest := env.NewGuest()
+	env.MySQL.UpdateRows("accounts", "created_at = '2000-01-01'")
 
 	env.StartWorker(testenv.ConvertToMiddleC)
 	testenv.WaitUntil(t, "the expired guest's file is deleted", func() bool { return env.MySQL.CountRows("files") == 0 })

@@ -66,7 +66,7 @@ export default function AccountSection() {
         visible={isConfirming}
         title="Delete your account?"
         message="This removes your account and its recordings, PDFs and photos from our server. Songs and progress on this device stay. It can’t be undone, and it doesn’t cancel a subscription."
-        confirmTitle="Delete my account"
+        confirmTitle="Delete"
         isBusy={isDeleting}
         onConfirm={handleDelete}
         onCancel={() => setIsConfirming(false)}
