@@ -21,6 +21,7 @@ export const microphone = {
 
   /** Calls `onBuffer(samples, sampleRate)` with mono PCM, and resolves to the function that stops it. */
   async start(onBuffer) {
+    // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a namespace.
     const stream = new AudioModule.AudioStream(STREAM_OPTIONS);
     const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) =>
       onBuffer(new Float32Array(data), sampleRate)
