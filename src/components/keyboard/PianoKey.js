@@ -40,10 +40,8 @@ function PianoKey({
   const badgeSize = Math.min(MAX_BADGE_SIZE, Math.max(16, width - 6));
   const litTextColor = color === 'accentFill' ? colors.onAccent : colors.onHand;
   const restingTextColor = isBlack ? colors.onBlackKey : colors.keyLabel;
-  const textStyle = [
-    styles.label,
-    { color: color ? litTextColor : restingTextColor, fontSize: Math.min(12, width * 0.42) },
-  ];
+  const textColor = color ? litTextColor : restingTextColor;
+  const textStyle = [styles.label, { color: textColor, fontSize: Math.min(12, width * 0.42) }];
 
   return (
     <View
@@ -62,8 +60,8 @@ function PianoKey({
         style={[styles.face, isEmphasised && styles.emphasised]}
       />
       {shortcut ? (
-        <View style={[styles.shortcut, { borderColor: textStyle[1].color }]}>
-          <Text allowFontScaling={false} style={textStyle}>
+        <View style={[styles.shortcut, { borderColor: textColor }, color && styles.litShortcut]}>
+          <Text allowFontScaling={false} style={[textStyle, color && styles.litShortcutText]}>
             {shortcut}
           </Text>
         </View>
@@ -108,6 +106,8 @@ const createStyles = (colors) =>
     emphasised: { borderWidth: 4, borderColor: colors.accentFill },
     label: { fontFamily: fonts.bold, lineHeight: 14 },
     shortcut: { minWidth: 16, alignItems: 'center', borderWidth: 1, borderRadius: 4 },
+    litShortcut: { borderColor: colors.keyGap, backgroundColor: colors.keyGap },
+    litShortcutText: { color: colors.onBlackKey },
     badge: {
       alignItems: 'center',
       justifyContent: 'center',
