@@ -5,7 +5,9 @@ const REPLACEMENT_CHARACTER = '\ufffd';
 const PLACEHOLDER =
   /^(untitled( score)?|title|subtitle|score|composer( \/ arranger)?|unknown|music21( fragment)?|musicxml part|(control|tempo|conductor)( track)?|(track|staff|part|sequence|seq|midi|channel)?[\s\d:_-]*)$/i;
 
-/** Returns `text` as one line for display, or null if it is a placeholder or was not decodable. */
+const COPYRIGHT_NOTICE = /^(copyright|©|\(c\))/i;
+
+/** Returns `text` as one line for display, or null if it names nothing or was not decodable. */
 export function cleanLabel(text) {
   if (!text || text.includes(REPLACEMENT_CHARACTER)) return null;
   const label = text
@@ -13,5 +15,5 @@ export function cleanLabel(text) {
     .replace(/ +/g, ' ')
     .trim()
     .slice(0, MAX_LABEL_LENGTH);
-  return PLACEHOLDER.test(label) ? null : label;
+  return PLACEHOLDER.test(label) || COPYRIGHT_NOTICE.test(label) ? null : label;
 }

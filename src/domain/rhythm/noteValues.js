@@ -94,7 +94,9 @@ export function* assignNoteValues(onsets, { timeMap, isExact }) {
   for (let index = 0; index < onsets.length; index++) {
     const onset = onsets[index];
     let upper = null;
-    for (const note of onset.notes.sort((left, right) => right.pitch - left.pitch)) {
+    for (const note of onset.notes.sort(
+      (left, right) => right.pitch - left.pitch || left.id - right.id
+    )) {
       const releaseBeat = timeMap.toBeat(note.onsetSec + note.durationSec);
       const maxEndBeat = findTakeoverBeat(onsets, index, note, releaseBeat, !isExact);
       note.startBeat = onset.startBeat;

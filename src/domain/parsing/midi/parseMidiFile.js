@@ -30,11 +30,18 @@ function splitChannels(tracks) {
   });
 }
 
-function isDrumChannel({ channel, events }) {
-  const bankSelect = events.find(
+function usesDrumBank({ events }) {
+  const bankSelects = events.filter(
     (event) => event.type === 'controller' && event.controllerType === BANK_SELECT_CONTROLLER
   );
-  return channel === DRUM_CHANNEL || DRUM_BANKS.includes(bankSelect?.value);
+  return bankSelects.length > 0 && bankSelects.every(({ value }) => DRUM_BANKS.includes(value));
+}
+
+/** A drum bank is melodic on some synthesisers, so it is believed only beside a melodic channel. */
+function selectPitchedChannels(channels) {
+  const candidates = channels.filter(({ channel }) => channel !== DRUM_CHANNEL);
+  const melodicChannels = candidates.filter((candidate) => !usesDrumBank(candidate));
+  return melodicChannels.length > 0 ? melodicChannels : candidates;
 }
 
 /** The program at the first note. A set-up track may select it for a channel of another track. */
@@ -86,7 +93,7 @@ export function* parseMidiFile(bytes) {
   const ticksPerBeat = getTicksPerBeat(header);
   const allChannels = splitChannels(tracks);
   const soundingChannels = allChannels.filter(({ events }) => events.some(isNoteOn));
-  const pitchedChannels = soundingChannels.filter((channel) => !isDrumChannel(channel));
+  const pitchedChannels = selectPitchedChannels(soundingChannels);
   if (pitchedChannels.length === 0)
     throw new ImportError('no_notes', 'No track has a pitched note');
 

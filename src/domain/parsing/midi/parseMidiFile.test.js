@@ -54,6 +54,15 @@ describe('notes', () => {
     expect(notes.map((note) => note.durationSec)).toEqual(Array(300).fill(0.5));
   });
 
+  it('leaves out a drum kit that a bank selects on a melodic channel', async () => {
+    const drumBank = { beat: 0, type: 'controller', channel: 1, controllerType: 0, value: 127 };
+    const { notes } = await readTracks(createLine([60]), [
+      drumBank,
+      ...createLine([36], { channel: 1 }),
+    ]);
+    expect(notes.map((note) => note.pitch)).toEqual([60]);
+  });
+
   it('moves pitches outside the keyboard by octaves', async () => {
     const { notes } = await readTracks(createLine([0, 127]));
     expect(notes.map((note) => note.pitch)).toEqual([24, 103]);

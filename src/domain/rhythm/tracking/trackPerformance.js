@@ -8,6 +8,7 @@ const MOVEMENT_SILENCE_SEC = 2;
 const MIN_MOVEMENT_ONSET_COUNT = 60;
 // A longer gap always ends a movement, which bounds the number of pulses between two notes.
 const MAX_GAP_SEC = 30;
+const MIN_STRETCHED_PULSE_COUNT = 3;
 
 /** Splits a recording at long silences, after which tempo and meter may be new. */
 function splitMovements(onsets) {
@@ -35,20 +36,25 @@ function resizeTimeSig(timeSig, barBeats) {
   return `${(barBeats * denominator) / 4}/${denominator}`;
 }
 
-/** Returns the pulse indexes of a bar. Empty pulses that make it too long are a pause, not rests. */
-function listBarPulses(pulses, startIndex, endIndex, barPulseCount) {
-  const indexes = [];
+/**
+ * Returns the times of the pulses of a bar, undefined where they lie outside the track. Players
+ * add time far more often than beats, so a surplus is read as a pause or as slowing down.
+ */
+function listBarPulses({ track, pulses }, startIndex, endIndex, barPulseCount) {
+  const times = [];
   let surplusCount = endIndex - startIndex - barPulseCount;
   for (let index = endIndex - 1; index >= startIndex; index--) {
     if (surplusCount > 0 && index > startIndex && pulses.onsetCount[index] === 0) surplusCount -= 1;
-    else indexes.push(index);
+    else times.unshift(track.pulseTimes[index]);
   }
-  return indexes.reverse();
+  if (surplusCount !== 1 || barPulseCount < MIN_STRETCHED_PULSE_COUNT) return times;
+  const periodSec = (track.pulseTimes[endIndex] - times[0]) / barPulseCount;
+  return Array.from({ length: barPulseCount }, (_, order) => times[0] + order * periodSec);
 }
 
 /** Appends one movement to `layout`: a `{beat, timeSec}` anchor for each pulse, and its meters. */
 function appendMovement(layout, candidate, chosenTimeSig) {
-  const { track, pulses, grouping, downbeatIndexes } = candidate;
+  const { grouping, downbeatIndexes } = candidate;
   const timeSig = chosenTimeSig ?? getCandidateTimeSig(candidate);
   const barPulseCount = grouping.groupCount * grouping.groupSize;
   const pulseBeats = getBarBeats(timeSig) / barPulseCount;
@@ -59,12 +65,16 @@ function appendMovement(layout, candidate, chosenTimeSig) {
     downbeatIndexes[downbeatIndexes.length - 1] + barPulseCount,
   ];
   for (let barIndex = 0; barIndex < edges.length - 1; barIndex++) {
-    const indexes = listBarPulses(pulses, edges[barIndex], edges[barIndex + 1], barPulseCount);
-    const barBeats = indexes.length * pulseBeats;
+    const pulseTimes = listBarPulses(
+      candidate,
+      edges[barIndex],
+      edges[barIndex + 1],
+      barPulseCount
+    );
+    const barBeats = pulseTimes.length * pulseBeats;
 
     layout.meters.push({ startBeat: layout.endBeat, timeSig: resizeTimeSig(timeSig, barBeats) });
-    indexes.forEach((pulseIndex, order) => {
-      const timeSec = track.pulseTimes[pulseIndex];
+    pulseTimes.forEach((timeSec, order) => {
       const previousSec = layout.anchors[layout.anchors.length - 1]?.timeSec ?? -Infinity;
       const beat = layout.endBeat + order * pulseBeats;
       if (timeSec > previousSec) layout.anchors.push({ beat, timeSec });

@@ -2,24 +2,24 @@
 
 /** How much each cue of `measureAccentCues` says that an onset is on a pulse. */
 export const PULSE_ACCENT_WEIGHTS = {
-  noteCount: -1.55, // negative, because `length` and `novelty` already grow with the count
-  length: 2.8,
-  depth: 0.64,
-  loudness: 1.1,
-  bassSpan: 1.43,
-  melodySpan: 1.55,
-  novelty: 1.1,
+  noteCount: -1.59, // negative, because `length` and `novelty` already grow with the count
+  length: 2.97,
+  depth: 0.62,
+  loudness: 1.16,
+  bassSpan: 1.38,
+  melodySpan: 0.9,
+  novelty: 1.07,
 };
 
 /** The same cues, for an onset on a downbeat. */
 export const DOWNBEAT_ACCENT_WEIGHTS = {
-  noteCount: -1.98,
-  length: 2.09,
+  noteCount: -1.96,
+  length: 2.22,
   depth: 0.62,
-  loudness: 1.05,
-  bassSpan: 1.42,
-  melodySpan: 1.27,
-  novelty: 1.7,
+  loudness: 1.11,
+  bassSpan: 1.38,
+  melodySpan: 0.84,
+  novelty: 1.61,
 };
 
 /** The terms of the score that `trackPulses` maximises. */
@@ -45,13 +45,13 @@ export const TRACKING_COSTS = {
 
 /** How much each cue of `measureDownbeatCues` says that a pulse starts a bar. */
 export const DOWNBEAT_WEIGHTS = {
-  accent: 0.32,
-  isSilent: -0.87,
-  nearHarmonyChange: 1.01,
-  farHarmonyChange: 0.92,
-  isLowestBass: 0.54,
+  accent: 0.33,
+  isSilent: -0.79,
+  nearHarmonyChange: 1.03,
+  farHarmonyChange: 0.95,
+  isLowestBass: 0.53,
   bassChange: 0.31,
-  previousAccent: -0.22,
+  previousAccent: -0.21,
   nextAccent: -0.18,
 };
 
@@ -64,42 +64,42 @@ export const BAR_COSTS = {
 
 /** How much each cue of `meterCues.js` favours a combination of pulse and grouping. */
 export const METER_WEIGHTS = {
-  evidencePerBar: 4.29,
-  evidencePerPulse: 0.93,
-  irregularShare: -2.41,
-  groupAccent: 0.56,
-  accentRepetition: 2.9,
-  rhythmRepetition: 1.05,
-  trackScore: 2.67,
-  roughness: -0.39,
-  silentShare: -2.22,
-  barLength: -3.06,
-  barLengthSquared: -2.61,
-  barDensity: -2.83,
-  barDensitySquared: -1.97,
-  pulseLength: -2.45,
-  pulseLengthSquared: -2.83,
-  isTernary: 0.6,
-  pulseAccent: 5.3,
-  pulseDensity: -2.07,
-  rivalEvidence: -0.66,
-  alternation: 0.78,
-  harmonyChange: 1.85,
-  rivalHarmonyChange: -0.68,
-  startsOnDownbeat: 0.65,
-  bassRepetition: 0.45,
-  downbeatAccent: 2.86,
-  silentDownbeatShare: -1.29,
+  evidencePerBar: 3.94,
+  evidencePerPulse: 0.84,
+  irregularShare: -2.58,
+  groupAccent: 0.51,
+  accentRepetition: 2.71,
+  rhythmRepetition: 1.35,
+  trackScore: 2.77,
+  roughness: -0.4,
+  silentShare: -1.57,
+  barLength: -3.18,
+  barLengthSquared: -2.68,
+  barDensity: -3.1,
+  barDensitySquared: -2.13,
+  pulseLength: -2.5,
+  pulseLengthSquared: -3.69,
+  isTernary: 1.02,
+  pulseAccent: 5.63,
+  pulseDensity: -1.79,
+  rivalEvidence: -0.62,
+  alternation: 0.71,
+  harmonyChange: 2.22,
+  rivalHarmonyChange: -0.76,
+  startsOnDownbeat: 0.73,
+  bassRepetition: 0.69,
+  downbeatAccent: 3.15,
+  silentDownbeatShare: -1.35,
 };
 
 /** The prior of each of GROUPINGS, by name. */
 export const METER_BIASES = {
-  2: -0.71,
-  3: 0.36,
-  4: 0.89,
-  '2x3': -0.21,
-  '3x2': 0.37,
-  '4x2': 0.33,
-  '3x3': 0.04,
-  '4x3': -1.07,
+  2: -0.88,
+  3: 0.23,
+  4: 0.91,
+  '2x3': -0.03,
+  '3x2': 0.53,
+  '4x2': 0.87,
+  '3x3': -0.71,
+  '4x3': -0.91,
 };
