@@ -25,7 +25,7 @@ RHYTHMS = {
     3: ["4.", "4.", "8 8 8", "8 8 8", "4 8", "8 4", "8. 16 8", "8 16 16 8", "8 8/2:3"],
     4: ["2"] * 5 + ["4. 8", "4. 8", "8 8 8 8", "8 8 8 8", "8 4 8", "4.. 16", "4 4 4/3:2"],
     6: ["2.", "2.", "2.", "8 8 8 8 8 8", "8 8 8 8/4:6"],
-    8: ["1", "1", "1", "2.. 8"],
+    8: ["1"] * 7 + ["2.. 8"],
     12: ["1."],
 }
 
@@ -50,12 +50,12 @@ class Composer:
         self.rng = rng = random.Random(seed)
         self.note_count = 0
         self.chord_rate = rng.choice([0.05, 0.2, 0.4, 0.8])
-        self.accidental_rate = rng.choice([0.05, 0.15, 0.3])
+        self.accidental_rate = rng.choice([0.1, 0.2, 0.35])
         self.rest_rate = rng.choice([0.05, 0.12, 0.25])
         self.tie_rate = rng.choice([0.08, 0.2, 0.35])
         self.two_voice_rate = rng.choice([0.05, 0.3, 0.7])
         self.marking_rate = rng.choice([0.3, 1, 2])
-        self.long_note_bias = rng.choice([0.7, 1.5, 3, 6])
+        self.long_note_bias = rng.choice([0.7, 1.5, 4, 12])
         self.short_stem_rate = rng.choice([0.05, 0.2, 0.9])
         self.meter = (4, 4)
         self.controls: list[str] = []
@@ -94,7 +94,7 @@ class Composer:
 
     def write_meter(self) -> str:
         """Choose a meter and return its attributes."""
-        self.meter = self.rng.choice(METERS[:8] if self.is_drawn(0.6) else METERS)
+        self.meter = self.rng.choice(METERS[: self.rng.choice([1, 6, 8, len(METERS), len(METERS)])])
         symbol = {(4, 4): "common", (2, 2): "cut"}.get(self.meter)
         attribute = f' meter.sym="{symbol}"' if symbol and self.is_drawn(0.7) else ""
         return f'meter.count="{self.meter[0]}" meter.unit="{self.meter[1]}"{attribute}'
@@ -114,7 +114,12 @@ class Composer:
                 line.previous = {}
             elif self.is_drawn(self.two_voice_rate):
                 line.low, line.high = 1, 16
-                layers = [self.write_voice(line), self.write_voice(Line(staff, -7, 9, 2))]
+                lower = Line(staff, -7, 9, 2)
+                if self.is_drawn(0.3):  # Close voices share heads and displace each other.
+                    lower.position = line.position = self.rng.randint(-2, 10)
+                    lower.low = line.low = line.position - 1
+                    lower.high = line.high = line.position + 1
+                layers = [self.write_voice(line), self.write_voice(lower)]
             else:
                 line.low, line.high = -7, 15
                 layers = [self.write_voice(line)]

@@ -20,8 +20,8 @@ FINE_SIZE, COARSE_SIZE = CROP_SIZE // 2, CROP_SIZE // 4
 FINE_SIGMA, COARSE_SIGMA = 0.9, 0.9
 MASK_WIDTHS = {"stem": 0.3, "barLine": 0.3, "beam": 0.5, "octaveLine": 0.5, "voltaLine": 0.5}
 MASK_WIDTHS["arc"] = 0.35
-# Crops are centred near a labelled point; this share favours the rarer groups.
-GROUP_SHARES = np.array([0.38, 0.24, 0.09, 0.05, 0.2, 0.04])
+# Crops are centred near a labelled point, drawn by these shares and then in favour of rare classes.
+GROUP_SHARES = np.array([0.42, 0.18, 0.14, 0.05, 0.17, 0.04])
 
 
 @dataclass
@@ -50,7 +50,9 @@ class CropSampler:
         page, labels = self.pages[rng.integers(len(self.pages))]
         points = labels["points"].copy()
         groups = points[:, 0].astype(int)
-        weights = GROUP_SHARES[groups] / np.bincount(groups)[groups]
+        classes = groups * 64 + points[:, 3].astype(int)
+        weights = np.bincount(classes)[classes] ** -0.6
+        weights *= GROUP_SHARES[groups] / np.bincount(groups, weights)[groups]
         centre = points[rng.choice(len(points), p=weights / weights.sum()), 1:3]
         centre = centre + rng.uniform(-4.5, 4.5, 2)
         linear = np.diag([rng.uniform(0.84, 1.16), rng.uniform(0.95, 1.05)])

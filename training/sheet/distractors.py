@@ -17,7 +17,7 @@ def add_distractors(renderer: PageRenderer) -> None:
     rng, surface = renderer.style.rng, renderer.surface
     ink = np.asarray(surface.get_data()).reshape(surface.get_height(), -1)
     for _ in range(ATTEMPT_COUNT):
-        size = rng.choice([rng.uniform(1.6, 3), rng.uniform(3, 7)])
+        size = float(rng.choice([rng.uniform(1.6, 3), rng.uniform(3, 7)]))
         y, x = rng.uniform(0, 1, 2) * ink.shape / STORED_PIXELS_PER_SPACE
         box = np.array([y - max(size, 3) * 0.8, y + size / 4, x - 2, x + 4 * size])
         top, bottom, left, right = (box * STORED_PIXELS_PER_SPACE).astype(int)

@@ -12,7 +12,9 @@ HEAT_PRIOR_LOGIT = -4.0
 class Layer(nn.Module):
     """Convolution and batch normalisation, which the export folds together."""
 
-    def __init__(self, inputs: int, outputs: int, size: int, stride: int = 1, dilation: int = 1):
+    def __init__(
+        self, inputs: int, outputs: int, size: int, stride: int = 1, dilation: int = 1
+    ) -> None:
         super().__init__()
         padding = dilation * (size - stride) // 2
         self.conv = nn.Conv2d(inputs, outputs, size, stride, padding, dilation, bias=False)

@@ -119,7 +119,9 @@ class PageRenderer:
             trace_outline(self.context, [origin + scale * contour for contour in outline])
             self.fill_path(self.style.glyph_spread)
         if kind in HEADS:
-            self.labels.heads.append(Head(self.note_id, x, y, HEADS.index(kind), event, scale < 0.9, is_on_line))
+            self.labels.heads.append(
+                Head(self.note_id, x, y, HEADS.index(kind), event, scale < 0.9, is_on_line)
+            )
         elif kind in ACCIDENTALS:
             self.labels.add_point("accidental", x, origin[1], ACCIDENTALS.index(kind))
         elif kind in FLAGS:
@@ -203,8 +205,12 @@ class PageRenderer:
         inner = height - direction * style.arc_width
         self.context.move_to(*start)
         along, across = np.array([length / 4, 0]), np.array([0, 1])
-        controls = np.array([start, start + along + across * height, end - along + across * height, end])
+        controls = np.array(
+            [start, start + along + across * height, end - along + across * height, end]
+        )
         self.context.curve_to(*controls[1:].flat)
-        self.context.curve_to(*end - along + across * inner, *start + along + across * inner, *start)
+        self.context.curve_to(
+            *end - along + across * inner, *start + along + across * inner, *start
+        )
         self.fill_path(0.06)
         self.labels.add_arc(controls)

@@ -62,7 +62,9 @@ class Style:
         outline = font.get_outline(code) or self.fonts["Bravura"].get_outline(code)
         if not outline or not reference:
             return []
-        outline = distort_outline(outline, self.rng, self.distortion * (1 if kind in HEADS else 1.3))
+        outline = distort_outline(
+            outline, self.rng, self.distortion * (1 if kind in HEADS else 1.3)
+        )
         (low, high), (target_low, target_high) = get_bounds(outline), get_bounds(reference)
         centre, target = (low + high) / 2, (target_low + target_high) / 2
         if kind in HEADS:

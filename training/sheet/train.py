@@ -10,10 +10,10 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
+from audio.trainer import Muon
 from sheet.crops import Crop, CropSampler
 from sheet.labels import POINT_GROUPS
 from sheet.network import Layer, PageNetwork
-from sheet.optimiser import KernelOptimiser
 from sheet.vocabulary import (
     ACCIDENTALS,
     BEAM_COUNT_CLASSES,
@@ -99,8 +99,9 @@ def main() -> None:
     parser.add_argument("--minutes", type=float, default=90)
     parser.add_argument("--rate-scale", type=float, default=1, help="initial learning rate factor")
     parser.add_argument("--seed", type=int, default=0)
+    parser.add_argument("--threads", type=int, default=1)
     arguments = parser.parse_args()
-    torch.set_num_threads(1)
+    torch.set_num_threads(arguments.threads)
     torch.set_flush_denormal(True)
     torch.manual_seed(arguments.seed)
     sampler = CropSampler(arguments.pages, np.random.default_rng(arguments.seed))
@@ -109,7 +110,7 @@ def main() -> None:
         network.load_state_dict(torch.load(arguments.checkpoint))
     network.to(memory_format=torch.channels_last)  # type: ignore[call-overload]
     kernels: list[Tensor] = [m.conv.weight for m in network.children() if isinstance(m, Layer)]
-    kernel_optimiser = KernelOptimiser(kernels, weight_decay=0.02)
+    kernel_optimiser = Muon(kernels)
     others = [p for p in network.parameters() if all(p is not kernel for kernel in kernels)]
     optimiser = torch.optim.AdamW(others, betas=(0.9, 0.99), weight_decay=0, fused=True)
 
@@ -122,10 +123,10 @@ def main() -> None:
         losses = compute_losses(network, [sampler.sample_crop() for _ in range(BATCH_SIZE)])
         torch.autograd.backward(torch.stack(list(losses.values())).sum())
         nn.utils.clip_grad_norm_(network.parameters(), 2)
-        kernel_optimiser.apply_gradients(KERNEL_RATE * rate)
+        kernel_optimiser.step(KERNEL_RATE * rate, weight_decay=0.02)
         optimiser.param_groups[0]["lr"] = OTHER_RATE * rate
         optimiser.step()
-        optimiser.zero_grad()
+        network.zero_grad()
         for name, loss in losses.items():
             history[name].append(loss.item())
         progress = (time.monotonic() - start_time) / (arguments.minutes * 60)

@@ -79,6 +79,10 @@ func (n *noteBuilder) addNote(b *bar, barIndex int, event layout.Event, note lay
 	start := b.start + timing.Onset
 	end := start + timing.Duration
 	noteIndex := len(n.notes)
+	if b.isFirstOfSystem && timing.Onset == 0 {
+		// The stub of a tie after a system break is easily lost, so a clear start is enough.
+		note.EndsTie = max(note.EndsTie, minTieProbability+0.05)
+	}
 	if tieIndex := n.findTie(note, p, start); tieIndex >= 0 {
 		tie := n.ties[tieIndex]
 		noteIndex, p = tie.noteIndex, tie.pitch

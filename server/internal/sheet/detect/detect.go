@@ -37,7 +37,7 @@ func ReadPage(ctx context.Context, page dewarp.Page) (symbol.Page, error) {
 	}
 	result.Stems = buildStems(result.Heads, headPeaks, output)
 	result.Glyphs = listGlyphs(output)
-	result.BarLines = findBarLines(output.masks[barLineChannel], result.Staves)
+	result.BarLines = findBarLines(output.masks[barLineChannel], page.Ink, result.Staves)
 	fitLedgerStretch(result.Staves, result.Heads)
 	result.Ledgers = findLedgers(page.Ink, result.Staves, result.Heads)
 	result.Arcs = findArcs(output.masks[arcChannel])

@@ -15,19 +15,19 @@ const (
 	minLineEvidence  = 0.4
 	minSeedEvidence  = 0.3
 	maxDashGap       = 1.0
-	minJoinEvidence  = 0.35
+	minJoinEvidence  = 0.2
 	minLineLength    = 2.0
 	minLedgerDensity = 0.16
 )
 
 // findBarLines returns the lines across each staff, and those that continue to the next staff.
-func findBarLines(lines mask, staves []symbol.Staff) []symbol.Vertical {
+func findBarLines(lines mask, ink *picture.Plane, staves []symbol.Staff) []symbol.Vertical {
 	var result, previous []symbol.Vertical
 	for _, staff := range staves {
 		current := findStaffBarLines(lines, staff)
 		for _, lower := range current {
 			for _, upper := range previous {
-				if math.Abs(upper.X-lower.X) < 1 && lines.measureLine(upper.X, upper.Bottom, lower.X, lower.Top) > minJoinEvidence {
+				if math.Abs(upper.X-lower.X) < 1 && isJoined(lines, ink, upper, lower) {
 					result = append(result, symbol.Vertical{X: (upper.X + lower.X) / 2, Top: upper.Bottom, Bottom: lower.Top})
 				}
 			}
@@ -35,6 +35,24 @@ func findBarLines(lines mask, staves []symbol.Staff) []symbol.Vertical {
 		result, previous = append(result, current...), current
 	}
 	return result
+}
+
+// isJoined needs ink as well as the mask, because the network tends to continue a line across a narrow gap.
+func isJoined(lines mask, ink *picture.Plane, upper, lower symbol.Vertical) bool {
+	const sampleCount, minInk, minInkedShare = 30, 0.12, 0.8
+	inkedCount := 0.0
+	for i := 0.5; i < sampleCount; i++ {
+		x, y := upper.X+(lower.X-upper.X)*i/sampleCount, upper.Bottom+(lower.Top-upper.Bottom)*i/sampleCount
+		if slices.ContainsFunc([]float64{0, -0.12, 0.12, -0.25, 0.25}, func(dx float64) bool { return sampleInk(ink, x+dx, y) > minInk }) {
+			inkedCount++
+		}
+	}
+	return inkedCount > minInkedShare*sampleCount && lines.measureLine(upper.X, upper.Bottom, lower.X, lower.Top) > minJoinEvidence
+}
+
+// sampleInk takes its position in spaces.
+func sampleInk(ink *picture.Plane, x, y float64) float32 {
+	return ink.Sample(x*dewarp.PixelsPerSpace, y*dewarp.PixelsPerSpace)
 }
 
 func findStaffBarLines(lines mask, staff symbol.Staff) []symbol.Vertical {
@@ -87,12 +105,11 @@ func findHorizontals(lines mask, ink *picture.Plane, maxGap float64) []symbol.Ho
 // followLine returns the x at which the thin line near (x, y) ends in the given direction.
 func followLine(ink *picture.Plane, x, y, direction, maxGap float64) float64 {
 	const step, clearance, minRidge = 0.1, 0.4, 0.1
-	getInk := func(x, y float64) float32 { return ink.Sample(x*dewarp.PixelsPerSpace, y*dewarp.PixelsPerSpace) }
 	end, radius := x, 0.4
 	for ; math.Abs(x-end) < maxGap+radius && x > 0 && x*dewarp.PixelsPerSpace < float64(ink.Width); x += direction * step {
 		bestY, bestRidge := y, float32(minRidge)
 		for dy := -radius; dy <= radius; dy += step {
-			if ridge := getInk(x, y+dy) - max(getInk(x, y+dy-clearance), getInk(x, y+dy+clearance)); ridge > bestRidge {
+			if ridge := sampleInk(ink, x, y+dy) - max(sampleInk(ink, x, y+dy-clearance), sampleInk(ink, x, y+dy+clearance)); ridge > bestRidge {
 				bestY, bestRidge = y+dy, ridge
 			}
 		}
@@ -144,7 +161,7 @@ func findLedgers(ink *picture.Plane, staves []symbol.Staff, heads []symbol.Head)
 // must also stick out on one side.
 func hasLedger(ink *picture.Plane, head symbol.Head, y, tolerance float64) bool {
 	isInked := func(dx, y float64) bool {
-		return ink.Sample((head.X+dx)*dewarp.PixelsPerSpace, y*dewarp.PixelsPerSpace) > minLedgerDensity
+		return sampleInk(ink, head.X+dx, y) > minLedgerDensity
 	}
 	for row := y - tolerance; row <= y+tolerance; row += 0.08 {
 		isLine := math.Abs(row-head.Y) > 0.45 || isInked(-head.Width/2-0.2, row) || isInked(head.Width/2+0.2, row)

@@ -12,7 +12,7 @@ import (
 
 const (
 	// bandPixels bounds the memory of a forward pass, and haloRows gives each band its context.
-	bandPixels, haloRows = 600_000, 40
+	bandPixels, haloRows = 500_000, 40
 	// minPeakLogit is a probability of about 0.08.
 	minPeakLogit  = -2.5
 	cellsPerSpace = dewarp.PixelsPerSpace / fineStride
@@ -82,12 +82,14 @@ func computeMaps(ctx context.Context, ink *picture.Plane) (*maps, error) {
 		result.masks[channel] = mask{picture.NewPlane(width/fineStride, height/fineStride)}
 	}
 	bandRows := roundUp(height / (width*height/bandPixels + 1))
+	// Bands of one size reuse the network's buffers.
+	input := nn.NewTensor(min(height, bandRows+2*haloRows), width, 1)
 	for top := 0; top < height; top += bandRows {
 		if err := ctx.Err(); err != nil {
 			return nil, err
 		}
-		b := band{first: max(0, top-haloRows), top: top, bottom: min(height, top+bandRows)}
-		input := nn.NewTensor(min(height, b.bottom+haloRows)-b.first, width, 1)
+		b := band{first: min(max(0, top-haloRows), height-input.Height), top: top, bottom: min(height, top+bandRows)}
+		clear(input.Data)
 		for y := range min(input.Height, ink.Height-b.first) {
 			copy(input.Row(y), ink.GetRow(b.first+y))
 		}

@@ -35,19 +35,16 @@ func findSystemBarLines(staves []staffContent) []barLine {
 	for _, staff := range staves {
 		left, right = min(left, staff.Left), max(right, staff.Right)
 		for _, line := range staff.barLines {
-			isConfirmed := func(other staffContent) bool {
-				return slices.ContainsFunc(other.barLines, func(o barLine) bool { return o.left < line.right+0.8 && o.right > line.left-0.8 })
-			}
 			isBlocked := func(other staffContent) bool {
 				return slices.ContainsFunc(other.events, func(e *Event) bool { return math.Abs(e.X-line.left) < 0.95 })
 			}
-			isLone := slices.ContainsFunc(staves, func(other staffContent) bool { return !isConfirmed(other) })
+			isLone := slices.ContainsFunc(staves, func(other staffContent) bool { return !slices.ContainsFunc(other.barLines, line.isAlignedWith) })
 			if !isLone || !slices.ContainsFunc(staves, isBlocked) {
 				lines = append(lines, line)
 			}
 		}
 	}
-	return mergeBarLines(append(lines, barLine{left, left}, barLine{right, right}), 0.8)
+	return mergeBarLines(append(lines, barLine{left, left}, barLine{right, right}), 1)
 }
 
 // buildSystem divides the staves into bars. firstIndex is the page's index of staves[0].
@@ -97,7 +94,7 @@ func rebaseStaves(events []Event, firstIndex, staffCount int) []Event {
 func readBar(staves []staffContent, signs []Staff, start, end barLine, isFirst bool) Bar {
 	bar := Bar{Left: start.right, Right: end.left, EndsSection: end.right-end.left > minDoubleBarWidth}
 	var events []*Event
-	var glyphs []symbol.Glyph
+	var glyphs, keyGlyphs []symbol.Glyph
 	var meters []meterReading
 	for i, staff := range staves {
 		own := slices.DeleteFunc(slices.Clone(staff.glyphs), func(g symbol.Glyph) bool {
@@ -116,9 +113,8 @@ func readBar(staves []staffContent, signs []Staff, start, end barLine, isFirst b
 			own, hasDots = takeRepeatDots(own, staff.Staff, bar.Right)
 			bar.RepeatEnd = bar.RepeatEnd || hasDots
 		}
-		var fifths int
-		var hasKey bool
-		if own, fifths, hasKey = takeKeySignature(own, ownEvents, signs[i], bar.Left); hasKey || isFirst {
+		own, signature, fifths := takeKeySignature(own, ownEvents, signs[i], bar.Left)
+		if keyGlyphs = append(keyGlyphs, signature...); len(signature) > 0 || isFirst {
 			bar.Keys = append(bar.Keys, fifths)
 		}
 		var meter meterReading
@@ -128,7 +124,7 @@ func readBar(staves []staffContent, signs []Staff, start, end barLine, isFirst b
 	bar.Meter = slices.MaxFunc(meters, func(a, b meterReading) int { return cmp.Compare(a.probability, b.probability) }).Meter
 	// Inside a system, a key change that only one staff shows is a stray accidental.
 	if !isFirst && len(bar.Keys) < len(staves) {
-		bar.Keys = nil
+		bar.Keys, glyphs = nil, append(glyphs, keyGlyphs...)
 	}
 	attachGlyphs(glyphs, events)
 	for _, event := range events {

@@ -8,7 +8,7 @@ import (
 	"fermata/server/internal/sheet/symbol"
 )
 
-const minValueProbability = 0.02
+const minValueProbability = 0.003
 
 // buildChords joins the heads to their stems. Event.Staff and Note.Staff index page.Staves.
 func buildChords(page symbol.Page) []*Event {
@@ -114,9 +114,8 @@ func newStemmedEvent(stem symbol.Stem, root *Note) *Event {
 		values = append(values, Value{1 / float64(int(1)<<count), stem.BeamCounts[count]})
 	}
 	slices.SortStableFunc(values, func(a, b Value) int { return cmp.Compare(b.Probability, a.Probability) })
-	event.Values = append(values[:1], slices.DeleteFunc(values[1:], func(v Value) bool {
-		return v.Probability < minValueProbability
-	})...)
+	limit := minValueProbability * values[0].Probability
+	event.Values = slices.DeleteFunc(values, func(v Value) bool { return v.Probability < limit })
 	return event
 }
 

@@ -70,7 +70,7 @@ func (s Staff) GetBottomStep(x float64, initial int) int {
 }
 
 // takeKeySignature removes the run of accidentals that opens a bar and belongs to no note.
-func takeKeySignature(glyphs []symbol.Glyph, events []*Event, staff Staff, left float64) (rest []symbol.Glyph, fifths int, isFound bool) {
+func takeKeySignature(glyphs []symbol.Glyph, events []*Event, staff Staff, left float64) (rest, signature []symbol.Glyph, fifths int) {
 	const maxFirstGap, maxGap = 4.2, 2.6
 	limit := math.Inf(1)
 	if len(events) > 0 {
@@ -86,16 +86,16 @@ func takeKeySignature(glyphs []symbol.Glyph, events []*Event, staff Staff, left 
 		if isInRun && glyph.Kind.IsAccidental() && !precedesOwnNote(glyph, events, previousX) {
 			count, isValid := continueSignature(glyph, staff, counts[glyph.Kind])
 			if isValid {
-				counts[glyph.Kind], previousX, reach, isFound = count, glyph.X, maxGap, true
+				counts[glyph.Kind], previousX, reach, signature = count, glyph.X, maxGap, append(signature, glyph)
 				continue
 			}
 		}
 		rest = append(rest, glyph)
 	}
 	if counts[symbol.Sharp] > counts[symbol.Flat] {
-		return rest, counts[symbol.Sharp], isFound
+		return rest, signature, counts[symbol.Sharp]
 	}
-	return rest, -counts[symbol.Flat], isFound
+	return rest, signature, -counts[symbol.Flat]
 }
 
 // continueSignature returns the length of a signature of count accidentals once glyph is added.
@@ -114,20 +114,24 @@ func continueSignature(glyph symbol.Glyph, staff Staff, count int) (newCount int
 	return count, false
 }
 
-// precedesOwnNote reports whether the accidental is that of the bar's first note or chord.
+// precedesOwnNote reports whether the accidental is that of a note in the bar's first column. The
+// more notes that has, the further left their accidentals may be stacked.
 func precedesOwnNote(accidental symbol.Glyph, events []*Event, previousX float64) bool {
+	noteCount, isLevel := 0, false
 	for _, event := range events {
-		reach := 1.85
-		if accidental.X-previousX > 1.5 || len(event.Notes) > 1 {
-			reach = min(1.2+0.8*float64(len(event.Notes)), 2.9)
+		if event.X > events[0].X+1.5 {
+			break
 		}
 		for _, note := range event.Notes {
-			if math.Abs(note.Y-accidental.Y) < 0.3 && event.X-accidental.X < reach {
-				return true
-			}
+			noteCount++
+			isLevel = isLevel || math.Abs(note.Y-accidental.Y) < 0.3
 		}
 	}
-	return false
+	reach := min(1.2+0.8*float64(noteCount), 3.2)
+	if noteCount == 1 && accidental.X-previousX < 1.5 {
+		reach = 1.85
+	}
+	return isLevel && events[0].X-accidental.X < reach
 }
 
 type meterReading struct {

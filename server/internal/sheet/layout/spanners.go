@@ -65,7 +65,7 @@ func findOctaveLabel(glyphs []symbol.Glyph, line symbol.Horizontal) (x float64, 
 	})
 	for _, glyph := range near {
 		switch {
-		case glyph.Kind == symbol.Octave:
+		case glyph.Kind == symbol.Octave && glyph.Probability > 0.45:
 			return glyph.X - 0.6, 1
 		case glyph.Kind == symbol.Digit0+8:
 			return glyph.X, 1
@@ -82,7 +82,7 @@ func findOctaveLabel(glyphs []symbol.Glyph, line symbol.Horizontal) (x float64, 
 func addVoltas(system *System, voltas []symbol.Volta, staves []symbol.Staff, staffIndexes ...int) {
 	for _, volta := range voltas {
 		below := slices.IndexFunc(staves, func(staff symbol.Staff) bool { return staff.Top > volta.Y })
-		if !slices.Contains(staffIndexes, below) {
+		if !slices.Contains(staffIndexes, below) || staves[below].GetDistance(volta.Y) < 1.2 {
 			continue
 		}
 		first := slices.IndexFunc(system.Bars, func(bar Bar) bool {

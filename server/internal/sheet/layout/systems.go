@@ -63,10 +63,16 @@ type staffRange struct{ first, end int }
 
 func groupStaves(page symbol.Page, staves []staffContent) []staffRange {
 	groups := []staffRange{{0, 1}}
+	hasBassStaff := slices.ContainsFunc(staves, func(s staffContent) bool { return getFirstClef(s) == symbol.ClefF })
 	for i := 1; i < len(staves); i++ {
 		group := &groups[len(groups)-1]
 		isLone := group.end-group.first == 1
-		if countJoins(page, i, math.Inf(-1)) > 0 || (isLone && resemblesGrandStaff(staves[i-1], staves[i])) {
+		upper, lower := staves[i-1], staves[i]
+		// A page's edge or a frame can join two systems, and a photograph can lose the line that
+		// joins two staves. The bar lines settle both.
+		isJoined := countJoins(page, i, math.Inf(-1)) > 0
+		isPair := isLone && (getFirstClef(lower) == symbol.ClefF || len(lower.barLines) > 3 && getFirstClef(upper) == symbol.ClefG && hasBassStaff)
+		if share := measureSharedBarLines(upper, lower); (isJoined && share > 0.4) || (isPair && share > 0.7) {
 			group.end++
 		} else {
 			groups = append(groups, staffRange{i, i + 1})
@@ -88,17 +94,30 @@ func countJoins(page symbol.Page, index int, minX float64) int {
 	return count
 }
 
-// resemblesGrandStaff recognises a pair whose joining line is cropped or faded: a staff over a
-// bass staff, with the same bar lines.
-func resemblesGrandStaff(upper, lower staffContent) bool {
+// measureSharedBarLines returns the share of the inner bar lines that two staves have in common,
+// or 1 if either has none.
+func measureSharedBarLines(upper, lower staffContent) float64 {
+	listInner := func(staff staffContent) []barLine {
+		return slices.DeleteFunc(slices.Clone(staff.barLines), func(line barLine) bool {
+			return line.left < staff.Left+3 || line.right > staff.Right-3
+		})
+	}
+	upperLines, lowerLines := listInner(upper), listInner(lower)
 	sharedCount := 0
-	for _, line := range upper.barLines {
-		if slices.ContainsFunc(lower.barLines, func(other barLine) bool { return math.Abs(other.left-line.left) < 0.8 }) {
+	for _, line := range upperLines {
+		if slices.ContainsFunc(lowerLines, line.isAlignedWith) {
 			sharedCount++
 		}
 	}
-	return getFirstClef(upper) == symbol.ClefG && getFirstClef(lower) == symbol.ClefF &&
-		3*sharedCount >= 2*min(len(upper.barLines), len(lower.barLines))
+	if min(len(upperLines), len(lowerLines)) == 0 {
+		return 1
+	}
+	return float64(2*sharedCount) / float64(len(upperLines)+len(lowerLines))
+}
+
+func (b barLine) isAlignedWith(other barLine) bool {
+	const tolerance = 1.0
+	return other.left < b.right+tolerance && other.right > b.left-tolerance
 }
 
 func getFirstClef(staff staffContent) symbol.Kind {

@@ -48,6 +48,9 @@ func markTies(page *symbol.Page) {
 		isRead[t.arc] = true
 		if t.start != noHead {
 			isStarted[t.start], page.Heads[t.start].StartsTie = true, 1
+			if t.end == noHead && t.cost > brokenTieCost+0.45 {
+				page.Heads[t.start].StartsTie = 0.7 // It may be the start of a slur.
+			}
 		}
 		if t.end != noHead {
 			isEnded[t.end], page.Heads[t.end].EndsTie = true, 1

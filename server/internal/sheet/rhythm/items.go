@@ -57,7 +57,7 @@ func prepareItems(events []layout.Event, beats float64) []item {
 			it.startsTie = it.startsTie || note.StartsTie > 0.7
 		}
 		it.isPadded = isPadded(events, index)
-		it.dropCost = max(0.2, 1+getLogOdds(event.Probability))
+		it.dropCost = max(0.2, 2+1.5*getLogOdds(event.Probability))
 		if isWholeRest {
 			it.dropCost = wholeBarRestCost
 		}
@@ -174,7 +174,8 @@ func findTupletNumber(it *item, following []item) (marked layout.Event, markedDi
 		if other.X > lastX+1 {
 			distance, lastX = distance+1, other.X
 		}
-		if other.TupletNumber != 0 && (isInGroup || it.BeamGroup == 0 || other.BeamGroup == 0) {
+		isOtherVoice := other.StemDirection*it.StemDirection < 0 && other.BeamGroup != 0
+		if other.TupletNumber != 0 && (isInGroup || (!isOtherVoice && min(it.BeamGroup, other.BeamGroup) == 0)) {
 			if other.IsTupletItalic {
 				return other.Event, distance - 1
 			} else if marked.TupletNumber == 0 {
