@@ -69,8 +69,8 @@ func (s *Storage) Delete(fileID string) error {
 	return s.root.RemoveAll(fileID)
 }
 
-// ListFileIDs returns the files that were last written before cutoff.
-func (s *Storage) ListFileIDs(cutoff time.Time) ([]string, error) {
+// ListFileIDs returns the files that were last written between start and end.
+func (s *Storage) ListFileIDs(start, end time.Time) ([]string, error) {
 	entries, err := fs.ReadDir(s.root.FS(), ".")
 	if err != nil {
 		return nil, err
@@ -78,7 +78,8 @@ func (s *Storage) ListFileIDs(cutoff time.Time) ([]string, error) {
 	var fileIDs []string
 	for _, entry := range entries {
 		info, err := entry.Info()
-		if err == nil && entry.IsDir() && uuid.Validate(entry.Name()) == nil && info.ModTime().Before(cutoff) {
+		isUpload := err == nil && entry.IsDir() && uuid.Validate(entry.Name()) == nil
+		if isUpload && info.ModTime().After(start) && info.ModTime().Before(end) {
 			fileIDs = append(fileIDs, entry.Name())
 		}
 	}

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"strings"
+	"time"
 
 	"github.com/go-sql-driver/mysql"
 	"github.com/pressly/goose/v3"
@@ -42,6 +43,13 @@ func Migrate(ctx context.Context, dsn string) (int, error) {
 		return 0, fmt.Errorf("apply migrations: %w", err)
 	}
 	return len(results), nil
+}
+
+// GetCreationTime returns when the database was first migrated.
+func (s *Store) GetCreationTime(ctx context.Context) (time.Time, error) {
+	var unixSeconds int64
+	err := s.db.WithContext(ctx).Table(goose.DefaultTablename).Select("UNIX_TIMESTAMP(MIN(tstamp))").Scan(&unixSeconds).Error
+	return time.Unix(unixSeconds, 0), err
 }
 
 func createDatabase(ctx context.Context, driverConfig *mysql.Config) error {

@@ -100,7 +100,7 @@ func (e *Env) StartWorker(convert worker.ConvertFunc) (stop func()) {
 
 // ListBlobs returns the file IDs in the storage directory.
 func (e *Env) ListBlobs() []string {
-	fileIDs, err := e.Blobs.ListFileIDs(time.Now().Add(time.Minute))
+	fileIDs, err := e.Blobs.ListFileIDs(time.Time{}, time.Now().Add(time.Minute))
 	require.NoError(e.t, err)
 	return fileIDs
 }

@@ -17,7 +17,12 @@ func (w *Worker) deleteGarbage(ctx context.Context) error {
 	if err := w.Store.DeleteExpired(ctx, time.Now()); err != nil {
 		return err
 	}
-	fileIDs, err := w.Blobs.ListFileIDs(time.Now().Add(-minOrphanAge))
+	// An older blob belongs to another database, so a wrong MYSQL_DSN must not delete it.
+	databaseCreationTime, err := w.Store.GetCreationTime(ctx)
+	if err != nil {
+		return err
+	}
+	fileIDs, err := w.Blobs.ListFileIDs(databaseCreationTime, time.Now().Add(-minOrphanAge))
 	if err != nil {
 		return err
 	}

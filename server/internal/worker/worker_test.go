@@ -107,20 +107,30 @@ func TestSeveralWorkersConvertEachFileOnce(t *testing.T) {
 	assert.EqualValues(t, 12, callCount.Load())
 }
 
-func TestOnlyOldBlobsWithoutRowAreDeleted(t *testing.T) {
+func setBlobAge(t *testing.T, env *testenv.Env, fileID string, age time.Duration) {
+	directory := filepath.Dir(env.Blobs.GetPartPaths(fileID, 1)[0])
+	require.NoError(t, os.Chtimes(directory, time.Time{}, time.Now().Add(-age)))
+}
+
+func writeOrphanBlob(t *testing.T, env *testenv.Env, age time.Duration) (fileID string) {
+	fileID = uuid.NewString()
+	require.NoError(t, env.Blobs.WritePart(fileID, 0, strings.NewReader("recording")))
+	setBlobAge(t, env, fileID, age)
+	return fileID
+}
+
+func TestOnlyOldBlobsOfThisDatabaseWithoutRowAreDeleted(t *testing.T) {
 	env := testenv.New(t)
-	ownedID, orphanID, uploadingID := env.NewGuest().UploadFile("recording"), uuid.NewString(), uuid.NewString()
-	for _, fileID := range []string{orphanID, uploadingID} {
-		require.NoError(t, env.Blobs.WritePart(fileID, 0, strings.NewReader("recording")))
-	}
-	for _, fileID := range []string{ownedID, orphanID} {
-		directory := filepath.Dir(env.Blobs.GetPartPaths(fileID, 1)[0])
-		require.NoError(t, os.Chtimes(directory, time.Time{}, time.Now().Add(-2*time.Hour)))
-	}
+	env.MySQL.UpdateRows("goose_db_version", "tstamp = NOW() - INTERVAL 1 DAY")
+	ownedID := env.NewGuest().UploadFile("recording")
+	setBlobAge(t, env, ownedID, 2*time.Hour)
+	uploadingID := writeOrphanBlob(t, env, 0)
+	olderThanDatabaseID := writeOrphanBlob(t, env, 48*time.Hour)
+	writeOrphanBlob(t, env, 2*time.Hour)
 
 	env.StartWorker(testenv.ConvertToMiddleC)
-	testenv.WaitUntil(t, "a blob is deleted", func() bool { return len(env.ListBlobs()) < 3 })
-	assert.ElementsMatch(t, []string{ownedID, uploadingID}, env.ListBlobs())
+	testenv.WaitUntil(t, "a blob is deleted", func() bool { return len(env.ListBlobs()) < 4 })
+	assert.ElementsMatch(t, []string{ownedID, uploadingID, olderThanDatabaseID}, env.ListBlobs())
 }
 
 func TestOnlyGuestsWithoutSessionAreDeleted(t *testing.T) {
