@@ -1,12 +1,15 @@
 package testenv
 
 import (
+	"database/sql"
 	"net/url"
 	"testing"
 
+	"github.com/pressly/goose/v3"
 	"github.com/stretchr/testify/require"
 
 	"fermata/server/internal/testenv/sandbox"
+	"fermata/server/migrations"
 )
 
 // Database is a test's MySQL database. The server reaches it through Proxy.
@@ -55,6 +58,24 @@ func (d *Database) ScanValue(expression, table string, target any) {
 // UpdateRows applies an SQL assignment to every row of table.
 func (d *Database) UpdateRows(table, assignment string) {
 	_, err := d.sandbox.MySQL.ExecContext(d.t.Context(), "UPDATE "+d.sandbox.Name+"."+table+" SET "+assignment)
+	require.NoError(d.t, err)
+}
+
+// RestoreRows runs insertStatements on the schema of schemaVersion, then applies the later migrations.
+func (d *Database) RestoreRows(schemaVersion int64, insertStatements string) {
+	driverConfig := d.sandbox.MySQLConfig.Clone()
+	driverConfig.MultiStatements, driverConfig.ParseTime = true, true
+	pool, err := sql.Open("mysql", driverConfig.FormatDSN())
+	require.NoError(d.t, err)
+	defer pool.Close()
+	provider, err := goose.NewProvider(goose.DialectMySQL, pool, migrations.Files)
+	require.NoError(d.t, err)
+
+	_, err = provider.DownTo(d.t.Context(), schemaVersion)
+	require.NoError(d.t, err)
+	_, err = pool.ExecContext(d.t.Context(), insertStatements)
+	require.NoError(d.t, err)
+	_, err = provider.Up(d.t.Context())
 	require.NoError(d.t, err)
 }
 
