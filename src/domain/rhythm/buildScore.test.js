@@ -118,6 +118,11 @@ describe('a live performance', () => {
     expect(toPiece(toScore(performPiece(piece, 112)))).toEqual(piece);
   });
 
+  it('writes a detached accompaniment without rests', () => {
+    const piece = WALTZ.map(([pitch, beat, length]) => [pitch, beat, pitch < 70 ? 0.5 : length]);
+    expect(toPiece(toScore(performPiece(piece, 112)))).toEqual(WALTZ);
+  });
+
   it('writes a rolled chord as one chord', () => {
     const performance = performPiece(WALTZ, 112);
     performance.notes[2].onsetSec += 0.1;

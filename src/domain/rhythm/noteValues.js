@@ -45,8 +45,24 @@ function isOnUnit(beat, { startBeat, unitBeats }) {
   return Math.abs(unitCount - Math.round(unitCount)) < BEAT_EPSILON;
 }
 
-/** Chooses the end of a note among the nearby onsets and the points of the grid. */
-function chooseLength(onset, onsetBeats, releaseBeat, maxEndBeat, isExact) {
+/** True if `later` continues the top of `onset` rather than the lower `pitch`. */
+function isOtherLine(onset, pitch, later) {
+  return (
+    Math.abs(later.lowPitch - onset.highPitch) < Math.abs(later.lowPitch - pitch) &&
+    later.lowPitch > pitch
+  );
+}
+
+/** The cost of ending a note at the onset `later`: free on a unit, or where its own line moves on. */
+function getOnsetEndCost(onset, pitch, later, isExact) {
+  if (isOnUnit(later.startBeat, onset.unit)) return 0;
+  if (later.startBeat - onset.startBeat > onset.unit.unitBeats) return COSTS.endOffUnit;
+  return !isExact && isOtherLine(onset, pitch, later) ? COSTS.performedRestOffUnit : 0;
+}
+
+/** Chooses the length of a note, ending it at a nearby onset of `line` or at a point of the grid. */
+function chooseLength(line, onset, pitch, releaseBeat, maxEndBeat) {
+  const { onsets, onsetBeats, isExact } = line;
   const { startBeat, unit } = onset;
   const heldBeats = Math.max(releaseBeat - startBeat, BEAT_EPSILON);
   let bestCost = Infinity;
@@ -64,9 +80,7 @@ function chooseLength(onset, onsetBeats, releaseBeat, maxEndBeat, isExact) {
   const floorIndex = findFloorIndex(onsetBeats, startBeat + heldBeats);
   const endIndex = Math.min(onsetBeats.length - 1, floorIndex + NEARBY_ONSET_COUNT);
   for (let index = Math.max(0, floorIndex - 1); index <= endIndex; index++) {
-    const isInsideLaterUnit =
-      onsetBeats[index] - startBeat > unit.unitBeats && !isOnUnit(onsetBeats[index], unit);
-    consider(onsetBeats[index], isInsideLaterUnit ? COSTS.endOffUnit : 0);
+    consider(onsetBeats[index], getOnsetEndCost(onset, pitch, onsets[index], isExact));
   }
   const unitCount = (startBeat + heldBeats - unit.startBeat) / unit.unitBeats;
   consider(unit.startBeat + Math.floor(unitCount) * unit.unitBeats, COSTS.restOnUnit);
@@ -90,7 +104,7 @@ function isSameChord(upper, lower) {
 
 /** Yields progress, and sets `startBeat` and a readable `durationBeats` on the notes of `onsets`. */
 export function* assignNoteValues(onsets, { timeMap, isExact }) {
-  const onsetBeats = [...new Set(onsets.map((onset) => onset.startBeat))];
+  const line = { onsets, onsetBeats: onsets.map((onset) => onset.startBeat), isExact };
   for (let index = 0; index < onsets.length; index++) {
     const onset = onsets[index];
     let upper = null;
@@ -103,7 +117,7 @@ export function* assignNoteValues(onsets, { timeMap, isExact }) {
       note.durationBeats =
         !isExact && upper && isSameChord(upper, note)
           ? Math.min(upper.durationBeats, roundBeats(maxEndBeat - onset.startBeat))
-          : chooseLength(onset, onsetBeats, Math.min(releaseBeat, maxEndBeat), maxEndBeat, isExact);
+          : chooseLength(line, onset, note.pitch, Math.min(releaseBeat, maxEndBeat), maxEndBeat);
       upper = note;
     }
     if (index % 128 === 127) yield index / onsets.length;
