@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
-
+import { setAudioMode } from './audioMode';
 import { SOUND_ASSETS } from './soundAssets';
 
 // Without keepAudioSessionActive, iOS ends the session, and so the microphone, when a player pauses.
@@ -14,7 +14,7 @@ function createPlayer(source, onRelease) {
   player.shouldCorrectPitch = false;
 
   return {
-    /** `rate` changes speed and pitch together. */
+    /** `rate` changes speed and pitch together. Throws if iOS refuses the audio session. */
     play({ rate, volume }) {
       player.volume = volume;
       player.setPlaybackRate(rate);
@@ -38,8 +38,7 @@ function createPlayer(source, onRelease) {
 }
 
 export const audioOutput = {
-  configure: () =>
-    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }),
+  configure: () => setAudioMode({ allowsRecording: false }),
 
   createSamplePlayer: (sampleName) => createPlayer(SOUND_ASSETS[sampleName]),
 

@@ -38,7 +38,7 @@ export function createMicrophoneInput({ microphone, appState, clock }) {
 
   async function startListening(canPrompt) {
     if (!(await microphone.requestAccess({ canPrompt }))) return 'denied';
-    stopStream = await microphone.start(handleBuffer);
+    stopStream = await microphone.start(handleBuffer, handleStall);
     return 'listening';
   }
 
@@ -60,6 +60,17 @@ export function createMicrophoneInput({ microphone, appState, clock }) {
         ? await startListening(canPrompt).catch(() => 'unavailable')
         : stopListening();
       store.setState({ status });
+    });
+  }
+
+  /** Restarts a stream that the system has stopped. One that never delivered a buffer stays off. */
+  function handleStall() {
+    enqueue(async () => {
+      if (!stopStream) return;
+      const hasDelivered = detector !== null;
+      store.setState({ status: stopListening() });
+      if (hasDelivered) updateStream({ canPrompt: false });
+      else store.setState({ status: 'unavailable' });
     });
   }
 
