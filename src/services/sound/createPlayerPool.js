@@ -68,7 +68,13 @@ export function createPlayerPool({ audioOutput, onError }) {
     const slot = listIdleSlots(sampleName)[0] ?? addSlot(sampleName);
     slots = [...slots.filter((other) => other !== slot), slot];
     slot.state = 'playing';
-    slot.player.play({ rate, volume });
+    try {
+      slot.player.play({ rate, volume });
+    } catch (error) {
+      slot.state = 'idle';
+      onError(error);
+      return () => {};
+    }
     let isReleased = false;
     return function releaseSound() {
       if (isReleased || slot.state !== 'playing') return;

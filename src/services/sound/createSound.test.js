@@ -49,6 +49,19 @@ test('fades a released note, then rewinds its player for the next', async () => 
   expect(audioOutput.players).toEqual([expect.objectContaining({ isPlaying: true, volume: 1 })]);
 });
 
+test('reports a refused audio session, and reuses the player afterwards', () => {
+  const { sound, audioOutput, toasts } = createTestSound();
+  sound.preparePitches([60]);
+  const player = audioOutput.players.find(({ sampleName }) => sampleName === 'piano60');
+  jest.spyOn(player, 'play').mockImplementationOnce(() => {
+    throw new Error('Session activation failed');
+  });
+  sound.startNote(60, 80)();
+  expect(toasts.show).toHaveBeenCalledTimes(1);
+  [60, 61].forEach((pitch) => sound.startNote(pitch, 80));
+  expect(player.isPlaying).toBe(true);
+});
+
 test('bounds its players when every key is held', () => {
   const { sound, listOpenPlayers } = createTestSound();
   for (let pitch = 21; pitch <= 108; pitch += 1) sound.startNote(pitch, 80);

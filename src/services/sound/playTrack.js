@@ -11,7 +11,8 @@ const OVERDUE_TOLERANCE_MS = 60;
 
 const FIRST_CHUNK_MS = 1500;
 const CHUNK_MS = 3000;
-const MIX_SLICE_MS = 1.5;
+/** A phone runs timers once a frame, so the mixer gets one slice in every 16.7 ms. */
+const MIX_SLICE_MS = 6;
 
 /** A chunk that starts later than this skips ahead, to stay in time. */
 const LATE_START_TOLERANCE_MS = 25;
