@@ -72,8 +72,10 @@ export const bluetoothMidi = {
     const availability = await waitForAvailability();
     if (availability !== 'ready') throw new Error(`Bluetooth is ${availability}`);
     const device = await getManager().connectToDevice(address, CONNECTION_OPTIONS);
-    // Cancelling rejects if the keyboard has already gone, which is the same outcome.
-    const cancelConnection = () => device.cancelConnection().catch(onDisconnect);
+    let cancellation = null;
+    // Cancelling rejects if the keyboard has already gone, which is the same outcome. It runs once,
+    // because a second call could end a newer connection to the same address.
+    const cancelConnection = () => (cancellation ??= device.cancelConnection().catch(onDisconnect));
     try {
       await device.discoverAllServicesAndCharacteristics();
       await device.requestConnectionPriority(ConnectionPriority.High);
@@ -83,12 +85,18 @@ export const bluetoothMidi = {
       await cancelConnection();
       throw error;
     }
-    // The monitor reports an error when the connection ends for any reason.
+
+    // The monitor also fails on a live link, and Android refuses to connect to a device twice.
+    function handleMonitorError() {
+      onDisconnect();
+      cancelConnection();
+    }
+
     device.monitorCharacteristicForService(
       MIDI_SERVICE_UUID,
       MIDI_CHARACTERISTIC_UUID,
       (error, characteristic) =>
-        error ? onDisconnect() : onBytes(toByteArray(characteristic.value ?? ''))
+        error ? handleMonitorError() : onBytes(toByteArray(characteristic.value ?? ''))
     );
     return { name: describeDevice(device).name, close: cancelConnection };
   },

@@ -25,8 +25,12 @@ function describeFile(uri, name) {
 }
 
 async function convertToJpeg(uri, name) {
-  const image = await ImageManipulator.manipulate(uri).renderAsync();
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.renderAsync();
   const jpeg = await image.saveAsync(JPEG_OPTIONS);
+  // A decoded 12-megapixel photo is 48 MB, which would otherwise be held until garbage collection.
+  context.release();
+  image.release();
   return describeFile(jpeg.uri, `${name.replace(/\.[^.]*$/, '')}.jpg`);
 }
 
