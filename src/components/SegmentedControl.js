@@ -6,8 +6,11 @@ import Touchable from './Touchable';
 
 const INSET = spacing.xs;
 
-/** `options` are `{value, title, label?, color?}`, where `color` names a colour token. */
-export default function SegmentedControl({ label, options, value, onChange, style }) {
+/**
+ * `options` are `{value, title, label?, color?}`, where `color` names a colour token. A control that
+ * shares a row sets `isFitted`, because Yoga lets growing segments fill the whole row.
+ */
+export default function SegmentedControl({ label, options, value, onChange, isFitted, style }) {
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -22,7 +25,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             aria-checked={isSelected}
             hitSlop={{ top: INSET, bottom: INSET }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isFitted && styles.fitted, isSelected && styles.selected]}
           >
             <AppText
               variant="secondaryStrong"
@@ -56,5 +59,6 @@ const createStyles = (colors) =>
       justifyContent: 'center',
       borderRadius: radii.pill,
     },
+    fitted: { flexGrow: 0 },
     selected: { backgroundColor: colors.text },
   });
