@@ -7,7 +7,7 @@ import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../constants/tokens';
+import { spacing } from '../../constants/tokens';
 import { getPitchName } from '../../domain/music/pitch';
 import { createAddCorrection, createPitchCorrection } from '../../domain/notation/noteEdits';
 import AppText from '../AppText';
@@ -109,7 +109,7 @@ export default function NoteEditor({ song, arrangement, note, onSelect, onCorrec
           options={HAND_OPTIONS}
           value={note.hand}
           onChange={(hand) => hand !== note.hand && onCorrect({ type: 'hand', noteId, hand })}
-          style={styles.hands}
+          isFitted
         />
         <Button
           title="Add note"
@@ -143,6 +143,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   rowLabel: { minWidth: 46, letterSpacing: 0.5 },
   grow: { flex: 1 },
-  // Without a width, Yoga lets the growing segments fill the whole row.
-  hands: { width: 2 * sizes.touchTarget },
 });

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { MAX_FONT_SCALE } from '../../constants/tokens';
 import { isBarInLoop } from '../../domain/practice/practiceOptions';
 import { useLayout } from '../../hooks/useLayout';
 import { useStore } from '../../hooks/useStore';
@@ -16,8 +15,6 @@ const MODE_OPTIONS = [
   { value: 'loop', title: 'Loop', label: 'Choose a loop' },
 ];
 const EARLIER_BAR_COUNT = 3;
-// Without a width, Yoga lets the growing segments fill the whole row.
-const MODE_CONTROL_WIDTH = 150;
 
 const getItemLayout = (_, index) => ({
   index,
@@ -33,7 +30,7 @@ function getInstruction({ song, mode, loop, isAwaitingLastBar }) {
 
 /** The bar strip, expanded into numbered bars for seeking and for setting A and B. */
 export default function BarPanel({ session, song, mode, barPicker, onModeChange, onClose }) {
-  const { width, fontScale } = useLayout();
+  const { width } = useLayout();
   const currentBar = useStore(session.store, (state) => state.playedBar.bar);
   const loop = useStore(session.store, (state) => state.options.loop);
   const perBarAccuracy = useStore(session.store, (state) => state.perBarAccuracy);
@@ -72,7 +69,7 @@ export default function BarPanel({ session, song, mode, barPicker, onModeChange,
             options={MODE_OPTIONS}
             value={mode}
             onChange={onModeChange}
-            style={{ width: MODE_CONTROL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
+            isFitted
           />
           <AppText variant="secondary" color="text" aria-live="polite" style={styles.instruction}>
             {getInstruction({ song, mode, loop, isAwaitingLastBar })}

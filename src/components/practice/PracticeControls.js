@@ -42,6 +42,7 @@ export default function PracticeControls({ session, lesson, song, density, onPan
           options={HAND_OPTIONS}
           value={hands}
           onChange={(value) => session.setOptions({ hands: value })}
+          isFitted
         />
       )}
       <Chip

@@ -12,6 +12,7 @@ import {
   TEMPO_STEP_PCT,
 } from '../../domain/practice/tempo';
 import { useStore } from '../../hooks/useStore';
+import { formatTempo } from '../../utils/formatTempo';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import StagePanel from './StagePanel';
@@ -45,7 +46,7 @@ export default function TempoPanel({ session, song, onClose }) {
               {shownTempoPct}%
             </AppText>
             <AppText variant="secondary" tabular>
-              {Math.round((song.bpm * shownTempoPct) / 100)} bpm
+              {formatTempo(song, shownTempoPct)}
             </AppText>
           </View>
           <View style={styles.controls}>
