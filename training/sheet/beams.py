@@ -37,3 +37,6 @@ def move_beams(group: Element, clearance: float, pitch_scale: float) -> None:
         polygon.set("points", " ".join(f"{x:.0f},{y:.0f}" for x, y in points))
     for stem, (x, root_y, _, tip_y) in zip(stems, lines, strict=True):
         stem.set("d", f"M{x:.0f} {root_y:.0f} L{x:.0f} {tip_y + shift:.0f}")
+        # An inner stem may be drawn only as far as the innermost beam that spans it.
+        spanning = [c[:, 0].min() < x - 30 and c[:, 0].max() > x + 30 for c in corners]
+        stem.set("hidden-length", str(max(0, sum(spanning) - 1) * direction * 0.75 * pitch_scale))

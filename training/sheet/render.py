@@ -176,7 +176,9 @@ class PageRenderer:
             width = style.ledger_width
         elif parent == "stem" and points[0, 0] == points[1, 0]:
             width = style.stem_width
-            self.labels.stems[event] = points
+            self.labels.stems[event] = points.copy()
+            if style.has_short_inner_stems:
+                points[1, 1] += float(element.get("hidden-length", 0))
         elif parent in ("barLine", "system") and points[0, 0] == points[1, 0]:
             width = max(width, style.bar_width) if width > 0.3 else style.bar_width
             self.labels.add_segment("barLine", points)

@@ -35,6 +35,7 @@ class Style:
         self.jitter = rng.choice([0, 0, 0.03, 0.06])
         self.text_family = str(rng.choice(TEXT_FAMILIES))
         self.has_text_tuplets = rng.random() < 0.5
+        self.has_short_inner_stems = rng.random() < 0.5
         self.octave_dashes = [rng.uniform(0.12, 0.9), rng.uniform(0.25, 0.8)]
         self._outlines: dict[int, Outline] = {}
 

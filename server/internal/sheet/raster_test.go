@@ -13,6 +13,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"fermata/server/internal/music"
+	"fermata/server/internal/sheet"
 	"fermata/server/internal/sheet/picture"
 	"fermata/server/internal/sheet/poppler"
 )
@@ -76,6 +78,16 @@ func TestDarkModeScreenshotGivesTheNotes(t *testing.T) {
 	}
 
 	assert.Equal(t, studyBars, formatBars(recognizeFiles(t, writePNG(t, page)).Score))
+}
+
+func TestNoiseHasNoNotes(t *testing.T) {
+	noise := image.NewGray(image.Rect(0, 0, 200, 200))
+	_, err := rand.NewChaCha8([32]byte{}).Read(noise.Pix)
+	require.NoError(t, err)
+
+	_, err = sheet.Recognize(t.Context(), []string{writePNG(t, noise)}, nil)
+
+	assert.ErrorIs(t, err, music.ErrNoNotes)
 }
 
 func TestImageOnlyPDFGivesTheNotes(t *testing.T) {

@@ -43,7 +43,9 @@ type bar struct {
 func BuildScore(systems []layout.System) Result {
 	bars := listBars(systems)
 	resolveKeys(bars)
-	resolveRhythm(bars)
+	solveSections(bars)
+	bars = splitMergedBars(bars)
+	resolveTimes(bars)
 	resolveVoltas(bars)
 	result := Result{LowConfidenceBars: []int{}, Score: music.Score{
 		Parts: music.PianoParts(), PlayOrder: []int{}, Notes: buildNotes(bars),

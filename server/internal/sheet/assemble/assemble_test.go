@@ -90,6 +90,16 @@ func TestErrorStaysInsideItsBarAndLowersTheConfidence(t *testing.T) {
 	assert.InDelta(t, 0.75, result.Confidence, 0)
 }
 
+func TestScannedBarOfDoubleLengthIsDivided(t *testing.T) {
+	full, merged := newBar(plainF, plainF), newBar(plainF, sharpF, plainF, plainF)
+	merged.Events[0].Probability = 0.9
+
+	score := buildScore(newSystem(0, full, merged, full))
+
+	assert.Len(t, score.BarTable, 4)
+	assert.Equal(t, []int{65, 65, 65, 66, 65, 65, 65, 65}, listPitches(score))
+}
+
 func TestUnnumberedVoltasAreNumberedFromTheRepeatSign(t *testing.T) {
 	first, second := newBar(plainF, plainF), newBar(plainF, plainF)
 	first.StartsVolta, first.IsInVolta, first.RepeatEnd = true, true, true

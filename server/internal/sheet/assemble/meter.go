@@ -2,19 +2,51 @@ package assemble
 
 import (
 	"math"
+	"slices"
 
 	"fermata/server/internal/sheet/layout"
 	"fermata/server/internal/sheet/rhythm"
 )
 
-// resolveRhythm decodes each run of bars that share a time signature, and sets the bars' times.
-func resolveRhythm(bars []bar) {
+// solveSections decodes each run of bars that share a time signature.
+func solveSections(bars []bar) {
 	for start, end := 0, 0; start < len(bars); start = end {
 		for end = start + 1; end < len(bars) && bars[end].Meter.Count == 0; {
 			end++
 		}
 		solveSection(bars[start:end])
 	}
+}
+
+// splitMergedBars restores a bar line that a scan lost: a bar that adds up to two is divided.
+func splitMergedBars(bars []bar) []bar {
+	const lostBarLineCost = 5
+	var result []bar
+	for _, b := range bars {
+		beats := b.meter.GetBeats()
+		if b.solution.Cost < lostBarLineCost || b.Events[0].Probability == 1 {
+			result = append(result, b)
+			continue
+		}
+		double := rhythm.SolveBar(b.Events, rhythm.Constraints{Beats: 2 * beats})
+		cut := slices.IndexFunc(double.Timings, func(t rhythm.Timing) bool { return t.Onset > beats-rhythm.Epsilon })
+		if math.Abs(double.Length-2*beats) > rhythm.Epsilon || cut < 0 || double.Cost+lostBarLineCost > b.solution.Cost {
+			result = append(result, b)
+			continue
+		}
+		first, second := b, b
+		first.Events, first.RepeatEnd = b.Events[:cut], false
+		second.Events, second.RepeatStart, second.StartsVolta, second.isFirstOfSystem, second.Marks = b.Events[cut:], false, false, false, nil
+		for _, half := range []bar{first, second} {
+			half.solution = rhythm.SolveBar(half.Events, rhythm.Constraints{Beats: beats})
+			result = append(result, half)
+		}
+	}
+	return result
+}
+
+// resolveTimes sets each bar's start and length, and marks those that do not add up.
+func resolveTimes(bars []bar) {
 	start := 0.0
 	for i := range bars {
 		b := &bars[i]

@@ -37,6 +37,8 @@ func ReadPage(ctx context.Context, page dewarp.Page) (symbol.Page, error) {
 	}
 	result.Stems = buildStems(result.Heads, headPeaks, output)
 	result.Glyphs = listGlyphs(output)
+	recoverStaves(&result, page.Ink)
+	alignStaves(&result, page.Ink)
 	result.BarLines = findBarLines(output.masks[barLineChannel], page.Ink, result.Staves)
 	fitLedgerStretch(result.Staves, result.Heads)
 	result.Ledgers = findLedgers(page.Ink, result.Staves, result.Heads)
@@ -99,34 +101,4 @@ func listGlyphs(output *maps) []symbol.Glyph {
 		glyphs = append(glyphs, glyph)
 	}
 	return glyphs
-}
-
-// refineStaffEnds moves the traced ends, which are coarse and stop where lines fade, to the
-// outermost symbols on the staff.
-func refineStaffEnds(page *symbol.Page) {
-	const clefOffset, reach = 2.2, 3
-	for i := range page.Staves {
-		staff := &page.Staves[i]
-		for _, glyph := range page.Glyphs {
-			if glyph.Kind.IsClef() && staff.GetDistance(glyph.Y) == 0 && glyph.X < staff.Left+clefOffset+reach {
-				staff.Left = glyph.X - clefOffset
-			}
-		}
-		for _, head := range page.Heads {
-			if staff.GetDistance(head.Y) < 1 && head.Probability > 0.7 {
-				staff.Right = max(staff.Right, head.X+1.5)
-			}
-		}
-		lastX := staff.Right - reach
-		for _, glyph := range page.Glyphs {
-			if staff.GetDistance(glyph.Y) < 1 && glyph.X < staff.Right {
-				lastX = max(lastX, glyph.X)
-			}
-		}
-		for _, line := range page.BarLines {
-			if line.Top <= staff.Top && line.Bottom >= staff.GetBottom() && line.X > lastX {
-				staff.Right = line.X
-			}
-		}
-	}
 }

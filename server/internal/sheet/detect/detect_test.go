@@ -41,6 +41,18 @@ func TestNoteIsFoundOnceWhereTwoBandsMeet(t *testing.T) {
 	}
 }
 
+func TestStaffThatTheTracerMissedIsRecoveredFromItsClef(t *testing.T) {
+	page := symbol.Page{
+		Staves: []symbol.Staff{{Right: 30, Top: 2, Space: 1}},
+		Glyphs: []symbol.Glyph{{Kind: symbol.ClefF, X: 2, Y: 15.7, Probability: 0.9}},
+	}
+
+	recoverStaves(&page, drawPage(30, 24, 14).Ink)
+
+	require.Len(t, page.Staves, 2)
+	assert.InDelta(t, 14, page.Staves[1].Top, 0.1)
+}
+
 func TestLedgerStretchIsFittedFromTheHeads(t *testing.T) {
 	staves := []symbol.Staff{{Top: 10, Space: 1}}
 	var heads []symbol.Head

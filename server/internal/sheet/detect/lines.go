@@ -12,7 +12,7 @@ import (
 
 const (
 	cellSize         = 1.0 / cellsPerSpace
-	minLineEvidence  = 0.4
+	minLineEvidence  = 0.3
 	minSeedEvidence  = 0.3
 	maxDashGap       = 1.0
 	minJoinEvidence  = 0.2
@@ -24,7 +24,9 @@ const (
 func findBarLines(lines mask, ink *picture.Plane, staves []symbol.Staff) []symbol.Vertical {
 	var result, previous []symbol.Vertical
 	for _, staff := range staves {
-		current := findStaffBarLines(lines, staff)
+		current := slices.DeleteFunc(findStaffBarLines(lines, staff), func(line symbol.Vertical) bool {
+			return min(line.X-staff.Left, staff.Right-line.X) < 4 && !touchesStaffLines(ink, staff, line.X)
+		})
 		for _, lower := range current {
 			for _, upper := range previous {
 				if math.Abs(upper.X-lower.X) < 1 && isJoined(lines, ink, upper, lower) {
@@ -93,17 +95,19 @@ func findHorizontals(lines mask, ink *picture.Plane, maxGap float64) []symbol.Ho
 			}) {
 				continue
 			}
-			line := symbol.Horizontal{Left: followLine(ink, x, y, -1, maxGap), Right: followLine(ink, x, y, 1, maxGap), Y: y}
-			if line.Right-line.Left > minLineLength {
-				result = append(result, line)
+			left, leftY := followLine(ink, x, y, -1, maxGap)
+			right, rightY := followLine(ink, x, y, 1, maxGap)
+			// The flat middle of a long slur also excites the mask.
+			if right-left > minLineLength && max(math.Abs(leftY-y), math.Abs(rightY-y)) < 0.7 {
+				result = append(result, symbol.Horizontal{Left: left, Right: right, Y: y})
 			}
 		}
 	}
 	return result
 }
 
-// followLine returns the x at which the thin line near (x, y) ends in the given direction.
-func followLine(ink *picture.Plane, x, y, direction, maxGap float64) float64 {
+// followLine returns the point at which the thin line near (x, y) ends in the given direction.
+func followLine(ink *picture.Plane, x, y, direction, maxGap float64) (endX, endY float64) {
 	const step, clearance, minRidge = 0.1, 0.4, 0.1
 	end, radius := x, 0.4
 	for ; math.Abs(x-end) < maxGap+radius && x > 0 && x*dewarp.PixelsPerSpace < float64(ink.Width); x += direction * step {
@@ -117,7 +121,7 @@ func followLine(ink *picture.Plane, x, y, direction, maxGap float64) float64 {
 			end, y, radius = x, y+(bestY-y)*radius, step
 		}
 	}
-	return end
+	return end, y
 }
 
 // fitLedgerStretch sets the stretch at which the heads outside the staves best fall on lines and

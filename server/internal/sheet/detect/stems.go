@@ -151,10 +151,17 @@ func (d *stemDraft) weighBeamCounts(beams mask) {
 	if d.IsUp {
 		direction = 1
 	}
+	// On old plates, the inner stems of a group stop at the first beam that they meet.
+	beyondY := d.tip.y - direction*0.8
+	if min(beams.getValue(d.tip.x-0.5, beyondY), beams.getValue(d.tip.x+0.5, beyondY)) > 0.5 {
+		for count := symbol.MaxBeamCount; count > 1; count-- {
+			d.BeamCounts[count] += d.BeamCounts[count-1]
+		}
+	}
 	measured := 0.0
 	for _, dx := range []float64{-0.45, 0.45} {
 		total := 0.0
-		for depth := -1.0; depth < min(3.2, d.Bottom-d.Top-0.9); depth += step {
+		for depth := -1.3; depth < min(3.2, d.Bottom-d.Top-0.9); depth += step {
 			total += beams.getValue(d.tip.x+dx, d.tip.y+direction*depth) * step / beamWidth
 		}
 		measured = max(measured, total)

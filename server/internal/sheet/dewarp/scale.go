@@ -31,14 +31,7 @@ func estimateSpace(source *image.Gray, isSideways bool) (space, support float64)
 			}
 			profile[i] = float64(sum) / probeWidth
 		}
-		valleys := findValleys(profile)
-		for i := 4; i < len(valleys); i++ {
-			gap := (valleys[i] - valleys[i-4]) / 4
-			if gap >= minSpacePixels && gap < maxSpacePixels && isEvenlySpaced(valleys[i-4:i+1], gap) {
-				// Noise and halftone screens have short periods, so a vote counts by the length it covers.
-				histogram[getSpaceBin(gap)] += gap
-			}
-		}
+		voteForSpaces(histogram, findValleys(profile))
 	}
 	const halfWindow = 3
 	for centre := halfWindow; centre < len(histogram)-halfWindow; centre++ {
@@ -55,19 +48,35 @@ func estimateSpace(source *image.Gray, isSideways bool) (space, support float64)
 
 func getSpaceBin(space float64) int { return int(math.Log(space) / math.Log(spaceBinRatio)) }
 
-func isEvenlySpaced(positions []float64, gap float64) bool {
-	for i := range positions[1:] {
-		if math.Abs(positions[i+1]-positions[i]-gap) > 0.1*gap+0.4 {
-			return false
+// valley is a dark line across a profile.
+type valley struct{ centre, width, paper float64 }
+
+// voteForSpaces counts each run of about five evenly spaced lines. Longer runs, broad lines and dark
+// ground are typical of wood grain, cloth and piano keys.
+func voteForSpaces(histogram []float64, valleys []valley) {
+	const maxLineCount, maxWidthShare = 7, 0.55
+	for first := 0; first+4 < len(valleys); first++ {
+		gap := (valleys[first+4].centre - valleys[first].centre) / 4
+		last := first
+		for last+1 < len(valleys) && math.Abs(valleys[last+1].centre-valleys[last].centre-gap) < 0.1*gap+0.4 {
+			last++
 		}
+		if last < first+4 {
+			continue
+		}
+		if middle := valleys[first+2]; last < first+maxLineCount && gap >= minSpacePixels && gap < maxSpacePixels {
+			thinness := max(0.02, maxWidthShare-middle.width/gap)
+			// Noise has short periods, so a vote grows with the spacing.
+			histogram[getSpaceBin(gap)] += math.Sqrt(gap) * thinness * middle.paper
+		}
+		first = last
 	}
-	return true
 }
 
-// findValleys returns the centres of the minima that are distinctly darker than both their sides.
-func findValleys(profile []float64) []float64 {
+// findValleys returns the minima that are distinctly darker than both their sides.
+func findValleys(profile []float64) []valley {
 	const minDrop, minDropRatio = 8, 0.12
-	var valleys []float64
+	var valleys []valley
 	peak, lowest := 0.0, -1
 	for i, value := range profile {
 		threshold := max(minDrop, minDropRatio*peak)
@@ -79,7 +88,7 @@ func findValleys(profile []float64) []float64 {
 		case value < profile[lowest]:
 			lowest = i
 		case value > profile[lowest]+max(threshold, (peak-profile[lowest])/2):
-			valleys = append(valleys, locateValley(profile[:i+1], lowest, (peak+profile[lowest])/2))
+			valleys = append(valleys, locateValley(profile[:i+1], lowest, peak))
 			peak, lowest = value, -1
 		case i-lowest > maxSpacePixels:
 			peak, lowest = value, -1
@@ -88,17 +97,17 @@ func findValleys(profile []float64) []float64 {
 	return valleys
 }
 
-// locateValley returns the centroid of the run below level that contains lowest.
-func locateValley(profile []float64, lowest int, level float64) float64 {
-	first := lowest
+// locateValley measures the valley around lowest at half its depth below paper.
+func locateValley(profile []float64, lowest int, paper float64) valley {
+	level, first := (paper+profile[lowest])/2, lowest
 	for first > 0 && profile[first-1] < level {
 		first--
 	}
-	total, moment := 0.0, 0.0
-	for i := first; i < len(profile) && profile[i] < level; i++ {
-		total, moment = total+level-profile[i], moment+(level-profile[i])*float64(i)
+	total, moment, end := 0.0, 0.0, first
+	for ; end < len(profile) && profile[end] < level; end++ {
+		total, moment = total+level-profile[end], moment+(level-profile[end])*float64(end)
 	}
-	return moment / total
+	return valley{moment / total, float64(end - first), paper}
 }
 
 func getMedian[T float32 | float64](values []T) T {

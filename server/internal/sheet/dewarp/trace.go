@@ -38,13 +38,14 @@ func traceStaves(strips []strip) []track {
 		slices.Reverse(left)
 		candidates = append(candidates, slices.Concat(left, track{seed}, right))
 	}
+	candidates = slices.DeleteFunc(candidates, func(t track) bool { return len(t) < minSectionCount || t.isInStripes(strips) })
 	// A track that took a run of ledger lines for a staff line loses to the true one.
 	slices.SortFunc(candidates, func(a, b track) int { return cmp.Compare(b.getTotalScore(), a.getTotalScore()) })
 	var tracks []track
 	for _, candidate := range candidates {
 		isWeak := candidate.getTotalScore() < 0.1*candidates[0].getTotalScore() ||
 			candidate.getMeanScore() < 0.4*candidates[0].getMeanScore()
-		if len(candidate) >= minSectionCount && !isWeak && !slices.ContainsFunc(tracks, candidate.overlaps) {
+		if !isWeak && !slices.ContainsFunc(tracks, candidate.overlaps) {
 			tracks = append(tracks, candidate.smooth())
 		}
 	}
@@ -76,6 +77,25 @@ func followStaff(strips []strip, seed section, direction int) track {
 		sections = sections[:n-1]
 	}
 	return sections
+}
+
+// isInStripes reports whether further lines run beside the five for most of their length, as in a
+// tablature or a striped background.
+func (t track) isInStripes(strips []strip) bool {
+	oneSideCount, bothSidesCount := 0, 0
+	for _, s := range t {
+		strip := &strips[int(s.x/stripWidth)]
+		ridges := strip.ridges[max(0, slices.Index(strip.slopes, s.slope))]
+		above, below := scoreStaff(ridges, s.y-s.space, s.space), scoreStaff(ridges, s.y+s.space, s.space)
+		if max(above, below) > 0.85*s.score {
+			oneSideCount++
+		}
+		if min(above, below) > 0.85*s.score {
+			bothSidesCount++
+		}
+	}
+	// Repeated chords on ledger lines look like a sixth line, but not under the clef.
+	return 20*oneSideCount > 19*len(t) || 2*bothSidesCount > len(t)
 }
 
 func (t track) getTotalScore() (total float64) {

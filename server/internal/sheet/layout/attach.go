@@ -124,7 +124,7 @@ func measureDot(dot symbol.Glyph, event *Event, earlier []symbol.Glyph) float64 
 	}
 	cost := math.Inf(1)
 	if len(event.Notes) == 0 && gap < 2.4 && dot.Y-event.Y > -1.7 && dot.Y-event.Y < 0.8 {
-		cost = 0.4*gap + 0.3
+		cost = 0.4*gap + 0.5
 	}
 	for _, note := range event.Notes {
 		// A dot lies in the note's space, or in the space above or below its line.

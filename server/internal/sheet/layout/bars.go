@@ -36,7 +36,7 @@ func findSystemBarLines(staves []staffContent) []barLine {
 		left, right = min(left, staff.Left), max(right, staff.Right)
 		for _, line := range staff.barLines {
 			isBlocked := func(other staffContent) bool {
-				return slices.ContainsFunc(other.events, func(e *Event) bool { return math.Abs(e.X-line.left) < 0.95 })
+				return slices.ContainsFunc(other.events, func(e *Event) bool { return math.Abs(e.X-(line.left+line.right)/2) < 0.85 })
 			}
 			isLone := slices.ContainsFunc(staves, func(other staffContent) bool { return !slices.ContainsFunc(other.barLines, line.isAlignedWith) })
 			if !isLone || !slices.ContainsFunc(staves, isBlocked) {
@@ -68,12 +68,31 @@ func buildSystem(staves []staffContent, firstIndex int) System {
 			carried = bar
 			continue
 		}
-		carried = Bar{}
+		carried = Bar{Keys: readTrailingKeys(staves, system.Staves, bar)}
 		bar.Events = rebaseStaves(bar.Events, firstIndex, len(staves))
 		system.Bars = append(system.Bars, bar)
 	}
 	system.NextMeter, system.HasNextKey = carried.Meter, len(carried.Keys) > 0
 	return system
+}
+
+// readTrailingKeys reads a key signature after the bar's last event, where some engravers put it
+// before a start repeat.
+func readTrailingKeys(staves []staffContent, signs []Staff, bar Bar) (keys []int) {
+	for i, staff := range staves {
+		glyphs := slices.DeleteFunc(slices.Clone(staff.glyphs), func(g symbol.Glyph) bool {
+			return len(bar.Events) == 0 || g.X < bar.Events[len(bar.Events)-1].X+1 || g.X > bar.Right || !g.Kind.IsAccidental()
+		})
+		if len(glyphs) == 0 {
+			return nil
+		}
+		_, signature, fifths := takeKeySignature(glyphs, nil, signs[i], glyphs[0].X)
+		if len(signature) == 0 {
+			return nil
+		}
+		keys = append(keys, fifths)
+	}
+	return keys
 }
 
 // rebaseStaves converts staff indexes from the page's to the system's.

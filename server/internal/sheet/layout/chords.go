@@ -41,7 +41,8 @@ func buildChords(page symbol.Page) []*Event {
 		for _, note := range notes {
 			if !isAttached[note] && slices.ContainsFunc(members[i], func(main *Note) bool {
 				shift := (note.X - main.X) * float64(event.StemDirection)
-				return note.Kind != symbol.HeadWhole && shift > 0.5 && shift < main.Width+0.55 && math.Abs(main.Y-note.Y) < 0.8
+				return note.Kind != symbol.HeadWhole && shift > 0.5 && shift < main.Width+0.55 && math.Abs(main.Y-note.Y) < 1.2 &&
+					math.Abs(float64(main.Position-note.Position)) <= 1
 			}) {
 				event.Notes = append(event.Notes, *note)
 				isAttached[note] = true
@@ -110,8 +111,13 @@ func newStemmedEvent(stem symbol.Stem, root *Note) *Event {
 		hollow = 1 - hollow
 	}
 	values := []Value{{2, stem.BeamCounts[0] * hollow}, {1, stem.BeamCounts[0] * (1 - hollow)}}
+	// A hollow head has a flag only where two voices share it.
+	flagPrior := 1 - 0.98*hollow
+	if stem.BeamGroup != 0 {
+		flagPrior = 1
+	}
 	for count := 1; count <= symbol.MaxBeamCount; count++ {
-		values = append(values, Value{1 / float64(int(1)<<count), stem.BeamCounts[count]})
+		values = append(values, Value{1 / float64(int(1)<<count), flagPrior * stem.BeamCounts[count]})
 	}
 	slices.SortStableFunc(values, func(a, b Value) int { return cmp.Compare(b.Probability, a.Probability) })
 	limit := minValueProbability * values[0].Probability

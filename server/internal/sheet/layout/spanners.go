@@ -18,7 +18,7 @@ func addOctaveLines(page symbol.Page, staves []staffContent, groups []staffRange
 			// An 8va is likelier than an 8vb, above all between the staves of one system.
 			bias := 3.0
 			if slices.ContainsFunc(groups, func(g staffRange) bool { return g.first == below }) {
-				bias = 1.3
+				bias = 2
 			}
 			if index = below; measureClearance(staves[below], line) > bias*measureClearance(staves[below-1], line) {
 				index--

@@ -70,7 +70,7 @@ func groupStaves(page symbol.Page, staves []staffContent) []staffRange {
 		upper, lower := staves[i-1], staves[i]
 		// A page's edge or a frame can join two systems, and a photograph can lose the line that
 		// joins two staves. The bar lines settle both.
-		isJoined := countJoins(page, i, math.Inf(-1)) > 0
+		isJoined := countJoins(page, i, math.Inf(-1)) > min(1, countJoins(page, i, lower.Right-3))
 		isPair := isLone && (getFirstClef(lower) == symbol.ClefF || len(lower.barLines) > 3 && getFirstClef(upper) == symbol.ClefG && hasBassStaff)
 		if share := measureSharedBarLines(upper, lower); (isJoined && share > 0.4) || (isPair && share > 0.7) {
 			group.end++

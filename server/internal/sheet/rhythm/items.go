@@ -199,7 +199,7 @@ func listRatios(next *item, previous *voice, onset float64) []option {
 	ratios := append(make([]option, 0, 1+len(next.tuplets)), option{1, 0})
 	for _, tuplet := range next.tuplets {
 		if isInTuplet && previous.ratio == tuplet.value {
-			tuplet.cost = min(tuplet.cost, repeatedTupletCost+tuplet.cost/8)
+			tuplet.cost = min(tuplet.cost, repeatedTupletCost+tuplet.cost*tuplet.cost/8)
 		}
 		if !isMultiple(onset, min(1, 2*next.Values[0].Beats)) {
 			tuplet.cost += offbeatTupletCost

@@ -31,6 +31,8 @@ type Solution struct {
 	Timings []Timing
 	// Length is the end of the last event.
 	Length float64
+	// Cost is about 0 for a plain reading, and grows with each liberty that was needed.
+	Cost float64
 	// IsCoherent is true if the voices agree with each other, whatever the meter.
 	IsCoherent bool
 }
@@ -86,7 +88,7 @@ func SolveBar(events []layout.Event, constraints Constraints) Solution {
 		finishHypothesis(h, constraints)
 	}
 	best := slices.MinFunc(hypotheses, compareCosts)
-	solution := Solution{Timings: make([]Timing, len(events)), Length: best.length}
+	solution := Solution{Timings: make([]Timing, len(events)), Length: best.length, Cost: best.cost}
 	for i, h := len(items)-1, best; i >= 0; i, h = i-1, h.parent {
 		solution.Timings[items[i].index] = h.timing
 	}

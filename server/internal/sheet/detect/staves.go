@@ -1,0 +1,108 @@
+package detect
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"fermata/server/internal/sheet/picture"
+	"fermata/server/internal/sheet/symbol"
+)
+
+// recoverStaves adds a staff at each clef that has none, as where chords or glare hid the lines
+// from the tracer. The staves around it have already straightened that part of the page.
+func recoverStaves(page *symbol.Page, ink *picture.Plane) {
+	const minClefProbability, minDistance, minContrast = 0.6, 4, 0.04
+	for _, clef := range page.Glyphs {
+		staff := page.Staves[symbol.FindNearestStaff(page.Staves, clef.Y)]
+		if !clef.Kind.IsClef() || clef.Probability < minClefProbability || staff.GetDistance(clef.Y) < minDistance {
+			continue
+		}
+		bestContrast := float32(minContrast)
+		for top := clef.Y - 2.4; top < clef.Y-1.3; top += 0.05 {
+			var contrast, count float32
+			for x := staff.Left; x < staff.Right; x += 0.5 {
+				contrast, count = contrast+measureLineContrast(ink, x, top), count+1
+			}
+			if contrast/count > bestContrast {
+				staff.Top, bestContrast = top, contrast/count
+			}
+		}
+		if bestContrast > minContrast {
+			page.Staves = append(page.Staves, staff)
+		}
+	}
+	slices.SortFunc(page.Staves, func(a, b symbol.Staff) int { return cmp.Compare(a.Top, b.Top) })
+}
+
+// alignStaves moves a staff by one line where the tracer took a run of beams or ledger lines for
+// its outer line. The lines around the opening clef are clear of both.
+func alignStaves(page *symbol.Page, ink *picture.Plane) {
+	const clefDepth, minOffset = 1.85, 0.6
+	for _, clef := range page.Glyphs {
+		staff := &page.Staves[symbol.FindNearestStaff(page.Staves, clef.Y)]
+		offset := clef.Y - clefDepth - staff.Top
+		if !clef.Kind.IsClef() || clef.X > staff.Left+5 || math.Abs(offset) < minOffset {
+			continue
+		}
+		top := staff.Top + math.Copysign(1, offset)
+		var gain float32
+		for x := clef.X - 2; x < clef.X+4; x += 0.2 {
+			gain += measureLineContrast(ink, x, top) - measureLineContrast(ink, x, staff.Top)
+		}
+		if gain > 0 {
+			staff.Top = top
+		}
+	}
+}
+
+// measureLineContrast returns by how much five lines from top are darker than their spaces, at x.
+func measureLineContrast(ink *picture.Plane, x, top float64) (contrast float32) {
+	for y := top; y < top+4.5; y++ {
+		contrast += sampleInk(ink, x, y) - (sampleInk(ink, x, y-0.5)+sampleInk(ink, x, y+0.5))/2
+	}
+	return contrast / 5
+}
+
+// touchesStaffLines tells a bar line from the page's edge, which has no staff lines beside it.
+func touchesStaffLines(ink *picture.Plane, staff symbol.Staff, x float64) bool {
+	const sampleCount, minContrast = 10, 0.04
+	return slices.ContainsFunc([]float64{-1, 1}, func(direction float64) bool {
+		contrasts := make([]float32, sampleCount)
+		for i := range contrasts {
+			contrasts[i] = measureLineContrast(ink, x+direction*(0.5+0.2*float64(i)), staff.Top)
+		}
+		slices.Sort(contrasts)
+		return contrasts[sampleCount/2] > minContrast
+	})
+}
+
+// refineStaffEnds moves the traced ends, which are coarse and stop where lines fade, to the
+// outermost symbols on the staff.
+func refineStaffEnds(page *symbol.Page) {
+	const clefOffset, reach = 2.2, 3
+	for i := range page.Staves {
+		staff := &page.Staves[i]
+		for _, glyph := range page.Glyphs {
+			if glyph.Kind.IsClef() && staff.GetDistance(glyph.Y) == 0 && glyph.X < staff.Left+clefOffset+reach {
+				staff.Left = glyph.X - clefOffset
+			}
+		}
+		for _, head := range page.Heads {
+			if staff.GetDistance(head.Y) < 1 && head.Probability > 0.7 {
+				staff.Right = max(staff.Right, head.X+1.5)
+			}
+		}
+		lastX := staff.Right - reach
+		for _, glyph := range page.Glyphs {
+			if staff.GetDistance(glyph.Y) < 1 && glyph.X < staff.Right {
+				lastX = max(lastX, glyph.X)
+			}
+		}
+		for _, line := range page.BarLines {
+			if line.Top <= staff.Top && line.Bottom >= staff.GetBottom() && line.X > lastX {
+				staff.Right = line.X
+			}
+		}
+	}
+}
