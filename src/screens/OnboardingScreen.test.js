@@ -21,7 +21,7 @@ describe('Onboarding', () => {
     }
     expect(await screen.findByText('Lesson complete')).toBeOnTheScreen();
     expect(
-      screen.getByRole('button', { name: 'New medal: First take. Dismiss' })
+      screen.getByRole('button', { name: 'New medals: First take, 90% take. Dismiss' })
     ).toBeOnTheScreen();
 
     await press('Next lesson');

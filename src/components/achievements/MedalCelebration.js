@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
+import Animated, { FadeInDown, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MOTION_DURATION_MS, radii, spacing } from '../../constants/tokens';
+import { MOTION_DURATION_MS, radii } from '../../constants/tokens';
 import { useTheme, useThemedStyles } from '../../contexts/PaletteContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStore } from '../../hooks/useStore';
@@ -15,48 +15,64 @@ import { MEDAL_DETAILS } from './medalDetails';
 import MedalDisc from './MedalDisc';
 
 const DISPLAY_DURATION_MS = 4500;
+// The card stays above a screen's footer or tab bar, and clear of its header.
+const FOOTER_HEIGHT = 92;
+const DISC_OVERLAP = 20;
 
-/** Announces each new medal in turn, over any screen. `isPaused` holds them back during a take. */
+const listTitles = (kinds) => kinds.map((kind) => MEDAL_DETAILS[kind].title).join(', ');
+
+function dismissMedals(medals) {
+  medals.store.getState().uncelebratedKinds.forEach(medals.markCelebrated);
+}
+
+/**
+ * Announces the new medals in one card, over any screen. `isPaused` dismisses the card, and holds
+ * back the medals that are earned meanwhile.
+ */
 export default function MedalCelebration({ isPaused }) {
   const { medals, haptics } = useServices();
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const nextKind = useStore(medals.store, (state) => state.uncelebratedKinds[0]);
-  const kind = isPaused ? undefined : nextKind;
+  const kinds = useStore(medals.store, (state) => state.uncelebratedKinds);
+  const isVisible = !isPaused && kinds.length > 0;
+  const heading = kinds.length > 1 ? 'New medals' : 'New medal';
+  const announcement = `${heading}: ${listTitles(kinds)}`;
 
   useEffect(() => {
-    if (!kind) return undefined;
-    haptics.play('success');
-    AccessibilityInfo.announceForAccessibility(`New medal: ${MEDAL_DETAILS[kind].title}`);
-    const timeoutId = setTimeout(() => medals.markCelebrated(kind), DISPLAY_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [kind, medals, haptics]);
+    if (isPaused) dismissMedals(medals);
+  }, [isPaused, medals]);
 
-  if (!kind) return null;
-  const { title, praise } = MEDAL_DETAILS[kind];
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    haptics.play('success');
+    AccessibilityInfo.announceForAccessibility(announcement);
+    const timeoutId = setTimeout(() => dismissMedals(medals), DISPLAY_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isVisible, announcement, medals, haptics]);
+
+  if (!isVisible) return null;
 
   return (
-    <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
-      <Animated.View
-        key={kind}
-        entering={FadeInUp.duration(MOTION_DURATION_MS)}
-        style={styles.frame}
-      >
-        <Touchable
-          label={`New medal: ${title}. Dismiss`}
-          onPress={() => medals.markCelebrated(kind)}
-        >
+    <View style={[styles.overlay, { bottom: insets.bottom + FOOTER_HEIGHT }]}>
+      <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)} style={styles.frame}>
+        <Touchable label={`${announcement}. Dismiss`} onPress={() => dismissMedals(medals)}>
           <Card style={styles.card}>
-            <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)}>
-              <MedalDisc kind={kind} isEarned size={60} />
+            <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)} style={styles.discs}>
+              {kinds.map((kind) => (
+                <View key={kind} style={styles.disc}>
+                  <MedalDisc kind={kind} isEarned size={56} />
+                </View>
+              ))}
             </Animated.View>
             <View style={styles.text}>
               <AppText variant="label" color="accentText">
-                New medal
+                {heading}
               </AppText>
-              <AppText variant="section">{title}</AppText>
-              <AppText variant="secondary">{praise}</AppText>
+              <AppText variant="section">{listTitles(kinds)}</AppText>
+              {kinds.length === 1 && (
+                <AppText variant="secondary">{MEDAL_DETAILS[kinds[0]].praise}</AppText>
+              )}
             </View>
             <X size={20} color={colors.textMuted} />
           </Card>
@@ -91,5 +107,7 @@ const createStyles = (colors) =>
       borderRadius: radii.hero,
       borderColor: colors.accentFill,
     },
+    discs: { flexDirection: 'row', paddingLeft: DISC_OVERLAP },
+    disc: { marginLeft: -DISC_OVERLAP },
     text: { flex: 1 },
   });
