@@ -1,11 +1,11 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../constants/tokens';
 import { useTheme } from '../contexts/PaletteContext';
+import { useScreenInsets } from './useScreenInsets';
 
 /**
  * A page inside the safe area: a fixed `header`, a scrolling body and a fixed `footer` row.
- * `isTab` leaves the bottom inset to the tab bar. `isWide` suits two panes on a tablet. A body that
+ * `isTab` leaves one edge's inset to the tabs. `isWide` suits two panes on a tablet. A body that
  * scrolls by itself sets `isScrollable` to false, and applies the page margin itself.
  */
 export default function Screen({
@@ -18,12 +18,11 @@ export default function Screen({
   children,
 }) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const insets = useScreenInsets(isTab);
   const column = [
     styles.column,
     { maxWidth: isWide ? sizes.wideContentWidth : sizes.contentWidth },
   ];
-  const bottomInset = isTab ? 0 : insets.bottom;
   const frame = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
@@ -41,7 +40,7 @@ export default function Screen({
           contentContainerStyle={[
             column,
             styles.body,
-            { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
+            { paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) },
             contentStyle,
           ]}
         >
@@ -51,7 +50,7 @@ export default function Screen({
         <View style={[column, styles.fill, contentStyle]}>{children}</View>
       )}
       {footer && (
-        <View style={[styles.column, styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
+        <View style={[styles.column, styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>
           {footer}
         </View>
       )}

@@ -3,11 +3,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import Chip from '../components/Chip';
 import FreePlayPiano from '../components/freePlay/FreePlayPiano';
 import OctaveControl from '../components/keyboard/OctaveControl';
+import { useScreenInsets } from '../components/useScreenInsets';
 import { spacing } from '../constants/tokens';
 import { useTheme } from '../contexts/PaletteContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -21,8 +21,8 @@ import { useStore } from '../hooks/useStore';
 export default function FreePlayScreen() {
   const { inputs } = useServices();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const { width: windowWidth, height: windowHeight, isLandscape } = useLayout();
+  const insets = useScreenInsets(true);
+  const { width: windowWidth, height: windowHeight } = useLayout();
   const [{ width, height }, handleLayout] = useMeasuredSize({
     width: windowWidth - 2 * spacing.md,
     height: windowHeight / 2,
@@ -38,8 +38,7 @@ export default function FreePlayScreen() {
   const frame = {
     paddingTop: insets.top + spacing.sm,
     paddingRight: Math.max(spacing.md, insets.right),
-    // In landscape the tabs are a rail on the left, which takes that inset and leaves the bottom one.
-    paddingBottom: Math.max(spacing.sm, isLandscape ? insets.bottom : 0),
+    paddingBottom: Math.max(spacing.sm, insets.bottom),
   };
 
   return (

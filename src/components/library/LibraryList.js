@@ -6,6 +6,7 @@ import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
 import EmptyState from '../EmptyState';
+import { useScreenInsets } from '../useScreenInsets';
 import ImportIllustration from './ImportIllustration';
 import SongRow from './SongRow';
 import SwipeableSongRow from './SwipeableSongRow';
@@ -19,6 +20,7 @@ function splitIntoRows(songs, columnCount) {
 /** "Your songs" above "Classics". A search hides the sections that have no match. */
 export default function LibraryList({ songs, query, allowance, onOpen, onDelete, onImport }) {
   const columnCount = useLayout().isTablet ? 2 : 1;
+  const insets = useScreenInsets(true);
   const sections = [
     { key: 'import', title: 'Your songs', detail: allowance },
     { key: 'builtin', title: 'Classics' },
@@ -82,7 +84,7 @@ export default function LibraryList({ songs, query, allowance, onOpen, onDelete,
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       initialNumToRender={16}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingBottom: spacing.lg + insets.bottom }}
       ListEmptyComponent={
         <EmptyState
           icon={SearchX}
@@ -98,7 +100,6 @@ export default function LibraryList({ songs, query, allowance, onOpen, onDelete,
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
   row: { flexDirection: 'row' },
   sectionHeader: {
     flexDirection: 'row',
