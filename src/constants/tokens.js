@@ -2,6 +2,8 @@ const sharedColors = {
   accentFill: '#fbbf24',
   accentGradient: ['#fcd34d', '#fbbf24'],
   accentGlow: 'rgba(251, 191, 36, 0.35)',
+  // iOS interpolates gradients without premultiplied alpha, so `transparent` would add a grey band.
+  accentClear: 'rgba(251, 191, 36, 0)',
   onAccent: '#1a1203',
   heroGradient: ['#8b35c9', '#6200ee', '#3b0a9e'],
   heroFill: '#6200ee',

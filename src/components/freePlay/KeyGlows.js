@@ -13,7 +13,7 @@ export default function KeyGlows({ layout, pitches }) {
     .map(({ pitch, x, width }) => (
       <LinearGradient
         key={pitch}
-        colors={[colors.transparent, colors.accentGlow]}
+        colors={[colors.accentClear, colors.accentGlow]}
         style={[styles.glow, { left: x, width }]}
       />
     ));
