@@ -8,11 +8,14 @@ import AccuracySummary from '../components/result/AccuracySummary';
 import BarByBarCard from '../components/result/BarByBarCard';
 import { getCoachAdvice } from '../components/result/coachAdvice';
 import CoachCard from '../components/result/CoachCard';
+import SilentTakeNotice from '../components/result/SilentTakeNotice';
 import TakeFigures from '../components/result/TakeFigures';
 import Screen from '../components/Screen';
 import { spacing } from '../constants/tokens';
 import { useServices } from '../contexts/ServicesContext';
 import { getTakeOptions } from '../domain/practice/coach';
+import { findTakeLesson } from '../domain/progress/course';
+import { useCourse } from '../hooks/useCourse';
 import { useLayout } from '../hooks/useLayout';
 import { useLesson } from '../hooks/useLesson';
 
@@ -21,7 +24,8 @@ export default function TakeResultScreen({ navigation, route }) {
   const { takes, toasts } = useServices();
   const { isTablet, isLandscape } = useLayout();
   const { lesson, error } = useLesson(take.songId, take.level);
-  const advice = lesson && getCoachAdvice(lesson, take, requiredHands);
+  const needsCompleteTake = findTakeLesson(useCourse(), take)?.completed === false;
+  const advice = lesson && getCoachAdvice(lesson, take, { requiredHands, needsCompleteTake });
 
   function handlePractise(options) {
     const lessonParams = take.lessonId && { lessonId: take.lessonId, lessonHands: requiredHands };
@@ -69,6 +73,7 @@ export default function TakeResultScreen({ navigation, route }) {
             <TakeFigures take={take} />
           </View>
           <View style={paneStyle}>
+            <SilentTakeNotice take={take} />
             {isSaved && <LessonOutcome take={take} />}
             <CoachCard title={advice.title} lines={advice.lines} />
             <BarByBarCard

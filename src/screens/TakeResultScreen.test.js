@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openPractice, playKey } from '../../dev/testing/practiceDriver';
-import { press } from '../../dev/testing/renderApp';
+import { openTab, press, renderApp } from '../../dev/testing/renderApp';
 import { createMelodyFile } from '../../e2e/fixtures/songFiles';
 
 const PITCHES = [60, 64, 67, 72, 71, 67, 62, 60];
@@ -17,8 +17,42 @@ async function playMelody(beforeEnd) {
 test('a good take in wait mode leads to playing in time', async () => {
   await playMelody();
   expect(screen.getByText('Play in time, with wait mode off')).toBeOnTheScreen();
-  await press('Try it');
+  await press('Play in time');
   expect(await screen.findByRole('switch', { name: 'Wait mode' })).not.toBeChecked();
+});
+
+test('a good part of an unfinished lesson leads to the whole piece', async () => {
+  const { navigationRef } = await renderApp();
+  await press('Start lesson');
+  await press('Play the piece');
+  await screen.findByLabelText('End take');
+  await playKey(60);
+  await press('End take');
+
+  await press('Play it all');
+
+  await screen.findByLabelText('End take');
+  expect(navigationRef.getCurrentRoute().params).toMatchObject({ waitMode: true, loop: null });
+});
+
+test('a warm-up is not labelled with a level', async () => {
+  await renderApp();
+  await openTab('Course');
+  await press('Warm-up');
+  await screen.findByLabelText('End take');
+  await playKey(60);
+  await press('End take');
+
+  await screen.findByLabelText('Accuracy 100%');
+  expect(screen.queryByText(/· Pro/)).toBeNull();
+});
+
+test('a take without a note event points to the input', async () => {
+  const { advanceClock } = await openPractice(createMelodyFile(PITCHES), { waitMode: false });
+  await press('Play');
+  await advanceClock(10000);
+
+  expect(await screen.findByText('We didn’t hear any notes')).toBeOnTheScreen();
 });
 
 test('a tap on a bar loops it', async () => {
@@ -31,7 +65,7 @@ test('Done returns to the song, which shows its bars across takes', async () => 
   await playMelody();
   await press('Done');
   await press(/^Pro/, 'radio');
-  expect(await screen.findByText('Your bars')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Loop bar 1, 100%')).toBeOnTheScreen();
 });
 
 test('a take that could not be saved is shown, and can be saved again', async () => {

@@ -31,7 +31,7 @@ export default function AccuracySummary({ song, take, previousBest }) {
   return (
     <View style={styles.summary}>
       <AppText variant="label" align="center" numberOfLines={2}>
-        {joinDetails([song.title, !take.lessonId && LEVEL_NAMES[take.level]])}
+        {joinDetails([song.title, song.collection !== 'course' && LEVEL_NAMES[take.level]])}
       </AppText>
       <AppText variant="title" color="accentText" align="center" role="heading">
         {getHeadline(take.accuracy)}

@@ -25,29 +25,39 @@ function describeTip(song, { loopBars, suggestedTempoPct, weakHand }) {
 }
 
 function describeNextStep({ kind, options }) {
+  const levelName = LEVEL_NAMES[options.level];
   return {
-    bothHands: { icon: Hand, text: 'Put both hands together' },
-    waitModeOff: { icon: Timer, text: 'Play in time, with wait mode off' },
-    faster: { icon: Gauge, text: `Speed up to ${options.tempoPct}%` },
-    wholePiece: { icon: Music, text: 'Play the whole piece' },
-    nextLevel: { icon: ChevronsUp, text: `Move up to ${LEVEL_NAMES[options.level]}` },
+    bothHands: { icon: Hand, text: 'Put both hands together', actionTitle: 'Try both hands' },
+    waitModeOff: {
+      icon: Timer,
+      text: 'Play in time, with wait mode off',
+      actionTitle: 'Play in time',
+    },
+    faster: { icon: Gauge, text: `Speed up to ${options.tempoPct}%`, actionTitle: 'Speed up' },
+    wholePiece: { icon: Music, text: 'Play the whole piece', actionTitle: 'Play it all' },
+    nextLevel: {
+      icon: ChevronsUp,
+      text: `Move up to ${levelName}`,
+      actionTitle: `Try ${levelName}`,
+    },
   }[kind];
 }
 
-function describePiece({ song, arrangement }, take, requiredHands) {
+function describePiece({ song, arrangement }, take, { requiredHands, needsCompleteTake }) {
   const hasHand = (hand) => arrangement.notes.some((note) => note.hand === hand);
   const nextLevel = song.levels?.[LEVELS[LEVELS.indexOf(take.level) + 1]];
   return {
     hasBothHands: requiredHands === 'both' && hasHand('L') && hasHand('R'),
+    needsCompleteTake,
     hasNextLevel: !take.lessonId && nextLevel?.noteCount > arrangement.notes.length,
   };
 }
 
 /**
  * Returns the coach's advice on a take in the player's words: `{title, lines, actionTitle, options}`,
- * where `options` are the practice options that follow it.
+ * where `options` are the practice options that follow it. `goal` is `{requiredHands, needsCompleteTake}`.
  */
-export function getCoachAdvice(lesson, take, requiredHands) {
+export function getCoachAdvice(lesson, take, goal) {
   const tip = buildCoachTip(take);
   if (tip) {
     return {
@@ -57,12 +67,13 @@ export function getCoachAdvice(lesson, take, requiredHands) {
       options: applyCoachTip(take, tip),
     };
   }
-  const nextStep = findNextStep(take, describePiece(lesson, take, requiredHands));
+  const nextStep = findNextStep(take, describePiece(lesson, take, goal));
   if (nextStep) {
+    const { actionTitle, ...line } = describeNextStep(nextStep);
     return {
       title: 'Your next step',
-      lines: [describeNextStep(nextStep)],
-      actionTitle: 'Try it',
+      lines: [line],
+      actionTitle,
       options: nextStep.options,
     };
   }

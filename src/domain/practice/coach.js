@@ -67,21 +67,23 @@ export function applyCoachTip(take, tip) {
 
 /**
  * Returns the step after a good take as `{kind, options}`, or `null` if the take is below 90% or nothing
- * harder is left.
+ * harder is left. `needsCompleteTake` puts the whole piece before any change of mode or tempo.
  *
- * @param {{hasBothHands: boolean, hasNextLevel: boolean}} piece
+ * @param {{hasBothHands: boolean, hasNextLevel: boolean, needsCompleteTake?: boolean}} piece
  */
-export function findNextStep(take, { hasBothHands, hasNextLevel }) {
+export function findNextStep(take, { hasBothHands, hasNextLevel, needsCompleteTake }) {
   if (take.accuracy < GOOD_TAKE_ACCURACY) return null;
   const options = getTakeOptions(take);
   const createStep = (kind, patch) => ({ kind, options: { ...options, ...patch } });
   if (take.hands !== 'both' && hasBothHands) return createStep('bothHands', { hands: 'both' });
+  const wholePieceStep = take.isComplete ? null : createStep('wholePiece', { loop: null });
+  if (wholePieceStep && needsCompleteTake) return wholePieceStep;
   if (take.waitMode) return createStep('waitModeOff', { waitMode: false });
   if (take.tempoPct < FULL_TEMPO_PCT) {
     const tempoPct = Math.min(FULL_TEMPO_PCT, take.tempoPct + TEMPO_INCREASE_PCT);
     return createStep('faster', { tempoPct });
   }
-  if (!take.isComplete) return createStep('wholePiece', { loop: null });
+  if (wholePieceStep) return wholePieceStep;
   if (!hasNextLevel || !NEXT_LEVELS[take.level]) return null;
   return createStep('nextLevel', { level: NEXT_LEVELS[take.level], waitMode: true, loop: null });
 }
