@@ -28,11 +28,13 @@ import { useLayout } from '../hooks/useLayout';
 import { useSong } from '../hooks/useSong';
 import { useStore } from '../hooks/useStore';
 
+const MIN_WIDTH_FOR_EXPORT_TITLE = 375;
+
 export default function SongDetailScreen({ navigation, route }) {
   const { songId } = route.params;
   const { takes } = useServices();
   const song = useSong(songId);
-  const { isLandscape } = useLayout();
+  const { isLandscape, width, fontScale } = useLayout();
   const isFocused = useIsFocused();
   const history = useStore(takes.store, (state) => state.summaries[songId]);
   const level = route.params.level ?? history?.lastLevel ?? 'easy';
@@ -41,6 +43,15 @@ export default function SongDetailScreen({ navigation, route }) {
   useEffect(() => {
     if (!song && isFocused) navigation.goBack();
   }, [song, isFocused, navigation]);
+
+  // Take Result can move on to another level, which then replaces the selected one.
+  useEffect(
+    () =>
+      takes.onSaved(
+        (take) => take.songId === songId && navigation.setParams({ level: take.level })
+      ),
+    [navigation, songId, takes]
+  );
 
   if (!song) return <Screen />;
 
@@ -66,9 +77,15 @@ export default function SongDetailScreen({ navigation, route }) {
       )}
     </ScreenHeader>
   );
+  const isNarrow = width < MIN_WIDTH_FOR_EXPORT_TITLE * fontScale;
   const footer = isReady && (
     <>
-      <ExportPdfButton songId={songId} level={level} style={styles.action} />
+      <ExportPdfButton
+        songId={songId}
+        level={level}
+        isIconOnly={isNarrow}
+        style={isNarrow ? styles.iconAction : styles.action}
+      />
       <Button
         title="Practise"
         icon={Play}
@@ -126,5 +143,6 @@ export default function SongDetailScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1, flexShrink: 1 },
+  iconAction: { width: 54, height: 54 },
   pane: { gap: spacing.md },
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTab, press, renderApp } from '../../dev/testing/renderApp';
 import { createMelodyFile, createWaltzFile } from '../../e2e/fixtures/songFiles';
+import { createTake } from '../../e2e/fixtures/takes';
 
 test('a renamed song is found under its new title after a restart', async () => {
   const { adapters, importFile } = await renderApp();
@@ -38,4 +39,32 @@ test('a level whose file is damaged says so', async () => {
   await adapters.files.writeText(`songs/${songId}/revision-1/pro.json`, '{');
   await press('Pro', 'radio');
   expect(await screen.findByText('We couldn’t open this level')).toBeOnTheScreen();
+});
+
+test('the selected level follows a take at another level', async () => {
+  const { importFile, services } = await renderApp();
+  const songId = await importFile(createWaltzFile());
+  await press('Medium', 'radio');
+
+  await act(() => services.takes.saveTake(createTake({ songId, level: 'pro' })));
+
+  expect(screen.getByRole('radio', { name: 'Pro' })).toBeChecked();
+});
+
+test('a bar can be looped before the first take', async () => {
+  const { importFile } = await renderApp();
+  await importFile(createWaltzFile());
+
+  await press(/^Loop bar 3/);
+
+  expect(await screen.findByLabelText('Loop: bar 3')).toBeOnTheScreen();
+});
+
+test('a one-hand take leaves a note on what a best needs', async () => {
+  const { importFile, services } = await renderApp();
+  const songId = await importFile(createWaltzFile());
+
+  await act(() => services.takes.saveTake(createTake({ songId, hands: 'R' })));
+
+  expect(screen.getByText(/with both hands to set a best/)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/tokens';
 import { useThemedStyles } from '../../contexts/PaletteContext';
 import { formatCount, joinDetails } from '../../utils/format';
+import { formatTempo } from '../../utils/formatTempo';
 import AppText from '../AppText';
 import PianoRoll from './PianoRoll';
 
@@ -19,7 +20,7 @@ export default function AdjustPreview({ lesson, isRebuilding }) {
         <AppText variant="secondary" tabular aria-live="polite" style={styles.summary}>
           {isRebuilding
             ? 'Rebuilding the levels…'
-            : joinDetails([timeSig, `${Math.round(bpm)} bpm`, formatCount(bars, 'bar')])}
+            : joinDetails([timeSig, formatTempo({ bpm, timeSig }), formatCount(bars, 'bar')])}
         </AppText>
         <AppText variant="secondaryStrong" color="leftHand">
           Left

@@ -13,12 +13,12 @@ import BarChart from './BarChart';
 
 const MAX_TAKE_COUNT = 100;
 
-/** Bar-by-bar accuracy across the recent takes of one level. Nothing shows before the first take. */
+/** Bar-by-bar accuracy across the recent takes of one level. */
 export default function BarHistory({ songId, level, onBarPress }) {
   const { takes } = useServices();
   const { lesson } = useLesson(songId, level);
   const summary = useStore(takes.store, (state) => state.summaries[songId]);
-  const [recentTakes, setRecentTakes] = useState([]);
+  const [recentTakes, setRecentTakes] = useState(summary ? null : []);
 
   useEffect(() => {
     if (!summary) return;
@@ -27,13 +27,13 @@ export default function BarHistory({ songId, level, onBarPress }) {
       .then(setRecentTakes, (error) => console.warn(`Reading takes of ${songId} failed`, error));
   }, [songId, summary, takes]);
 
+  if (!lesson || !recentTakes) return null;
+
   // A take from before the song was re-barred has other bars.
-  const barCount = lesson?.song.barTable.length;
+  const barCount = lesson.song.barTable.length;
   const levelTakes = recentTakes.filter(
     (take) => take.level === level && take.perBarAccuracy.length === barCount
   );
-  if (levelTakes.length === 0) return null;
-
   const perBarAccuracy = mergeBarAccuracy(levelTakes, barCount);
   const weakestBars = findWeakestBars(perBarAccuracy);
 
@@ -49,7 +49,14 @@ export default function BarHistory({ songId, level, onBarPress }) {
             : 'Tap a bar to loop it'}
         </AppText>
       </View>
+      {levelTakes.length === 0 && (
+        <AppText variant="secondary">
+          After your first take, each bar shows how well it went.
+        </AppText>
+      )}
       <BarChart
+        // Remounting scrolls to the weakest bars.
+        key={`${level}:${levelTakes.length}`}
         song={lesson.song}
         perBarAccuracy={perBarAccuracy}
         range={[1, barCount]}

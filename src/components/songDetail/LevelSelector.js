@@ -17,7 +17,9 @@ function describeLevel(levels, level) {
   return `${names.join(', ')} and ${lastName} are the same: there is nothing more to leave out.`;
 }
 
-function describeBest({ accuracy, tempoPct, waitMode }) {
+function describeBest(best) {
+  if (!best) return 'Play every bar with both hands to set a best.';
+  const { accuracy, tempoPct, waitMode } = best;
   return `Your best: ${accuracy}% at ${tempoPct}% tempo, wait mode ${waitMode ? 'on' : 'off'}`;
 }
 
@@ -52,9 +54,7 @@ export default function LevelSelector({ levels, bestByLevel = {}, value, onChang
       </View>
       <View>
         <AppText variant="secondary">{describeLevel(levels, value)}</AppText>
-        {bestByLevel[value] && (
-          <AppText variant="secondary">{describeBest(bestByLevel[value])}</AppText>
-        )}
+        <AppText variant="secondary">{describeBest(bestByLevel[value])}</AppText>
       </View>
     </View>
   );

@@ -2,12 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { SOURCE_TYPE_NAMES } from '../../constants/importMessages';
 import { spacing } from '../../constants/tokens';
 import { formatCount, joinDetails } from '../../utils/format';
+import { formatTempo } from '../../utils/formatTempo';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import AppText from '../AppText';
 import SongCover from '../SongCover';
 
 function describeSong({ status, sourceType, keySig, timeSig, bpm, bars }) {
   if (status !== 'ready') return SOURCE_TYPE_NAMES[sourceType];
-  return joinDetails([keySig, timeSig, `${Math.round(bpm)} bpm`, formatCount(bars, 'bar')]);
+  const details = [keySig, timeSig, formatTempo({ bpm, timeSig }), formatCount(bars, 'bar')];
+  return joinDetails(details.map(preventLineBreaks));
 }
 
 export default function SongHeading({ song }) {
