@@ -23,10 +23,11 @@ export default function ImportScreen({ navigation }) {
   const requestImportAllowance = useImportAllowance();
   const isFocused = useIsFocused();
   const draft = useImportDraft();
-  const [titleError, setTitleError] = useState(null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isStarting, setIsStarting] = useState(false);
   const [songId, setSongId] = useState(null);
   const song = useSong(songId);
+  const titleError = getTitleError(draft.title);
   const isReady = song?.status === 'ready';
 
   useEffect(() => {
@@ -34,14 +35,14 @@ export default function ImportScreen({ navigation }) {
   }, [isReady, isFocused, navigation, songId]);
 
   async function handleStart() {
-    const error = getTitleError(draft.title);
-    setTitleError(error);
-    if (error || isStarting) return;
+    setHasSubmitted(true);
+    if (titleError || isStarting) return;
     setIsStarting(true);
     try {
       if (await requestImportAllowance()) {
         setSongId(await importer.importFiles(draft.pickedFiles, draft.title));
         draft.clear();
+        setHasSubmitted(false);
       }
     } catch {
       draft.setErrorCode('not_saved');
@@ -52,11 +53,18 @@ export default function ImportScreen({ navigation }) {
   const header = <ScreenHeader title="Import a song" onBack={navigation.goBack} />;
 
   if (song) {
+    const hasFailed = song.status === 'failed';
     return (
       <Screen header={header}>
         <ImportStatus song={song}>
+          {!hasFailed && (
+            <Button
+              title="Go to Library"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
+            />
+          )}
           <Button
-            title={song.status === 'failed' ? 'Choose another file' : 'Cancel import'}
+            title={hasFailed ? 'Choose another file' : 'Cancel import'}
             variant="secondary"
             onPress={() => songs.remove(songId).catch(toasts.showSaveError)}
           />
@@ -83,7 +91,11 @@ export default function ImportScreen({ navigation }) {
       )}
       {hasFiles ? (
         <>
-          <TitleField value={draft.title} onChangeText={draft.setTitle} error={titleError} />
+          <TitleField
+            value={draft.title}
+            onChangeText={draft.setTitle}
+            error={hasSubmitted ? titleError : null}
+          />
           <PickedFileList
             pickedFiles={draft.pickedFiles}
             onRemove={draft.removeFile}

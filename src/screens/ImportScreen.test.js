@@ -33,6 +33,15 @@ test('a blank title is refused', async () => {
   expect(screen.getByText('Give the song a title.')).toBeOnTheScreen();
 });
 
+test('the title error clears as soon as a title is typed', async () => {
+  const { pickFile } = await renderApp();
+  await pickFile(WALTZ);
+  typeTitle('');
+  await press('Create lesson');
+  typeTitle('W');
+  expect(screen.queryByText('Give the song a title.')).toBeNull();
+});
+
 test.each([
   ['This file is empty', { name: 'Empty.mid', bytes: new Uint8Array() }],
   ['This file is too large', { ...WALTZ, size: 50 * 1024 * 1024 + 1 }],
@@ -75,6 +84,17 @@ test('cancelling an import removes the song', async () => {
 
   await screen.findByRole('button', { name: 'Choose a file' });
   expect(await adapters.files.listPaths()).toEqual([]);
+});
+
+test('a waiting import leads to the Library, which lists it', async () => {
+  const { adapters, pickFile } = await renderApp();
+  await act(async () => adapters.network.setOnline(false));
+  await pickFile({ name: 'Recital.mp3', bytes: new Uint8Array(8) });
+  await press('Create lesson');
+
+  await press('Go to Library');
+
+  expect(await screen.findByRole('button', { name: 'Recital' })).toHaveTextContent(/Processing/);
 });
 
 test('several photos are uploaded as one song, in order', async () => {

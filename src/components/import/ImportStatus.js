@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileX from 'lucide-react-native/icons/file-x';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getImportError } from '../../constants/importMessages';
 import { useServices } from '../../contexts/ServicesContext';
 import { useImportProgress } from '../../hooks/useImportProgress';
@@ -29,8 +29,10 @@ export default function ImportStatus({ song, children }) {
         {...getImportError(song.errorCode)}
         style={styles.fill}
       >
-        <Button title="Try again" icon={RotateCw} onPress={handleRetry} />
-        {children}
+        <View style={styles.actions}>
+          <Button title="Try again" icon={RotateCw} onPress={handleRetry} />
+          {children}
+        </View>
       </EmptyState>
     );
   }
@@ -55,11 +57,12 @@ export default function ImportStatus({ song, children }) {
       }
       style={styles.fill}
     >
-      {children}
+      <View style={styles.actions}>{children}</View>
     </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { minWidth: 240, gap: 12, marginTop: 8 },
   fill: { flexGrow: 1 },
 });
