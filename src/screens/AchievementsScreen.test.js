@@ -22,6 +22,15 @@ describe('Achievements', () => {
     expect(screen.getByLabelText(/13 January 2027 6 minutes/)).toBeOnTheScreen();
   });
 
+  it('names a loop by its printed bar numbers', async () => {
+    const { services, navigate } = await renderApp();
+    const take = createTake({ songId: 'classic-fur-elise', loopA: 4, loopB: 5 });
+    await act(() => services.takes.saveTake(take));
+    await navigate('Achievements');
+
+    expect(await screen.findByText(/bars 3–4/)).toBeOnTheScreen();
+  });
+
   it('charts the accuracy of the last practised song', async () => {
     const { services, navigate } = await renderApp();
     for (const accuracy of [61, 74.4]) {

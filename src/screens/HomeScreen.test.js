@@ -20,6 +20,15 @@ describe('Home', () => {
     });
   });
 
+  it('offers a finished song from the start', async () => {
+    const { services } = await renderApp();
+    await act(() => services.takes.saveTake(createTake({ songId: 'classic-fur-elise' })));
+
+    expect(
+      screen.getByRole('button', { name: 'Für Elise. Play from the start' })
+    ).toBeOnTheScreen();
+  });
+
   it('shows a streak of 0 on returning after a missed day', async () => {
     const { services, adapters } = await renderApp();
     await act(() => services.practiceTime.addSeconds(900));

@@ -40,7 +40,7 @@ export default function LibraryScreen({ navigation }) {
       </ScreenHeader>
       <TextField
         label="Search songs and composers"
-        placeholder="Search songs and composers"
+        placeholder="Song or composer"
         icon={Search}
         value={queryText}
         onChangeText={setQueryText}

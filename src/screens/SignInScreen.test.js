@@ -68,3 +68,21 @@ test('deleting the account asks first', async () => {
   expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
   expect(server.accounts.countSessions()).toBe(0);
 });
+
+test('Delete my data tells a signed-in user that the account keeps its uploads', async () => {
+  await signIn();
+  await press('Delete my data');
+  expect(screen.getByText(/Your account keeps its uploads/)).toBeOnTheScreen();
+});
+
+test('Onboarding shows the account in place of sign-in once it has succeeded', async () => {
+  const { adapters } = await renderApp({ settings: { hasOnboarded: false } });
+  await press('Sign in (optional)');
+  await typeText('Email address', EMAIL);
+  await press('Email me a code');
+  await screen.findByLabelText('Code');
+  await typeText('Code', adapters.fakeServer.accounts.getCode(EMAIL));
+
+  expect(await screen.findByText(`Your account: ${EMAIL}`)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Sign in (optional)' })).toBeNull();
+});

@@ -4,7 +4,9 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LEVEL_NAMES } from '../../constants/levels';
 import { useServices } from '../../contexts/ServicesContext';
+import { useLesson } from '../../hooks/useLesson';
 import { joinDetails } from '../../utils/format';
+import { formatBarRange } from '../../utils/formatBars';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import LoadingState from '../LoadingState';
@@ -20,13 +22,15 @@ function describeTake(take, song) {
     `${take.tempoPct}% tempo`,
     HAND_NAMES[take.hands],
     take.waitMode && 'wait mode',
-    take.loopA ? `bars ${take.loopA}–${take.loopB}` : !take.isComplete && 'in part',
+    take.loopA ? formatBarRange(song, [take.loopA, take.loopB]) : !take.isComplete && 'partial',
   ]);
 }
 
 /** The latest takes of `song`. `takeCount` reloads them when one is added. */
 export default function TakeHistory({ song, takeCount }) {
   const services = useServices();
+  // The song summary lacks the printed bar numbers, which every level shares.
+  const { lesson, error } = useLesson(song.id, 'easy');
   const [{ takes, hasFailed }, setResult] = useState({ takes: null, hasFailed: false });
 
   useEffect(() => {
@@ -36,11 +40,11 @@ export default function TakeHistory({ song, takeCount }) {
     );
   }, [services, song.id, takeCount]);
 
-  if (hasFailed) {
+  if (hasFailed || error) {
     const message = 'We couldn’t read these takes. Close this song and open it again.';
     return <Banner icon={TriangleAlert} tone="danger" message={message} />;
   }
-  if (!takes) return <LoadingState message="Loading takes…" />;
+  if (!takes || !lesson) return <LoadingState message="Loading takes…" />;
 
   return (
     <View style={styles.history}>
@@ -54,7 +58,7 @@ export default function TakeHistory({ song, takeCount }) {
               <AppText variant="secondary" color="text">
                 {moment(take.startedAt).format('ddd D MMM, HH:mm')}
               </AppText>
-              <AppText variant="secondary">{describeTake(take, song)}</AppText>
+              <AppText variant="secondary">{describeTake(take, lesson.song)}</AppText>
             </View>
             <AppText variant="strong" tabular>
               {take.accuracy.toFixed(1)}%

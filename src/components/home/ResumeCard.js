@@ -21,7 +21,8 @@ export default function ResumeCard() {
   if (!song) return null;
 
   const startBar = options.startBar ?? 1;
-  const actionText = hasHistory ? `Resume at bar ${displayNumber}` : song.composer;
+  const resumeText = startBar > 1 ? `Resume at bar ${displayNumber}` : 'Play from the start';
+  const actionText = hasHistory ? resumeText : song.composer;
 
   return (
     <View>

@@ -11,12 +11,17 @@ import { useLayout } from '../../hooks/useLayout';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { useSong } from '../../hooks/useSong';
 import { useStore } from '../../hooks/useStore';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import AppText from '../AppText';
 import Button from '../Button';
 import HeroCard from '../HeroCard';
 import GoalRing from './GoalRing';
 
 const NARROW_WIDTH = 360;
+
+function formatLessonOrder({ order, unit }, units) {
+  return preventLineBreaks(`Lesson ${order} of ${units[unit - 1].lessons.length}`);
+}
 
 /** The hero card: the current lesson, the offer of the full course, or the finished course. */
 export default function TodayCard() {
@@ -56,7 +61,7 @@ export default function TodayCard() {
           </AppText>
           <AppText variant="secondary" color="onHeroMuted">
             {lesson
-              ? `${piece.title} · Lesson ${lesson.order} of ${units[lesson.unit - 1].lessons.length}`
+              ? `${piece.title} · ${formatLessonOrder(lesson, units)}`
               : 'Keep your streak going with a piece you love.'}
           </AppText>
         </View>

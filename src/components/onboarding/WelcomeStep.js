@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
+import { useServices } from '../../contexts/ServicesContext';
+import { useStore } from '../../hooks/useStore';
 import AppText from '../AppText';
 import Button from '../Button';
 import FermataMark from '../FermataMark';
@@ -9,6 +11,7 @@ import WelcomeIllustration from './WelcomeIllustration';
 
 export default function WelcomeStep({ onContinue }) {
   const navigation = useNavigation();
+  const email = useStore(useServices().account.store, (state) => state.email);
 
   return (
     <Screen
@@ -16,12 +19,18 @@ export default function WelcomeStep({ onContinue }) {
       footer={
         <View style={styles.actions}>
           <Button title="Get started" onPress={onContinue} />
-          <Button
-            title="Sign in (optional)"
-            variant="text"
-            isCompact
-            onPress={() => navigation.navigate('SignIn')}
-          />
+          {email ? (
+            <AppText variant="secondary" align="center" style={styles.account}>
+              Your account: {email}
+            </AppText>
+          ) : (
+            <Button
+              title="Sign in (optional)"
+              variant="text"
+              isCompact
+              onPress={() => navigation.navigate('SignIn')}
+            />
+          )}
         </View>
       }
     >
@@ -48,5 +57,6 @@ const styles = StyleSheet.create({
   content: { justifyContent: 'center', gap: spacing.lg, maxWidth: 520 },
   brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   text: { gap: spacing.sm },
+  account: { paddingVertical: spacing.md },
   actions: { flex: 1, gap: spacing.xs },
 });

@@ -4,7 +4,7 @@ const TRY_AGAIN = {
 };
 
 const MESSAGES = {
-  active: { tone: 'success', message: 'Fermata Plus is active. Enjoy the full course.' },
+  active: { tone: 'success', message: 'Fermata Plus is active. Everything is unlocked.' },
   cancelled: { tone: 'info', message: 'Purchase cancelled. You haven’t been charged.' },
   network: {
     tone: 'danger',

@@ -3,13 +3,26 @@ import Info from 'lucide-react-native/icons/info';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
+import { useStore } from '../../hooks/useStore';
 import ConfirmDialog from '../ConfirmDialog';
 import ListRow from '../ListRow';
 import ListSection from '../ListSection';
 
+function describeDeletion(isSignedIn) {
+  return [
+    'This removes your songs, takes, course progress, streak, medals and settings from this device.',
+    isSignedIn &&
+      'It signs you out. Your account keeps its uploads until you choose Delete account.',
+    'It can’t be undone, and it doesn’t cancel a subscription.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export default function DataSection() {
   const navigation = useNavigation();
-  const { deleteLocalData } = useServices();
+  const { account, deleteLocalData } = useServices();
+  const isSignedIn = useStore(account.store, (state) => Boolean(state.email));
   const [isConfirming, setIsConfirming] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -38,7 +51,7 @@ export default function DataSection() {
       <ConfirmDialog
         visible={isConfirming}
         title="Delete your data?"
-        message="This removes your songs, takes, course progress, streak, medals and settings from this device, and signs you out. It can’t be undone, and it doesn’t cancel a subscription."
+        message={describeDeletion(isSignedIn)}
         confirmTitle="Delete everything"
         isBusy={isDeleting}
         onConfirm={handleConfirm}
