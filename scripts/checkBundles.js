@@ -8,10 +8,10 @@ function exportBundles(projectDirectory, outputDirectory) {
   const args = [
     'expo',
     'export',
-    projectDirectory,
     ...EXPORT_ARGS,
     '--output-dir',
     outputDirectory,
+    projectDirectory,
   ];
   const env = { FERMATA_API_URL: 'https://api.fermata.example', ...process.env };
   execFileSync('npx', args, { env, stdio: 'inherit' });
