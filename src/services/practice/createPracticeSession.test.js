@@ -163,6 +163,13 @@ describe('practised time', () => {
     expect(record.practisedSec).toBeCloseTo(67);
   });
 
+  test('is reported by the take without the idle part of its duration', () => {
+    const { pressKey, endTake } = startPlaying({ options: { waitMode: true } });
+    jest.advanceTimersByTime(200000);
+    pressKey(60);
+    expect(endTake()).toMatchObject({ durationSec: 200, practisedSec: 60 });
+  });
+
   test('does not accrue while paused', () => {
     const { session, record } = startPlaying();
     jest.advanceTimersByTime(2000);

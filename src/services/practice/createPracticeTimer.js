@@ -7,9 +7,11 @@ export function createPracticeTimer({ practiceTime }) {
   let idleTimeMs = 0;
   let unreportedMs = 0;
   let runningMs = 0;
+  let reportedMs = 0;
 
   function report() {
     if (unreportedMs > 0) practiceTime.addSeconds(unreportedMs / 1000);
+    reportedMs += unreportedMs;
     unreportedMs = 0;
   }
 
@@ -34,5 +36,10 @@ export function createPracticeTimer({ practiceTime }) {
     report();
   }
 
-  return { registerActivity, update, stop, getDurationSec: () => Math.round(runningMs / 1000) };
+  const summarise = () => ({
+    durationSec: Math.round(runningMs / 1000),
+    practisedSec: Math.round(reportedMs / 1000),
+  });
+
+  return { registerActivity, update, stop, summarise };
 }

@@ -68,6 +68,6 @@ export function createTakeRecorder({ lesson, requiredHands, clock, haptics, prac
       log.resetPasses();
       update({ marks: [], wrongKeyCount: 0 });
     },
-    summarise: () => ({ ...log.summarise(), startedAt, durationSec: timer.getDurationSec() }),
+    summarise: () => ({ ...log.summarise(), ...timer.summarise(), startedAt }),
   };
 }

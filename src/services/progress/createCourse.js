@@ -57,7 +57,7 @@ export function createCourse({ records, toasts, clock, takes, entitlement, units
     const results = { ...store.getState().results };
     const lesson = findTakeLesson(course, take);
     if (lesson) results[lesson.id] = updateLessonResult(lesson, take, results[lesson.id]);
-    await update({ results, session: addSessionTime(stepKind, take.durationSec) });
+    await update({ results, session: addSessionTime(stepKind, take.practisedSec) });
   }
 
   takes.onSaved(recordTake);

@@ -128,9 +128,9 @@ describe('today’s session', () => {
   });
 
   it('counts each take towards its step', async () => {
-    await play(getSteps()[0].options, { durationSec: 100 });
-    await play(FIRST_LESSON, { durationSec: 40 });
-    await play(FIRST_LESSON, { durationSec: 20 });
+    await play(getSteps()[0].options, { practisedSec: 100 });
+    await play(FIRST_LESSON, { practisedSec: 40 });
+    await play(FIRST_LESSON, { practisedSec: 20 });
 
     expect(services.course.store.getState().session).toEqual({
       date: '2027-01-12',
@@ -139,9 +139,9 @@ describe('today’s session', () => {
   });
 
   it('starts the steps again on the next date', async () => {
-    await play(FIRST_LESSON, { durationSec: 40 });
+    await play(FIRST_LESSON, { practisedSec: 40 });
     services.adapters.clock.setDate(new Date(2027, 0, 13, 9));
-    await play(SECOND_LESSON, { durationSec: 25 });
+    await play(SECOND_LESSON, { practisedSec: 25 });
 
     expect(services.course.store.getState().session.secondsByStep).toEqual({ lesson: 25 });
   });

@@ -15,7 +15,7 @@ const getBest = (takes) => takes.store.getState().summaries[songId].best;
 
 test('a take reads back after a restart, unscored bars included', async () => {
   const overrides = { perBarAccuracy: [null, 50, null, 0, null], meanTimingMs: null };
-  const { resumeBar, ...expectedTake } = createTake(overrides);
+  const { resumeBar, practisedSec, ...expectedTake } = createTake(overrides);
   expect(await (await saveTakes(overrides)).listTakes(songId)).toMatchObject([expectedTake]);
 });
 
