@@ -39,6 +39,27 @@ describe('Course', () => {
     expect(await screen.findByRole('button', { name: 'Play the piece' })).toBeOnTheScreen();
   });
 
+  it('closes an open paid lesson when the subscription expires', async () => {
+    const { services, adapters } = await openCourseAfter(LESSONS.filter(({ unit }) => unit <= 3));
+    await press('The treble clef. Needs Fermata Plus');
+    await press('Subscribe');
+    await screen.findByRole('button', { name: 'Play the piece' });
+    adapters.billing.setOutcome('expired');
+    await act(() => services.entitlement.restore());
+
+    await press('Play the piece');
+
+    expect(await screen.findByText('This lesson needs Fermata Plus')).toBeOnTheScreen();
+  });
+
+  it('leaves the classic of the last lesson free to practise', async () => {
+    const { navigate } = await renderApp();
+
+    await navigate('Practice', { songId: 'classic-minuet-in-g', level: 'pro' });
+
+    expect(await screen.findByLabelText('End take')).toBeOnTheScreen();
+  });
+
   it('opens the review as a loop of the weak bars', async () => {
     const { services, navigationRef } = await openCourseAfter([]);
     const take = createPieceTake(LESSONS[0], { accuracy: 70, perBarAccuracy: [100, 100, 40, 50] });

@@ -1,10 +1,12 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
+import PaidLessonGate from '../components/course/PaidLessonGate';
 import EmptyState from '../components/EmptyState';
 import LoadingState from '../components/LoadingState';
 import PracticeRoom from '../components/practice/PracticeRoom';
 import Screen from '../components/Screen';
+import { useCourse } from '../hooks/useCourse';
 import { useLesson } from '../hooks/useLesson';
 import { useMusicStand } from '../hooks/useMusicStand';
 import { useRememberedOptions } from '../hooks/useRememberedOptions';
@@ -12,12 +14,16 @@ import { useSong } from '../hooks/useSong';
 
 export default function PracticeScreen({ navigation, route }) {
   const { songId, level } = route.params;
-  const isReady = useSong(songId)?.status === 'ready';
+  const song = useSong(songId);
+  const isReady = song?.status === 'ready';
   const { lesson, error: lessonError } = useLesson(songId, level);
   const { options, error: optionsError } = useRememberedOptions(songId);
+  const courseLesson = useCourse().lessons.find((entry) => entry.songId === songId);
 
   useMusicStand();
 
+  // A classic is free, even one that a paid lesson uses.
+  if (song?.collection === 'course' && courseLesson?.needsSubscription) return <PaidLessonGate />;
   if (!isReady || lessonError || optionsError) {
     return (
       <Screen contentStyle={styles.centred}>
