@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { renderApp } from '../../dev/testing/renderApp';
+import { press, renderApp } from '../../dev/testing/renderApp';
 import { createTake } from '../../e2e/fixtures/takes';
 
 describe('Achievements', () => {
@@ -20,6 +20,17 @@ describe('Achievements', () => {
 
     expect(screen.getByLabelText(/12 January 2027 goal met/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/13 January 2027 6 minutes/)).toBeOnTheScreen();
+  });
+
+  it('pages the calendar back, but not past the current month', async () => {
+    const { navigate } = await renderApp();
+    await navigate('Achievements');
+    expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+
+    await press('Previous month');
+
+    expect(screen.getByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next month' })).toBeEnabled();
   });
 
   it('names a loop by its printed bar numbers', async () => {

@@ -1,16 +1,15 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import moment from 'moment';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { fonts, spacing } from '../../constants/tokens';
+import { spacing } from '../../constants/tokens';
 import { useTheme } from '../../contexts/PaletteContext';
 import { getDailySession, GOAL_MINUTES } from '../../domain/progress/dailyGoal';
 import { useDailyProgress } from '../../hooks/useDailyProgress';
 import { formatCount } from '../../utils/format';
 import AppText from '../AppText';
 import Card from '../Card';
+import CalendarHeader from './CalendarHeader';
 import DayMarker from './DayMarker';
 
 const MONDAY = 1;
@@ -67,24 +66,10 @@ export default function StreakCalendar() {
   const { secondsByDate, today } = useDailyProgress();
   const [visibleDate, setVisibleDate] = useState(today.date);
   const theme = useMemo(
-    () => ({
-      calendarBackground: colors.card,
-      monthTextColor: colors.text,
-      textMonthFontFamily: fonts.bold,
-      textMonthFontWeight: 'normal',
-      textSectionTitleColor: colors.textMuted,
-      textDayHeaderFontFamily: fonts.semiBold,
-      textDayHeaderFontSize: 11,
-      weekVerticalMargin: 3,
-    }),
+    () => ({ calendarBackground: colors.card, weekVerticalMargin: 3 }),
     [colors]
   );
   const isCurrentMonth = moment(visibleDate).isSameOrAfter(today.date, 'month');
-
-  function renderArrow(direction) {
-    if (direction === 'left') return <ChevronLeft size={22} color={colors.accentText} />;
-    return <ChevronRight size={22} color={isCurrentMonth ? colors.track : colors.accentText} />;
-  }
 
   return (
     <Card style={styles.card}>
@@ -97,7 +82,7 @@ export default function StreakCalendar() {
         firstDay={MONDAY}
         hideExtraDays
         disableArrowRight={isCurrentMonth}
-        renderArrow={renderArrow}
+        customHeader={CalendarHeader}
         dayComponent={CalendarDay}
         markedDates={markMonth(secondsByDate, visibleDate, today.date)}
         onMonthChange={({ dateString }) => setVisibleDate(dateString)}
