@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../constants/tokens';
 import { useTheme } from '../contexts/PaletteContext';
+import { useLayout } from '../hooks/useLayout';
 import { useScreenInsets } from './useScreenInsets';
 
 /**
@@ -13,12 +14,14 @@ export default function Screen({
   footer,
   isTab,
   isWide,
+  isCentredOnTablet,
   isScrollable = true,
   contentStyle,
   children,
 }) {
   const { colors } = useTheme();
   const insets = useScreenInsets(isTab);
+  const isCentred = useLayout().isTablet && isCentredOnTablet;
   const column = [
     styles.column,
     { maxWidth: isWide ? sizes.wideContentWidth : sizes.contentWidth },
@@ -40,6 +43,7 @@ export default function Screen({
           contentContainerStyle={[
             column,
             styles.body,
+            isCentred && styles.centred,
             { paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) },
             contentStyle,
           ]}
@@ -64,6 +68,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   header: { paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.sm },
   body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
+  centred: { justifyContent: 'center' },
   footer: {
     maxWidth: sizes.contentWidth,
     flexDirection: 'row',

@@ -73,7 +73,7 @@ export const lightColors = {
   textMuted: '#586478',
   accentText: '#92400e',
   accentSurface: 'rgba(251, 191, 36, 0.17)',
-  rightHand: '#00796e',
+  rightHand: '#00776c',
   leftHand: '#6200ee',
   onHand: '#ffffff',
   success: '#15803d',

@@ -38,6 +38,7 @@ export default function PaywallScreen({ navigation, route }) {
 
   return (
     <Screen
+      isCentredOnTablet
       header={
         <ScreenHeader>
           <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />

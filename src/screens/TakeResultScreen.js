@@ -22,7 +22,7 @@ import { useLesson } from '../hooks/useLesson';
 export default function TakeResultScreen({ navigation, route }) {
   const { take, previousBest, requiredHands, isSaved } = route.params;
   const { takes, toasts } = useServices();
-  const { isTablet, isLandscape } = useLayout();
+  const { isLandscape } = useLayout();
   const { lesson, error } = useLesson(take.songId, take.level);
   const needsCompleteTake = findTakeLesson(useCourse(), take)?.completed === false;
   const advice = lesson && getCoachAdvice(lesson, take, { requiredHands, needsCompleteTake });
@@ -55,7 +55,7 @@ export default function TakeResultScreen({ navigation, route }) {
   );
 
   return (
-    <Screen isWide={isLandscape} footer={footer} contentStyle={isTablet && styles.centred}>
+    <Screen isWide={isLandscape} footer={footer} isCentredOnTablet>
       {!isSaved && (
         <Banner
           icon={CircleAlert}
@@ -89,7 +89,6 @@ export default function TakeResultScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  centred: { justifyContent: 'center' },
   stack: { gap: 12 },
   twoPanes: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   pane: { flex: 1 },

@@ -7,7 +7,7 @@ import Card from '../Card';
 import IconDisc from '../IconDisc';
 
 /** One choice of a radio group. */
-export default function OptionCard({ icon, title, detail, isSelected, onPress }) {
+export default function OptionCard({ icon, title, detail, isSelected, onPress, style }) {
   const { colors } = useTheme();
 
   return (
@@ -18,7 +18,7 @@ export default function OptionCard({ icon, title, detail, isSelected, onPress })
       aria-checked={isSelected}
       isSelected={isSelected}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, style]}
     >
       {icon && <IconDisc icon={icon} size={44} />}
       <View style={styles.text}>
@@ -28,7 +28,7 @@ export default function OptionCard({ icon, title, detail, isSelected, onPress })
       {isSelected ? (
         <CircleCheck size={22} color={colors.accentText} />
       ) : (
-        <Circle size={22} color={colors.track} />
+        <Circle size={22} color={colors.textMuted} />
       )}
     </Card>
   );

@@ -32,6 +32,7 @@ export default function QuestionStep({
 
   return (
     <Screen
+      isCentredOnTablet
       header={
         <View style={styles.header}>
           <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />

@@ -1,8 +1,10 @@
 import Store from 'lucide-react-native/icons/store';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/tokens';
 import { FREE_UNIT_COUNT } from '../../domain/progress/course';
 import { FREE_SONG_LIMIT } from '../../domain/progress/entitlement';
+import { useLayout } from '../../hooks/useLayout';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import LoadingState from '../LoadingState';
@@ -13,6 +15,8 @@ const PLAN_NAMES = { year: 'Yearly', month: 'Monthly' };
 
 /** The products to choose from, or why there are none. */
 export default function PlanPicker({ status, products, selectedProduct, onSelect, onRetry }) {
+  // Side by side, no plan is below the fold of a small phone.
+  const isRow = useLayout().fontScale <= 1.2;
   if (status === 'loading') return <LoadingState message="Getting prices…" />;
   if (status === 'failed') {
     return (
@@ -34,16 +38,19 @@ export default function PlanPicker({ status, products, selectedProduct, onSelect
   }
 
   return (
-    <View role="radiogroup" aria-label="Plan" style={styles.plans}>
-      {products.map((product) => (
-        <OptionCard
-          key={product.id}
-          title={PLAN_NAMES[product.period]}
-          detail={formatPrice(product)}
-          isSelected={product === selectedProduct}
-          onPress={() => onSelect(product)}
-        />
-      ))}
+    <View style={styles.picker}>
+      <View role="radiogroup" aria-label="Plan" style={isRow ? styles.row : styles.picker}>
+        {products.map((product) => (
+          <OptionCard
+            key={product.id}
+            title={PLAN_NAMES[product.period]}
+            detail={formatPrice(product)}
+            isSelected={product === selectedProduct}
+            onPress={() => onSelect(product)}
+            style={isRow && styles.plan}
+          />
+        ))}
+      </View>
       <AppText variant="secondary" align="center">
         Renews until you cancel in your store account. Your songs stay yours if it ends.
       </AppText>
@@ -52,5 +59,7 @@ export default function PlanPicker({ status, products, selectedProduct, onSelect
 }
 
 const styles = StyleSheet.create({
-  plans: { gap: 12 },
+  picker: { gap: 12 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  plan: { flex: 1, gap: spacing.xs, padding: 12 },
 });

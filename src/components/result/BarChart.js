@@ -8,7 +8,7 @@ import AppText from '../AppText';
 import Touchable from '../Touchable';
 
 const MIN_COLUMN_WIDTH = 24;
-const MAX_COLUMN_WIDTH = 96;
+const MAX_COLUMN_WIDTH = 160;
 const MIN_HEIGHT_RATIO = 0.16;
 
 /** One column for each bar of `range`, whose height and colour show its accuracy. A long piece scrolls. */

@@ -50,9 +50,7 @@ export default function BarHistory({ songId, level, onBarPress }) {
         </AppText>
       </View>
       {levelTakes.length === 0 && (
-        <AppText variant="secondary">
-          After your first take, each bar shows how well it went.
-        </AppText>
+        <AppText variant="secondary">Your accuracy in each bar will show here.</AppText>
       )}
       <BarChart
         // Remounting scrolls to the weakest bars.

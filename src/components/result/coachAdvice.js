@@ -27,7 +27,7 @@ function describeTip(song, { loopBars, suggestedTempoPct, weakHand }) {
 function describeNextStep({ kind, options }) {
   const levelName = LEVEL_NAMES[options.level];
   return {
-    bothHands: { icon: Hand, text: 'Put both hands together', actionTitle: 'Try both hands' },
+    bothHands: { icon: Hand, text: 'Put both hands together', actionTitle: 'Both hands' },
     waitModeOff: {
       icon: Timer,
       text: 'Play in time, with wait mode off',

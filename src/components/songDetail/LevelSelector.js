@@ -63,5 +63,5 @@ export default function LevelSelector({ levels, bestByLevel = {}, value, onChang
 const styles = StyleSheet.create({
   selector: { gap: spacing.sm + 2 },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  card: { flexGrow: 1, gap: 6, padding: 12, paddingRight: spacing.xs },
+  card: { flexGrow: 1, gap: 6, paddingVertical: 12, paddingLeft: 10, paddingRight: 2 },
 });
