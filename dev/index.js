@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createApp } from '../App';
 import { createFakeBilling } from './fakeBilling';
+import { createFontScaleSetter } from './standIns/browserFontScale';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8080';
 
@@ -28,6 +29,7 @@ const { App, runtime, navigationRef } = createApp(adapters);
 globalThis.fermata = {
   adapters,
   navigationRef,
+  ...(Platform.OS === 'web' && { setFontScale: createFontScaleSetter() }),
   get services() {
     return runtime.store.getState().services;
   },

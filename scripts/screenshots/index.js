@@ -5,6 +5,7 @@ import { launchChromium } from '../../e2e/browser/support/launchChromium';
 import { openPreview } from '../../e2e/browser/support/openPreview';
 import { servePreview } from '../../e2e/browser/support/servePreview';
 import { captureVariants, VARIANTS } from './captureVariants';
+import { checkControls } from './checkControls';
 
 const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
 
@@ -36,6 +37,7 @@ async function captureScreenshots() {
     try {
       await scene.run(preview);
       await captureVariants(preview.page, values.variants.split(','), { ...scene, pathPrefix });
+      await checkControls(preview.page);
       if (preview.pageErrors.length > 0) throw preview.pageErrors[0];
       console.log(pathPrefix);
     } catch (error) {

@@ -1,3 +1,4 @@
+import { swipeLeft } from '../../../e2e/browser/support/swipeLeft';
 import { createWaltzFile } from '../../../e2e/fixtures/songFiles';
 import { createTake } from '../../../e2e/fixtures/takes';
 
@@ -27,6 +28,12 @@ async function fillLibrary(preview) {
 export const scenes = {
   'library-empty': { run: (preview) => preview.press('Library', 'tab') },
   'library-songs': { run: fillLibrary },
+  'library-swipe': {
+    async run(preview) {
+      await fillLibrary(preview);
+      await swipeLeft(preview.page, preview.getControl('Evening waltz'));
+    },
+  },
   'library-no-match': {
     async run(preview) {
       await preview.press('Library', 'tab');
@@ -86,6 +93,12 @@ export const scenes = {
     async run(preview) {
       await fillLibrary(preview);
       await preview.press('Evening waltz');
+    },
+  },
+  'song-failed': {
+    async run(preview) {
+      await fillLibrary(preview);
+      await preview.press('Page 12');
     },
   },
   'song-classic': {

@@ -20,7 +20,7 @@ function createPracticeScene({ params, settings, act }) {
   };
 }
 
-function createResultScene(fields) {
+function createResultScene(fields, { isSaved = true } = {}) {
   const take = createTake({
     ...MINUET,
     hits: 98,
@@ -36,10 +36,16 @@ function createResultScene(fields) {
   return {
     async run({ navigate, waitForText }) {
       const previousBest = { accuracy: 72.3 };
-      await navigate('TakeResult', { take, previousBest, requiredHands: 'both', isSaved: true });
+      await navigate('TakeResult', { take, previousBest, requiredHands: 'both', isSaved });
       await waitForText('Bar by bar');
     },
   };
+}
+
+async function playFirstLesson({ page, press }, noteCount) {
+  await press('Start lesson');
+  await press('Play the piece');
+  await playHintedKeys(page, noteCount);
 }
 
 const playOpening = ({ page }) => playHintedKeys(page, 14);
@@ -85,11 +91,45 @@ export const scenes = {
     perHandAccuracy: { L: null, R: 100 },
     hands: 'R',
   }),
+  'result-unsaved': createResultScene({}, { isSaved: false }),
+  'result-silent': createResultScene({
+    input: 'mic',
+    accuracy: 0,
+    hits: 0,
+    extras: 0,
+    meanTimingMs: null,
+    timingBiasMs: null,
+    missReasons: { missed: 24 },
+    perBarAccuracy: [0, 0, 0, 0],
+    perHandAccuracy: { L: 0, R: 0 },
+  }),
+  'result-lesson-complete': {
+    async run(preview) {
+      await playFirstLesson(preview);
+      await preview.getControl('Next lesson').waitFor();
+    },
+  },
+  'result-lesson-unfinished': {
+    async run(preview) {
+      await playFirstLesson(preview, 4);
+      await preview.press('End take');
+      await preview.press('New medal: First take. Dismiss');
+    },
+  },
+  'practice-locked': {
+    isLandscape: true,
+    run: ({ navigate }) => navigate('Practice', { songId: 'course-sunrise', level: 'pro' }),
+  },
+  'practice-failed': {
+    isLandscape: true,
+    run: ({ navigate }) => navigate('Practice', { songId: 'missing', level: 'easy' }),
+  },
   'free-play': {
     isLandscape: true,
     async run({ page, press }) {
       await press('Free Play', 'tab');
       await getKey(page, 'C4').waitFor();
+      await page.locator(':focus').blur();
       for (const key of ['a', 'd', 'g']) await page.keyboard.down(key);
     },
   },

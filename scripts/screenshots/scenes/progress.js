@@ -16,7 +16,11 @@ function listTakes(lessonCount) {
   };
   return [
     ...LESSONS.slice(0, lessonCount).map((lesson, index) =>
-      createPieceTake(lesson, { accuracy: 94 - (index % 4) * 3, startedAt: getTime(STREAK_DAYS) })
+      createPieceTake(lesson, {
+        accuracy: 94 - (index % 4) * 3,
+        practisedSec: 20,
+        startedAt: getTime(STREAK_DAYS),
+      })
     ),
     ...CLASSIC_ACCURACIES.map((accuracy, index) =>
       createTake({
@@ -77,9 +81,16 @@ function createLessonScene(lessonId) {
 export const scenes = {
   'onboarding-welcome': createOnboardingScene([]),
   'onboarding-input': createOnboardingScene(['Get started']),
+  'onboarding-microphone': createScene(async ({ press }) => {
+    await press('Get started');
+    await press('Microphone', 'radio');
+    await press('Continue');
+  }, FIRST_LAUNCH),
+  'onboarding-experience': createOnboardingScene(['Get started', 'Continue']),
   'onboarding-goal': createOnboardingScene(['Get started', 'Continue', 'Continue']),
   'home-first-day': createScene(({ waitForText }) => waitForText('Find middle C')),
   'home-streak': createSeededScene(),
+  'home-locked': createSeededScene(undefined, 16),
   'home-medal': createScene(({ page }) =>
     page.evaluate(
       (take) => globalThis.fermata.services.takes.saveTake(take),
@@ -88,9 +99,20 @@ export const scenes = {
   ),
   'course-current': createSeededScene(({ press }) => press('Course', 'tab')),
   'course-locked': createSeededScene(({ press }) => press('Course', 'tab'), 16),
+  'course-finished': createScene(async (preview) => {
+    await preview.page.evaluate(() =>
+      globalThis.fermata.services.entitlement.purchase('fermata.plus.yearly')
+    );
+    await seedProgress(preview, LESSONS.length);
+    await preview.press('Course', 'tab');
+  }),
   'lesson-hand': createLessonScene('course-hot-cross-buns'),
   'lesson-upbeat': createLessonScene('course-amazing-grace'),
   'lesson-staff': createLessonScene('course-sunrise'),
+  'achievements-empty': createScene(async ({ navigate, getControl }) => {
+    await navigate('Achievements');
+    await getControl('Go to the course').scrollIntoViewIfNeeded();
+  }),
   'achievements-overview': createSeededScene(({ navigate }) => navigate('Achievements')),
   'achievements-history': createSeededScene(async ({ navigate, page }) => {
     await navigate('Achievements');
@@ -99,6 +121,23 @@ export const scenes = {
       .evaluate((chart) => chart.scrollIntoView({ block: 'center' }));
   }),
   settings: createScene(({ press }) => press('Settings', 'tab')),
+  'settings-delete-data': createScene(async ({ press }) => {
+    await press('Settings', 'tab');
+    await press('Delete my data');
+  }),
+  'paywall-failed': createScene(async ({ page, navigate, press, waitForText }) => {
+    await navigate('Paywall', { reason: 'import' });
+    await waitForText('Yearly');
+    await page.evaluate(() => globalThis.fermata.adapters.billing.setOutcome('networkError'));
+    await press('Subscribe');
+    await waitForText('couldn’t reach the store');
+  }),
+  'paywall-unavailable': createScene(async ({ page, navigate }) => {
+    await page.evaluate(() => {
+      globalThis.fermata.adapters.billing.getProducts = async () => [];
+    });
+    await navigate('Paywall');
+  }),
   paywall: createScene(({ navigate }) => navigate('Paywall', { reason: 'course' })),
   about: createScene(({ navigate }) => navigate('About')),
 };
