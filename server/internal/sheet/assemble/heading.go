@@ -17,6 +17,7 @@ const (
 var (
 	metronomePattern = regexp.MustCompile(`=\s*(?:ca?\.\s*)?(\d{2,3})\b`)
 	namePattern      = regexp.MustCompile(`\p{Lu}\p{L}{2}`)
+	creditPattern    = regexp.MustCompile(`(?i)^(music |composed )?by `)
 	tempoPattern     = regexp.MustCompile(`\pL+`)
 	tempoWords       = map[string]float64{
 		"grave": 40, "largo": 50, "lento": 54, "larghetto": 60, "adagio": 66, "andante": 80, "andantino": 88,
@@ -46,7 +47,7 @@ func ApplyHeading(score *music.Score, page symbol.Page) {
 		case isAtStaff && text.Left < first.Left+0.25*width && wordBPM == 0:
 			wordBPM = readTempoWord(text.Content)
 		case isName && text.Right > first.Right-3 && fromRight < 0.3 && score.Composer == nil:
-			score.Composer = &text.Content
+			score.Composer = new(creditPattern.ReplaceAllString(text.Content, ""))
 		case isName && fromRight > 0.38 && fromRight < 0.62 && text.Bottom-text.Top > titleHeight:
 			score.Title, titleHeight = &text.Content, text.Bottom-text.Top
 		}

@@ -16,6 +16,7 @@ const (
 	minHeadProbability       = 0.3
 	minAccidentalProbability = 0.3
 	minDotProbability        = 0.12
+	minTieFlag               = 0.65
 	minGlyphProbability      = 0.25
 
 	headWidth, wholeHeadWidth, graceHeadWidth = 1.18, 1.7, 0.85
@@ -72,7 +73,13 @@ func newHead(p peak) symbol.Head {
 		Kind: symbol.HeadBlack + symbol.Kind(best), X: p.x, Y: p.y, Width: headWidth,
 		IsGrace: p.getFlag(isGraceChannel) > 0.5, Probability: p.probability,
 		OtherFill: min(kinds[0], 1-kinds[0]), OnLine: p.getFlag(isOnLineChannel),
-		StartsTie: p.getFlag(startsTieChannel), EndsTie: p.getFlag(endsTieChannel),
+	}
+	// Ties come from the traced arcs. A clear flag covers an arc too short or faint to trace.
+	if flag := p.getFlag(startsTieChannel); flag > minTieFlag {
+		head.StartsTie = flag
+	}
+	if flag := p.getFlag(endsTieChannel); flag > minTieFlag {
+		head.EndsTie = flag
 	}
 	if head.IsGrace {
 		head.Width = graceHeadWidth

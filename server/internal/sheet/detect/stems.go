@@ -31,7 +31,8 @@ func buildStems(heads []symbol.Head, peaks []peak, output *maps) []symbol.Stem {
 		isLinked := head.Kind == symbol.HeadWhole
 		up, down := peaks[i].getFlag(hasStemUpChannel), peaks[i].getFlag(hasStemDownChannel)
 		for direction, flag := range [2]float64{down, up} {
-			if head.Kind == symbol.HeadWhole || flag < min(0.5, max(up, down)) {
+			isShared := flag > 0.02 && touchesStem(head, direction == 1, output.masks[stemChannel])
+			if head.Kind == symbol.HeadWhole || (flag < min(0.5, max(up, down)) && !isShared) {
 				continue
 			}
 			tipIndex := findTip(head, direction == 1, tips, output.masks[stemChannel])
@@ -61,6 +62,16 @@ func buildStems(heads []symbol.Head, peaks []peak, output *maps) []symbol.Stem {
 		}
 	}
 	return stems
+}
+
+// touchesStem reports whether the stem mask starts right at the head, in the given direction.
+func touchesStem(head symbol.Head, isUp bool, stems mask) bool {
+	side := -1.0
+	if isUp {
+		side = 1
+	}
+	x := head.X + side*head.Width/2
+	return stems.measureLine(x, head.Y-side*0.3, x, head.Y-side*0.7) > 0.6
 }
 
 // findTip returns the index of the tip that the stem mask best joins to head, or -1.

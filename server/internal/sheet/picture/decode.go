@@ -27,8 +27,12 @@ func CheckHeader(reader io.Reader) error {
 	if err != nil {
 		return fmt.Errorf("%w: %w", music.ErrUnreadable, err)
 	}
-	if int64(config.Width)*int64(config.Height) > MaxPixelCount {
-		return fmt.Errorf("%w: %d x %d pixels exceed %d", music.ErrTooLong, config.Width, config.Height, MaxPixelCount)
+	limit := int64(MaxPixelCount)
+	if config.ColorModel == color.RGBA64Model || config.ColorModel == color.NRGBA64Model {
+		limit /= 2 // 16-bit colour takes twice the memory.
+	}
+	if int64(config.Width)*int64(config.Height) > limit {
+		return fmt.Errorf("%w: %d x %d pixels exceed %d", music.ErrTooLong, config.Width, config.Height, limit)
 	}
 	return nil
 }

@@ -12,6 +12,8 @@ import (
 	"fermata/server/internal/sheet/symbol"
 )
 
+var ligatures = strings.NewReplacer("ﬀ", "ff", "ﬁ", "fi", "ﬂ", "fl", "ﬃ", "ffi", "ﬄ", "ffl")
+
 type word struct {
 	Content string  `xml:",chardata"`
 	Left    float64 `xml:"xMin,attr"`
@@ -47,7 +49,7 @@ func parseTexts(output []byte) ([]symbol.Text, error) {
 	}
 	var texts []symbol.Text
 	for _, w := range document.Words {
-		if w.Content = strings.TrimSpace(w.Content); w.Content == "" {
+		if w.Content = ligatures.Replace(strings.TrimSpace(w.Content)); w.Content == "" {
 			continue
 		}
 		if last := len(texts) - 1; last >= 0 && continuesPhrase(texts[last], w) {

@@ -7,16 +7,19 @@ import (
 	"fermata/server/internal/sheet/symbol"
 )
 
-// addComposedAccidentals recognises accidentals that are drawn from separate strokes and fills, as
-// abcm2ps draws them. Each has a short vertical line that is no stem.
-func addComposedAccidentals(page *symbol.Page, parts *primitives) error {
-	const minHeight, maxHeight, maxPieceWidth = 1.5, 3.6, 1.4
+// addComposedGlyphs recognises accidentals and rests that are drawn from separate strokes and fills,
+// as abcm2ps draws them. Each has a short upright line that is no stem.
+func addComposedGlyphs(page *symbol.Page, parts *primitives) error {
+	const minHeight, maxHeight, maxPieceWidth = 1.5, 3.6, 1.5
 	var composites, pieces []drawing.Shape
 	for _, v := range page.BarLines {
 		if height := v.Bottom - v.Top; height > minHeight && height < maxHeight && v.Width < maxStemWidth {
 			left, right := drawing.Point{X: v.X - v.Width/2, Y: (v.Top + v.Bottom) / 2}, drawing.Point{X: v.X + v.Width/2, Y: (v.Top + v.Bottom) / 2}
 			composites = absorbPiece(composites, beam{left, right, height}.getShape(), true)
 		}
+	}
+	for _, slant := range parts.slants {
+		composites = absorbPiece(composites, slant.getShape(), true)
 	}
 	for _, b := range parts.beams {
 		pieces = append(pieces, b.getShape())
@@ -27,7 +30,10 @@ func addComposedAccidentals(page *symbol.Page, parts *primitives) error {
 		}
 	}
 	figures, err := classifyFigures(slices.DeleteFunc(composites, func(s drawing.Shape) bool { return len(s.Outline) < 2 }))
-	addFigures(page, slices.DeleteFunc(figures, func(f figure) bool { return !f.kind.IsAccidental() }))
+	for i, f := range figures {
+		figures[i].kind = f.chooseKind(func(k symbol.Kind) bool { return k == symbol.None || k.IsAccidental() || k.IsRest() })
+	}
+	addFigures(page, figures)
 	return err
 }
 
@@ -46,7 +52,8 @@ func absorbPiece(composites []drawing.Shape, piece drawing.Shape, isSeed bool) [
 	merged := slices.Clone(piece.Outline)
 	composites = slices.DeleteFunc(composites, func(composite drawing.Shape) bool {
 		other := composite.Outline.GetBounds()
-		overlaps := box.Left < other.Right && box.Right > other.Left && box.Top < other.Bottom && box.Bottom > other.Top
+		const tolerance = 0.04
+		overlaps := max(box.Left-other.Right, other.Left-box.Right, box.Top-other.Bottom, other.Top-box.Bottom) < tolerance
 		if overlaps {
 			merged = append(merged, composite.Outline...)
 		}

@@ -31,7 +31,9 @@ type primitives struct {
 	dashed      []symbol.Horizontal
 	beams       []beam
 	arcs        []symbol.Arc
-	figures     []drawing.Shape
+	// slants are short, steep strokes, such as the tail of an eighth rest.
+	slants  []beam
+	figures []drawing.Shape
 }
 
 func (p *primitives) addShape(shape drawing.Shape) {
@@ -129,6 +131,8 @@ func (p *primitives) addSegment(a, b drawing.Point, width float64, isDashed bool
 		p.dashed = append(p.dashed, symbol.Horizontal{Left: a.X, Right: b.X, Y: a.Y})
 	case width >= minBeamThickness && width <= maxBeamThickness && b.X-a.X > 0.5:
 		p.beams = append(p.beams, beam{a, b, width})
+	case math.Abs(a.Y-b.Y) > 2*(b.X-a.X) && b.X-a.X < 1.5:
+		p.slants = append(p.slants, beam{a, b, width * math.Abs(a.Y-b.Y) / (b.X - a.X)})
 	case isLevel:
 		p.horizontals = append(p.horizontals, symbol.Horizontal{Left: a.X, Right: b.X, Y: a.Y})
 	}

@@ -45,7 +45,7 @@ func ReadPage(shapes []drawing.Shape) (page symbol.Page, spacePt float64, err er
 	}
 	addFigures(&page, figures)
 	addStemsAndBarLines(&page, parts.verticals)
-	if err := addComposedAccidentals(&page, &parts); err != nil {
+	if err := addComposedGlyphs(&page, &parts); err != nil {
 		return page, 0, err
 	}
 	addBeams(&page, parts.beams, figures)
