@@ -3,8 +3,9 @@ import { LOOKAHEAD_SEC } from './spectrogram';
 /** How far the judged audio trails the newest sample. Event times are not affected by it. */
 export const DETECTOR_DELAY_MS = Math.round(LOOKAHEAD_SEC * 1000);
 
-// With 100 ms buffers, a note is expected from 100-200 ms before its time until as long after it.
-const MARGIN_MS = 100;
+// With 100 ms buffers, a note is expected for 50-150 ms on either side of its time. So weak evidence
+// is accepted only inside the hit window, and never becomes an extra.
+const MARGIN_MS = 50;
 
 /**
  * Returns the pitches to expect while the buffer from `bufferStartMs` to `bufferEndMs` is analysed.

@@ -1,17 +1,19 @@
 import { MIN_PITCH } from '../../music/pitch';
 import { createOnsetDecisions } from './onsetDecisions';
+import { createPeakFinder } from './peaks';
 import { SAMPLE_RATE } from './powerSpectrum';
 import { createResampler } from './resampler';
 import { createScreener, KEY_COUNT } from './screener';
 import { createSoundingKeys } from './soundingKeys';
 import { createSpectrogram, FRAME_SEC, LONG_WINDOW, SHORT_WINDOW } from './spectrogram';
+import { createSpeechGate } from './speechGate';
 import { createTuningEstimator } from './tuning';
 import { createVerifier } from './verifier';
 
 export { DETECTOR_DELAY_MS, selectExpectedPitches } from './expectedPitches';
 
-const MIN_SCREENER_SCORE = -1.5;
-const EXPECTED_KEY_BONUS = 2.5;
+const MIN_SCREENER_SCORE = -0.5;
+const EXPECTED_KEY_BONUS = 4;
 // Bounds the CPU time of a frame, whatever the audio.
 const MAX_VERIFIED_KEY_COUNT = 7;
 const SILENCE_LEVEL_DB = -90;
@@ -29,7 +31,14 @@ export function createPitchDetector({ sampleRate }) {
 
   const resample = createResampler(Math.round(sampleRate), SAMPLE_RATE);
   const tuning = createTuningEstimator();
-  const spectrogram = createSpectrogram(tuning);
+  const speechGate = createSpeechGate();
+  const findPeaks = createPeakFinder();
+  const spectrogram = createSpectrogram((powers) => {
+    const peaks = findPeaks(powers);
+    speechGate.addPeaks(peaks);
+    tuning.addPeaks(peaks);
+    return tuning.getCents();
+  });
   const screenKeys = createScreener(spectrogram);
   const verifyKeys = createVerifier(spectrogram);
   const decisions = createOnsetDecisions();
@@ -71,7 +80,7 @@ export function createPitchDetector({ sampleRate }) {
     for (const judgement of judgements) {
       Object.assign(judgement, { frame, isExpected: isExpected(judgement.key) });
     }
-    for (const onset of decisions.decideOnsets(judgements, frame)) {
+    for (const onset of decisions.decideOnsets(judgements, frame, speechGate.getSpeechScore())) {
       const onsetFrame = onset.frame - onset.framesSinceOnset;
       if (soundingKeys.has(onset.key)) addEvent('noteOff', onset.key, 0, onsetFrame);
       addEvent('noteOn', onset.key, clamp(Math.round(onset.velocity * 127), 1, 127), onsetFrame);

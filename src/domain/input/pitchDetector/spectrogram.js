@@ -16,8 +16,11 @@ const HISTORY_FRAME_COUNT = 9;
 const REFERENCE_DECAY_DB = 0.06;
 const RETUNE_THRESHOLD_CENTS = 6;
 
-/** Keeps the recent spectra of a 16 kHz stream, with bands that follow the `tuning` estimator. */
-export function createSpectrogram(tuning) {
+/**
+ * Keeps the recent spectra of a 16 kHz stream. `updateTuning(powers)` receives each long window's power
+ * spectrum, and returns the cents by which the bands should be shifted.
+ */
+export function createSpectrogram(updateTuning) {
   const computePowers = createPowerAnalyser();
   const samples = new Float32Array(FFT_LENGTH);
   // For each window, the newest spectrum comes first.
@@ -35,10 +38,10 @@ export function createSpectrogram(tuning) {
     histories.forEach((history) => history.unshift(history.pop()));
     const [long, short] = histories.map((history) => history[0]);
     computePowers(samples, long.powers, short.powers);
-    tuning.addFrame(long.powers);
+    const tuningCents = updateTuning(long.powers);
     let staleSpectra = [long, short];
-    if (Math.abs(tuning.getCents() - filterbankCents) > RETUNE_THRESHOLD_CENTS) {
-      filterbankCents = tuning.getCents();
+    if (Math.abs(tuningCents - filterbankCents) > RETUNE_THRESHOLD_CENTS) {
+      filterbankCents = tuningCents;
       filterbank = createFilterbank(filterbankCents);
       staleSpectra = histories.flat();
     }
