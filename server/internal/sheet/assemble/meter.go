@@ -62,8 +62,21 @@ func resolveTimes(bars []bar) {
 				b.duration = length
 			}
 		}
+		b.isDoubtful = b.isDoubtful || isUnclear(b)
 		start += b.duration
 	}
+}
+
+// isUnclear reports whether a scanned bar adds up only by guesswork: the detector was unsure of its
+// notes, or the search had to take many liberties.
+func isUnclear(b *bar) bool {
+	const minMeanProbability, maxCost = 0.75, 6
+	total := 0.0
+	for _, event := range b.Events {
+		total += event.Probability
+	}
+	mean := total / float64(len(b.Events))
+	return mean < minMeanProbability || (mean < 1 && b.solution.Cost > maxCost)
 }
 
 func addsUp(solution rhythm.Solution, beats float64) bool {

@@ -36,7 +36,7 @@ func ReadPage(ctx context.Context, page dewarp.Page) (symbol.Page, error) {
 	for _, p := range headPeaks {
 		result.Heads = append(result.Heads, newHead(p))
 	}
-	result.Stems = buildStems(result.Heads, headPeaks, output)
+	result.Stems = buildStems(result.Heads, headPeaks, output, page.Ink)
 	result.Glyphs = listGlyphs(output)
 	recoverStaves(&result, page.Ink)
 	alignStaves(&result, page.Ink)

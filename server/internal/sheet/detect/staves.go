@@ -9,13 +9,15 @@ import (
 	"fermata/server/internal/sheet/symbol"
 )
 
+func isClearClef(glyph symbol.Glyph) bool { return glyph.Kind.IsClef() && glyph.Probability > 0.5 }
+
 // recoverStaves adds a staff at each clef that has none, as where chords or glare hid the lines
 // from the tracer. The staves around it have already straightened that part of the page.
 func recoverStaves(page *symbol.Page, ink *picture.Plane) {
-	const minClefProbability, minDistance, minContrast = 0.6, 4, 0.04
+	const minDistance, minContrast = 4, 0.04
 	for _, clef := range page.Glyphs {
 		staff := page.Staves[symbol.FindNearestStaff(page.Staves, clef.Y)]
-		if !clef.Kind.IsClef() || clef.Probability < minClefProbability || staff.GetDistance(clef.Y) < minDistance {
+		if !isClearClef(clef) || staff.GetDistance(clef.Y) < minDistance {
 			continue
 		}
 		bestContrast := float32(minContrast)
@@ -38,11 +40,11 @@ func recoverStaves(page *symbol.Page, ink *picture.Plane) {
 // alignStaves moves a staff by one line where the tracer took a run of beams or ledger lines for
 // its outer line. The lines around the opening clef are clear of both.
 func alignStaves(page *symbol.Page, ink *picture.Plane) {
-	const clefDepth, minOffset = 1.85, 0.6
+	const clefDepth, maxError = 1.85, 0.45
 	for _, clef := range page.Glyphs {
 		staff := &page.Staves[symbol.FindNearestStaff(page.Staves, clef.Y)]
 		offset := clef.Y - clefDepth - staff.Top
-		if !clef.Kind.IsClef() || clef.X > staff.Left+5 || math.Abs(offset) < minOffset {
+		if !isClearClef(clef) || math.Abs(clef.X-staff.Left-2) > 4 || math.Abs(math.Abs(offset)-1) > maxError {
 			continue
 		}
 		top := staff.Top + math.Copysign(1, offset)

@@ -1,10 +1,10 @@
 package detect
 
 import (
-	"cmp"
 	"math"
 	"slices"
 
+	"fermata/server/internal/sheet/picture"
 	"fermata/server/internal/sheet/symbol"
 )
 
@@ -22,7 +22,7 @@ type stemDraft struct {
 }
 
 // buildStems links each head to the tips of its stems. peaks is parallel to heads.
-func buildStems(heads []symbol.Head, peaks []peak, output *maps) []symbol.Stem {
+func buildStems(heads []symbol.Head, peaks []peak, output *maps, ink *picture.Plane) []symbol.Stem {
 	tips := selectPeaks(output.peaks[tipChannel], minTipProbability, 0.45)
 	var drafts []stemDraft
 	draftIndexes := map[int]int{}
@@ -53,6 +53,12 @@ func buildStems(heads []symbol.Head, peaks []peak, output *maps) []symbol.Stem {
 	groupByBeams(drafts, output.masks[beamChannel])
 	var stems []symbol.Stem
 	for _, draft := range drafts {
+		if draft.BeamGroup == 0 && output.masks[beamChannel].getValue(draft.tip.x, draft.tip.y) < 0.3 && !draft.hasFlagInk(ink) {
+			draft.BeamCounts[0] = 0.7 + draft.BeamCounts[0]
+			for count := 1; count <= symbol.MaxBeamCount; count++ {
+				draft.BeamCounts[count] *= 0.2
+			}
+		}
 		stems = append(stems, draft.Stem)
 	}
 	for _, i := range orphans {
@@ -64,12 +70,17 @@ func buildStems(heads []symbol.Head, peaks []peak, output *maps) []symbol.Stem {
 	return stems
 }
 
+// getSign returns 1 for an up stem, which is right of its head and whose head is below its tip.
+func getSign(isUp bool) float64 {
+	if isUp {
+		return 1
+	}
+	return -1
+}
+
 // touchesStem reports whether the stem mask starts right at the head, in the given direction.
 func touchesStem(head symbol.Head, isUp bool, stems mask) bool {
-	side := -1.0
-	if isUp {
-		side = 1
-	}
+	side := getSign(isUp)
 	x := head.X + side*head.Width/2
 	return stems.measureLine(x, head.Y-side*0.3, x, head.Y-side*0.7) > 0.6
 }
@@ -77,10 +88,7 @@ func touchesStem(head symbol.Head, isUp bool, stems mask) bool {
 // findTip returns the index of the tip that the stem mask best joins to head, or -1.
 func findTip(head symbol.Head, isUp bool, tips []peak, stems mask) int {
 	const minLength, maxLength = 1.0, 16
-	side := -1.0
-	if isUp {
-		side = 1
-	}
+	side := getSign(isUp)
 	best, bestScore := -1, 0.0
 	for i, tip := range tips {
 		length := (head.Y - tip.y) * side
@@ -121,6 +129,23 @@ func (d *stemDraft) extendTo(head symbol.Head) {
 	}
 }
 
+// hasFlagInk reports whether ink runs alongside the stem, as a flag does. A slur or an accent that
+// touches the tip can pass for a flag, but it crosses few of these rows.
+func (d *stemDraft) hasFlagInk(ink *picture.Plane) bool {
+	const minInk = 0.15
+	direction := getSign(d.IsUp)
+	for depth := 0.6; depth < 1.5; depth += 0.2 {
+		var darkest float32
+		for dx := 0.3; dx < 1.3; dx += 0.1 {
+			darkest = max(darkest, sampleInk(ink, d.tip.x+dx, d.tip.y+direction*depth))
+		}
+		if darkest < minInk {
+			return false
+		}
+	}
+	return true
+}
+
 // assumeStem stands in for a stem whose tip was not found, and leaves its value to the rhythm.
 func assumeStem(head symbol.Head, isUp bool) symbol.Stem {
 	const length = 3.3
@@ -130,56 +155,4 @@ func assumeStem(head symbol.Head, isUp bool) symbol.Stem {
 		stem.Vertical = symbol.Vertical{X: head.X + head.Width/2, Top: head.Y - length, Bottom: head.Y}
 	}
 	return stem
-}
-
-// groupByBeams joins each stem to the next one whose tip the beam mask reaches.
-func groupByBeams(drafts []stemDraft, beams mask) {
-	const maxGap, maxSlope, minEvidence = 14, 0.7, 0.72
-	slices.SortFunc(drafts, func(a, b stemDraft) int { return cmp.Compare(a.tip.x, b.tip.x) })
-	for i := range drafts {
-		left := &drafts[i]
-		for j := i + 1; j < len(drafts) && drafts[j].tip.x-left.tip.x < maxGap; j++ {
-			right := &drafts[j]
-			gap := right.tip.x - left.tip.x
-			if gap < 0.6 || math.Abs(right.tip.y-left.tip.y) > maxSlope*gap+0.3 ||
-				beams.measureLine(left.tip.x, left.tip.y, right.tip.x, right.tip.y) < minEvidence {
-				continue
-			}
-			left.BeamGroup = cmp.Or(left.BeamGroup, i+1)
-			right.BeamGroup = left.BeamGroup
-			break
-		}
-		if left.BeamGroup != 0 {
-			left.weighBeamCounts(beams)
-		}
-	}
-}
-
-// weighBeamCounts combines the tip's estimate with the width of the beam mask beside the stem.
-func (d *stemDraft) weighBeamCounts(beams mask) {
-	const beamWidth, step, sigma = 0.5, 0.2, 0.55
-	direction := -1.0
-	if d.IsUp {
-		direction = 1
-	}
-	// On old plates, the inner stems of a group stop at the first beam that they meet.
-	beyondY := d.tip.y - direction*0.8
-	if min(beams.getValue(d.tip.x-0.5, beyondY), beams.getValue(d.tip.x+0.5, beyondY)) > 0.5 {
-		for count := symbol.MaxBeamCount; count > 1; count-- {
-			d.BeamCounts[count] += d.BeamCounts[count-1]
-		}
-	}
-	measured := 0.0
-	for _, dx := range []float64{-0.45, 0.45} {
-		total := 0.0
-		for depth := -1.3; depth < min(3.2, d.Bottom-d.Top-0.9); depth += step {
-			total += beams.getValue(d.tip.x+dx, d.tip.y+direction*depth) * step / beamWidth
-		}
-		measured = max(measured, total)
-	}
-	for count := range d.BeamCounts {
-		deviation := (float64(count) - measured) / sigma
-		d.BeamCounts[count] *= 0.1 + math.Exp(-deviation*deviation/2)
-	}
-	d.BeamCounts[0] *= 0.2
 }

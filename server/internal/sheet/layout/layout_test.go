@@ -136,6 +136,17 @@ func TestArcIsATieOnlyBetweenEqualPitches(t *testing.T) {
 	assert.Equal(t, []float64{1, 1, 0, 0}, evidence)
 }
 
+func TestOneSmallHeadDoesNotMakeABeamedNoteAGraceNote(t *testing.T) {
+	page := newPage()
+	for i := range 3 {
+		addNote(page, float64(10+3*i), 2)
+		page.Stems[i].BeamGroup = 1
+	}
+	page.Heads[1].IsGrace = true
+
+	assert.False(t, readBars(t, page)[0].Events[1].IsGrace)
+}
+
 func TestMetronomeMarkIsNoNote(t *testing.T) {
 	page := newPage()
 	addNote(page, 8, -3)

@@ -122,7 +122,7 @@ func pruneHypotheses(hypotheses []*hypothesis, width int) []*hypothesis {
 func finishHypothesis(h *hypothesis, constraints Constraints) {
 	for _, v := range h.voices {
 		if v.end < h.length-Epsilon {
-			h.cost += abandonedVoiceCost
+			h.cost += 2 * abandonedVoiceCost
 		}
 	}
 	if !isDyadic(h.length) {
