@@ -45,10 +45,10 @@ test('a new tempo, meter and pickup move the bar lines', async () => {
   await press('Rhythm', 'radio');
   await press('Half tempo', 'radio');
   await press('6/8 time', 'radio');
-  expect(await screen.findByText('6/8 · 60 bpm · 4 bars')).toBeOnTheScreen();
+  expect(await screen.findByText('6/8 · 40 bpm · 4 bars')).toBeOnTheScreen();
 
   await press('Lengthen the pickup');
-  expect(await screen.findByText('6/8 · 60 bpm · 5 bars')).toBeOnTheScreen();
+  expect(await screen.findByText('6/8 · 40 bpm · 5 bars')).toBeOnTheScreen();
 });
 
 test('a transposition shows on Song Detail', async () => {
