@@ -46,9 +46,8 @@ export default function MidiDevicesScreen({ navigation }) {
         />
       }
     >
-      {connectedDevice ? (
-        <ConnectedDeviceSection device={connectedDevice} />
-      ) : (
+      {connectedDevice && <ConnectedDeviceSection device={connectedDevice} />}
+      {!connectedDevice && bluetoothStatus === 'idle' && (
         <EmptyState
           icon={KeyboardMusic}
           title="Connect your keyboard"

@@ -41,3 +41,8 @@ test.each([
   expect(screen.getByText(title)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Connect Stage piano' })).toBeOnTheScreen();
 });
+
+test('the introduction makes room for the results of a scan', async () => {
+  await scanForDevices('ready');
+  expect(screen.queryByText('Connect your keyboard')).toBeNull();
+});
