@@ -1,12 +1,16 @@
 /**
- * Runs in the page. A browser has no system font scale, so this enlarges each text element, up to the
- * `maxFontSizeMultiplier` of the React element that rendered it.
+ * Runs in the page. A browser has no system font scale, so this enlarges each text element, within the
+ * `allowFontScaling` and `maxFontSizeMultiplier` of the React element that rendered it.
  */
 export function enlargeText(fontScale) {
   const sizes = [...document.querySelectorAll('[dir="auto"], input')].map((element) => {
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
-    const scale = Math.min(fontScale, fiber?.memoizedProps.maxFontSizeMultiplier ?? fontScale);
+    let maxScale;
+    for (; fiber && !maxScale; fiber = fiber.return) {
+      const props = fiber.memoizedProps;
+      maxScale = props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier;
+    }
+    const scale = Math.min(fontScale, maxScale ?? fontScale);
     const { fontSize, lineHeight } = getComputedStyle(element);
     return [element, parseFloat(fontSize) * scale, parseFloat(lineHeight) * scale];
   });
