@@ -23,6 +23,8 @@ const (
 	renderedSidePixels = 3200
 	// minVectorConfidence is the confidence below which a vector page is also read from its pixels.
 	minVectorConfidence = 0.6
+	// vectorAdvantage is the factor by which the pixels must give more notes in bars that add up.
+	vectorAdvantage = 1.5
 )
 
 // readPDFPage reads the page's vector content. If that holds no music, or little of it adds up, it
@@ -43,7 +45,7 @@ func readPDFPage(ctx context.Context, document *poppler.Document, number int) ([
 	pages, err := readImage(ctx, gray)
 	rasterConfidence, rasterNoteCount := ratePages(pages...)
 	if noteCount > 0 && countOpeningClefs(page) > 0 &&
-		1.1*confidence*float64(noteCount) >= rasterConfidence*float64(rasterNoteCount) {
+		vectorAdvantage*confidence*float64(noteCount) >= rasterConfidence*float64(rasterNoteCount) {
 		pages = []symbol.Page{page}
 	}
 	return pages, err

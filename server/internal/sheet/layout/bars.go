@@ -64,7 +64,9 @@ func buildSystem(staves []staffContent, firstIndex int) System {
 			bar.Keys = carried.Keys
 		}
 		isInterior := i > 0 && i < len(lines)-2
-		if len(bar.Events) == 0 && (!isInterior || bar.Right-bar.Left < 6 || len(bar.Keys) > 0 || bar.Meter.Count > 0) {
+		isBetweenSections := bar.EndsSection && lines[i].right-lines[i].left > minDoubleBarWidth
+		hasSignature := len(bar.Keys) > 0 || bar.Meter.Count > 0
+		if len(bar.Events) == 0 && (!isInterior || bar.Right-bar.Left < 6 || hasSignature || isBetweenSections) {
 			carried = bar
 			continue
 		}
