@@ -51,13 +51,15 @@ func readPDFPage(ctx context.Context, document *poppler.Document, number int) ([
 	return pages, err
 }
 
+// ratePages smooths the confidence, so that one odd bar on a short page does not decide it.
 func ratePages(pages ...symbol.Page) (confidence float64, noteCount int) {
 	var systems []layout.System
 	for _, page := range pages {
 		systems = append(systems, layout.ReadSystems(page)...)
 	}
 	result := assemble.BuildScore(systems)
-	return result.Confidence, len(result.Score.Notes)
+	const priorBarCount = 4
+	return 1 - float64(len(result.LowConfidenceBars))/float64(len(result.Score.BarTable)+priorBarCount), len(result.Score.Notes)
 }
 
 func readVectorPage(ctx context.Context, document *poppler.Document, number int) (symbol.Page, error) {
