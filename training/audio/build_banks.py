@@ -10,7 +10,7 @@ from pathlib import Path
 import numpy as np
 from scipy import signal
 
-from audio.ffmpeg import decode_audio
+from audio.ffmpeg import decode_audio, speak_with_flite
 from audio.spectrum import SAMPLE_RATE, Floats
 from audio.string_model import StringModel
 
@@ -22,13 +22,15 @@ TICKS_PER_SEC = 25
 VELOCITIES = (28, 52, 80, 112)
 DRUM_PROGRAM = -1
 STRING_MODEL_COUNT = 10
-SPEECH_COUNT = 160
+SPEECH_COUNT = 60
 SOUNDFONT_PIANOS = {
     "musescore": ("MuseScore_General_Full.sf2", 0),
     "fluid": ("FluidR3_GM.sf2", 0),
     "csound": ("sf_GMbank.sf2", 0),
 }
 BAND_PROGRAMS = (18, 25, 27, 30, 33, 38, 40, 48, 52, 53, 56, 61, 65, 73, 81, DRUM_PROGRAM)
+# The benchmarks test with flite's other voices, slt and rms.
+FLITE_VOICES = ("awb", "kal16")
 SYLLABLES = "the we play a lit tle mu sic now oh no yes see you lat er what time is din ner hel lo"
 
 Samples = dict[tuple[int, int], Floats]
@@ -104,7 +106,9 @@ def save_bank(path: Path, samples: Samples) -> None:
 
 def synthesize_speech(rng: np.random.Generator) -> Floats:
     words = ["".join(rng.choice(SYLLABLES.split(), rng.integers(1, 4))) for _ in range(14)]
-    text = " ".join(word + rng.choice(["", "", "", ",", "?", "!"]) for word in words)
+    text = " ".join(word + str(rng.choice(["", "", "", ",", "?", "!"])) for word in words)
+    if rng.random() < 0.6:
+        return speak_with_flite(text.replace(",", ""), str(rng.choice(FLITE_VOICES)))
     language = rng.choice(["en", "en-us", "de", "fr", "it", "es"])
     variant = rng.choice(["m1", "m3", "m7", "f1", "f2", "f3", "f4", "f5", "klatt", "klatt3"])
     with tempfile.NamedTemporaryFile(suffix=".wav") as output:

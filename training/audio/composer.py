@@ -59,7 +59,7 @@ def play_melody(rng: np.random.Generator, harmony: Harmony, step_count: int) -> 
             "octave": [pitch - 12],
             "interval": [harmony.scale[index - int(rng.choice([2, 2, 3, 5]))]],
             "chord": [other for other in lower if rng.random() < 0.7],
-        }[doubling]
+        }[str(doubling)]
         steps.append([*extra, pitch] if rng.random() < density else [])
     return steps
 

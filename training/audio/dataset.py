@@ -37,8 +37,8 @@ class StoredClip:
 
     def get_levels(self, rng: np.random.Generator) -> Floats:
         """Returns the spectrogram through a new random equaliser, so no pass repeats another."""
-        control_bands = np.linspace(0, BAND_COUNT, rng.integers(6, 60))
-        gains_db = rng.normal(0, rng.uniform(0, 3.5), len(control_bands))
+        control_bands = np.linspace(0, BAND_COUNT, rng.integers(6, 110))
+        gains_db = rng.normal(0, rng.uniform(0, 5), len(control_bands))
         offsets_db = np.interp(np.arange(BAND_COUNT), control_bands, gains_db) + MIN_LEVEL_DB
         levels = self.quantized_levels.astype(np.float32) * LEVEL_STEP_DB
         return levels + offsets_db.astype(np.float32)[:, None]

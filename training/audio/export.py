@@ -1,4 +1,4 @@
-"""Writes a checkpoint's weights and test fixture into the project: python -m audio.export --help."""
+"""Writes a checkpoint's weights and test fixture: python -m audio.export --help."""
 
 import argparse
 import json
@@ -49,7 +49,7 @@ def export_transcriber(checkpoint_path: Path) -> None:
     features = transcriber.compute_features(padded, reference_db=-15)
     fixture = {
         "samples": torch.from_numpy(samples),
-        "probabilities": model(torch.from_numpy(features)[None])[0].sigmoid(),
+        "probabilities": model(torch.from_numpy(features)).sigmoid(),
     }
     write_tensors(TRANSCRIBER_DIRECTORY / "testdata/trainer_output.safetensors", fixture)
 

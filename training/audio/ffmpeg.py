@@ -1,4 +1,4 @@
-"""Audio decoding and lossy round trips through the ffmpeg command."""
+"""Decoding, lossy round trips and speech synthesis through the ffmpeg command."""
 
 import subprocess
 import tempfile
@@ -25,3 +25,10 @@ def apply_codec(samples: Floats, extension: str, bit_rate_kbps: int) -> Floats:
         subprocess.run([*FFMPEG, *options, path], input=samples.tobytes(), check=True)
         decoded = decode_audio(path, SAMPLE_RATE)[: len(samples)]
     return np.pad(decoded, (0, len(samples) - len(decoded)))
+
+
+def speak_with_flite(text: str, voice: str) -> Floats:
+    source = ("-f", "lavfi", "-i", f"flite=text='{text}':voice={voice}")
+    options = f"-ar {SAMPLE_RATE} -f f32le -".split()
+    output = subprocess.run([*FFMPEG, *source, *options], check=True, stdout=subprocess.PIPE)
+    return np.frombuffer(output.stdout, np.float32)

@@ -35,7 +35,8 @@ def measure_energy(samples: Floats) -> Floats:
 
 
 class ClipGenerator:
-    def __init__(self, bank_directory: Path) -> None:
+    def __init__(self, bank_directory: Path, piano_share: float) -> None:
+        self.piano_share = piano_share
         self.sampled_pianos = load_banks(bank_directory / "sampled")
         self.modelled_pianos = list(load_banks(bank_directory / "modelled").values())
         self.band = list(load_banks(bank_directory / "band").values())
@@ -48,7 +49,7 @@ class ClipGenerator:
         else:
             weights = np.array(list(SAMPLED_PIANO_WEIGHTS.values()))
             name = rng.choice(list(SAMPLED_PIANO_WEIGHTS), p=weights / weights.sum())
-            bank = self.sampled_pianos[name]
+            bank = self.sampled_pianos[str(name)]
         samples = effects.normalize_level(Instrument(rng, bank).render_notes(notes, CLIP_LENGTH))
         if rng.random() < 0.75:
             # A thump grows less with velocity than a tone does, so it stands out in soft playing.
@@ -62,8 +63,8 @@ class ClipGenerator:
         return samples
 
     def render_speech(self, rng: np.random.Generator) -> Floats:
-        start = rng.integers(len(self.speech) - 2 * CLIP_LENGTH)
-        return resample_waveform(self.speech[start:], rng.uniform(0.85, 1.3), CLIP_LENGTH)
+        start = rng.integers(len(self.speech) - 3 * CLIP_LENGTH)
+        return resample_waveform(self.speech[start:], 2 ** rng.uniform(-0.25, 0.9), CLIP_LENGTH)
 
     def render_band(self, rng: np.random.Generator) -> Floats:
         output = np.zeros(CLIP_LENGTH, np.float32)
@@ -83,7 +84,7 @@ class ClipGenerator:
         """Returns speech, a band, clicks, knocks or silence, for a piano at unit level."""
         if rng.random() >= probability:
             return np.zeros(CLIP_LENGTH, np.float32)
-        kind = rng.choice(["speech", "band", "metronome", "knocks"], p=[0.35, 0.25, 0.22, 0.18])
+        kind = rng.choice(["speech", "band", "metronome", "knocks"], p=[0.6, 0.14, 0.14, 0.12])
         if kind == "speech":
             samples, level_db = self.render_speech(rng), rng.uniform(-20, 3)
         elif kind == "band":
@@ -95,7 +96,7 @@ class ClipGenerator:
         return effects.normalize_level(samples) * effects.convert_db_to_gain(level_db)
 
     def generate_clip(self, rng: np.random.Generator) -> Clip:
-        notes = compose_piece(rng, CLIP_SEC) if rng.random() < 0.94 else []
+        notes = compose_piece(rng, CLIP_SEC) if rng.random() < self.piano_share else []
         piano = self.render_piano(rng, notes) if notes else np.zeros(CLIP_LENGTH, np.float32)
         other = self.render_interference(rng, 0.2 if notes else 0.9)
         noise_db = rng.uniform(-25, 3) if rng.random() < 0.1 else rng.uniform(-66, -24)
@@ -126,7 +127,7 @@ def write_shard(generator: ClipGenerator, seed: int, output_directory: Path) -> 
     np.savez(
         output_directory / f"{seed:04}.npz",
         levels=np.clip(np.rint((levels - MIN_LEVEL_DB) / LEVEL_STEP_DB), 0, 255).astype(np.uint8),
-        notes=np.array(notes, np.float32),
+        notes=np.array(notes, np.float32).reshape(-1, 5),
         interference=np.stack([clip.interference for clip in clips]),
     )
 
@@ -137,9 +138,10 @@ def main() -> None:
     parser.add_argument("output_directory", type=Path)
     parser.add_argument("--first-seed", type=int, default=0)
     parser.add_argument("--shard-count", type=int, default=120, help="10 minutes of audio each")
+    parser.add_argument("--piano-share", type=float, default=0.94, help="of the clips")
     arguments = parser.parse_args()
     arguments.output_directory.mkdir(parents=True, exist_ok=True)
-    generator = ClipGenerator(arguments.bank_directory)
+    generator = ClipGenerator(arguments.bank_directory, arguments.piano_share)
     for seed in range(arguments.first_seed, arguments.first_seed + arguments.shard_count):
         write_shard(generator, seed, arguments.output_directory)
 

@@ -34,7 +34,7 @@ def build_velocities(clip: StoredClip) -> Floats:
 
 def compute_crop_loss(model: Detector, rng: np.random.Generator, clip: StoredClip) -> Tensor:
     levels = clip.get_levels(rng)
-    references = follow_reference_level(levels, levels.max() + rng.uniform(-40, 15))
+    references = follow_reference_level(levels, float(levels.max()) + rng.uniform(-40, 15))
     start = rng.integers(CLIP_FRAME_COUNT - CROP_FRAME_COUNT)
     crop = slice(start, start + CROP_FRAME_COUNT)
     levels, references = levels[crop], references[crop]
@@ -70,7 +70,7 @@ def estimate_whitening(clips: list[StoredClip]) -> Tensor:
     for clip in clips[:60]:
         levels = clip.get_levels(rng)
         frames = rng.integers(MARGIN_FRAME_COUNT, CLIP_FRAME_COUNT - MARGIN_FRAME_COUNT, 100)
-        references = follow_reference_level(levels, levels.max())
+        references = follow_reference_level(levels, float(levels.max()))
         patches.append(gather_patches(levels, references, frames, rng.integers(20, 70, 100)))
     values = torch.from_numpy(np.concatenate(patches)).flatten(0, 1)
     variances, directions = torch.linalg.eigh(values.T @ values / len(values))

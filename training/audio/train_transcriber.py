@@ -49,9 +49,9 @@ def compute_loss(logits: Tensor, targets: Tensor) -> Tensor:
     """Returns the weighted cross-entropy of a frame. Velocity counts only at onsets."""
     onsets = targets[..., 0]
     errors = binary_cross_entropy_with_logits(logits, targets, reduction="none")
-    onset, sounding, velocity, interference = errors.unbind(3)
+    onset, sounding, velocity, interference = errors.unbind(2)
     total = onset * (1 + onsets) + 0.15 * sounding + 0.5 * velocity * onsets + 0.004 * interference
-    return total.sum(2).mean()
+    return total.sum(1).mean()
 
 
 def main() -> None:
@@ -63,9 +63,7 @@ def main() -> None:
     model.head.bias.data.copy_(torch.tensor([-5.0, -2.5, 0, -2]).repeat(2))
 
     def compute_microbatch_loss(rng: np.random.Generator) -> Tensor:
-        features, targets = (
-            torch.from_numpy(a)[None] for a in draw_crop(rng, draw_clip(rng, clips))
-        )
+        features, targets = (torch.from_numpy(a) for a in draw_crop(rng, draw_clip(rng, clips)))
         return compute_loss(model(features), targets)
 
     train_model(model, compute_microbatch_loss, arguments, learning_rate=0.008)

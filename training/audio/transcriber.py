@@ -4,6 +4,7 @@ import numpy as np
 import torch
 from torch import Tensor, nn
 
+from audio.convolution import apply_pointwise, apply_three_taps
 from audio.spectrum import BANDS_PER_SEMITONE, KEY_COUNT, Floats, get_band_offsets
 
 FRAMES_PER_STEP = 2
@@ -53,9 +54,9 @@ class Block(nn.Module):
         self.keys = nn.Conv2d(size, size, (1, 3), 1, (0, key_dilation), (1, key_dilation))
 
     def forward(self, state: Tensor) -> Tensor:
-        hidden = self.time(state).add_(self.context(state.mean(3, keepdim=True))).relu_()
-        output: Tensor = self.keys(hidden).add_(state)
-        return output
+        context = apply_pointwise(self.context, state.sum(1, keepdim=True) / KEY_COUNT)
+        hidden = apply_three_taps(self.time, state).add_(context).relu_()
+        return apply_three_taps(self.keys, hidden).add_(state)
 
 
 class Transcriber(nn.Module):
@@ -67,7 +68,7 @@ class Transcriber(nn.Module):
         self.head = nn.Conv2d(CHANNEL_COUNT, FRAMES_PER_STEP * len(OUTPUT_NAMES), 1)
 
     def forward(self, features: Tensor) -> Tensor:
-        """Maps [batch, step, key, feature] to logits of shape [batch, frame, key, output]."""
-        state = self.stem(features.permute(0, 3, 1, 2)).add_(self.key_bias.T[:, None]).relu_()
-        logits: Tensor = self.head(self.blocks(state).relu()).permute(0, 2, 3, 1)
-        return logits.unflatten(3, (FRAMES_PER_STEP, -1)).transpose(2, 3).flatten(1, 2)
+        """Maps [step, key, feature] to logits of shape [frame, key, output]."""
+        state = (apply_pointwise(self.stem, features) + self.key_bias).relu_()
+        logits = apply_pointwise(self.head, self.blocks(state).relu())
+        return torch.stack(logits.chunk(FRAMES_PER_STEP, dim=2), dim=1).flatten(0, 1)

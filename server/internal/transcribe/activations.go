@@ -42,13 +42,14 @@ func (n *network) computeActivations(
 	for worker := range workerCount {
 		group.Go(func() error {
 			var w workspace
+			reader := newFrameReader(samples, c)
 			for first := worker * chunkStepCount; first < stepCount; first += workerCount * chunkStepCount {
 				if err := ctx.Err(); err != nil {
 					return err
 				}
 				end := min(first+chunkStepCount, stepCount)
 				paddedFirst, paddedEnd := max(0, first-receptiveStepCount), min(end+receptiveStepCount, stepCount)
-				logits := n.computeLogits(&w, computeScaledFrames(samples, c,
+				logits := n.computeLogits(&w, reader.readFrames(
 					paddedFirst*framesPerStep-contextFrameCount, paddedEnd*framesPerStep+contextFrameCount))
 				for step := first; step < end; step++ {
 					result.storeStep(step, logits.Row(step-paddedFirst))

@@ -1,32 +1,27 @@
 package transcribe
 
-// estimateF1 returns the F1 that the notes would have if the onset probabilities were exact.
-func (a activations) estimateF1() float64 {
-	var expectedCorrect, expectedPlayed, reported float64
-	for _, o := range a.findOnsets(minCandidateProbability) {
-		expectedPlayed += o.probability
-		if o.probability >= minOnsetProbability {
-			expectedCorrect += o.probability
-			reported++
-		}
-	}
-	return 2 * expectedCorrect / max(1, reported+expectedPlayed)
-}
-
-// estimateInterference returns the share of the sound that is not piano, where notes start.
-// Silence, applause and talk around the music therefore do not count.
-func (a activations) estimateInterference() float64 {
-	onsets := a.findOnsets(minOnsetProbability)
-	var sum float64
+// estimateConfidence returns a value from 0 to 1: the F1 that the notes would have if the onset
+// probabilities were exact, times the share of the sound that is piano. That share is read where
+// notes start, so silence, applause and talk around the music do not count.
+func (a activations) estimateConfidence(onsets []onset) float64 {
+	var noteCount, expectedCorrectCount, expectedPlayedCount, interferenceSum float64
 	for _, o := range onsets {
-		for key := range keyCount {
-			sum += a[o.frame][key][interferenceOutput].toFloat()
+		expectedPlayedCount += o.probability
+		if o.isLikely() {
+			noteCount++
+			expectedCorrectCount += o.probability
+			interferenceSum += a.getInterference(o.frame)
 		}
 	}
-	return sum / float64(max(1, len(onsets))*keyCount)
+	if noteCount == 0 {
+		return 0
+	}
+	return 2 * expectedCorrectCount / (noteCount + expectedPlayedCount) * (1 - interferenceSum/noteCount)
 }
 
-// estimateConfidence returns a value from 0 to 1 that follows the onset F1 of the notes.
-func (a activations) estimateConfidence() float64 {
-	return a.estimateF1() * (1 - a.estimateInterference())
+func (a activations) getInterference(frame int) (mean float64) {
+	for key := range keyCount {
+		mean += a[frame][key][interferenceOutput].toFloat() / keyCount
+	}
+	return mean
 }

@@ -2,6 +2,7 @@ package transcribe
 
 import (
 	"math"
+	"slices"
 
 	"fermata/server/internal/nn"
 )
@@ -34,19 +35,32 @@ func getBandOffsets(frequencyRatios ...float64) (offsets []int) {
 // scaledFrame holds band levels relative to the reference, from -2 (the floor) to about 2.
 type scaledFrame [windowCount][bandCount]float32
 
-// computeScaledFrames returns every frame of the recording from firstFrame to endFrame.
+// frameReader computes the frames of one recording. It is not safe for concurrent use.
+type frameReader struct {
+	samples     []float32
+	referenceDB float32
+	analyzer    *analyzer
+	bank        *filterbank
+	frames      []scaledFrame
+}
+
+func newFrameReader(samples []float32, c calibration) *frameReader {
+	return &frameReader{samples: samples, referenceDB: c.referenceDB, analyzer: newAnalyzer(), bank: newFilterbank(c.tuningCents)}
+}
+
+// readFrames returns the frames from firstFrame to endFrame, valid until the next call.
 // Frames outside the recording are at the floor.
-func computeScaledFrames(samples []float32, c calibration, firstFrame, endFrame int) []scaledFrame {
-	analyzer, bank := newAnalyzer(), newFilterbank(c.tuningCents)
-	frames := make([]scaledFrame, endFrame-firstFrame)
+func (r *frameReader) readFrames(firstFrame, endFrame int) []scaledFrame {
+	r.frames = slices.Grow(r.frames[:0], endFrame-firstFrame)
+	frames := r.frames[:endFrame-firstFrame]
 	for index := range frames {
 		frame := firstFrame + index
-		isInside := frame >= 0 && frame < len(samples)/hopLength
+		isInside := frame >= 0 && frame < len(r.samples)/hopLength
 		for window := range windowCount {
-			for band, level := range bank.computeLevels(analyzer.computePowers(samples, frame, window)) {
+			for band, level := range r.bank.computeLevels(r.analyzer.computePowers(r.samples, frame, window)) {
 				relativeDB := float32(-dynamicRangeDB)
 				if isInside {
-					relativeDB = max(level-c.referenceDB, relativeDB)
+					relativeDB = max(level-r.referenceDB, relativeDB)
 				}
 				frames[index][window][band] = relativeDB/20 + 2
 			}

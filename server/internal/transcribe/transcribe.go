@@ -37,7 +37,8 @@ func File(ctx context.Context, path string, onProgress func(float64)) (Result, e
 	if err != nil {
 		return Result{}, err
 	}
-	notes, confidence := activations.extractNotes(), activations.estimateConfidence()
+	onsets := activations.findOnsets()
+	notes, confidence := activations.extractNotes(onsets), activations.estimateConfidence(onsets)
 	if len(notes) < minNoteCount || confidence < minConfidence {
 		return Result{}, fmt.Errorf("%w: found %d notes with confidence %.2f", music.ErrNoNotes, len(notes), confidence)
 	}

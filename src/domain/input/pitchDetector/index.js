@@ -12,10 +12,10 @@ import { createVerifier } from './verifier';
 
 export { DETECTOR_DELAY_MS, selectExpectedPitches } from './expectedPitches';
 
-const MIN_SCREENER_SCORE = -0.5;
-const EXPECTED_KEY_BONUS = 4;
+const MIN_SCREENER_SCORE = -0.8;
+const EXPECTED_KEY_BONUS = 3.7;
 // Bounds the CPU time of a frame, whatever the audio.
-const MAX_VERIFIED_KEY_COUNT = 7;
+const MAX_VERIFIED_KEY_COUNT = 9;
 const SILENCE_LEVEL_DB = -90;
 const METER_RANGE_DB = [-70, -15];
 const METER_DECAY = 0.9;

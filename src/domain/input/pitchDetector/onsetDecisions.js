@@ -1,7 +1,7 @@
 /** Thresholds on the verifier's logit. `npm run bench -- microphone` measures their effect. */
 export const THRESHOLDS = {
   /** The least logit of an expected key. */
-  expected: -3,
+  expected: -3.6,
   /** Added to `expected`, times the probability that a key confusable with it was struck instead. */
   rivalPenalty: 4,
   /** The least logit of any other key, which then counts as an extra. */
@@ -9,19 +9,21 @@ export const THRESHOLDS = {
   /** Added to `unexpected`, times the probability of a lower note that has the key as a partial. */
   partialPenalty: 5,
   /** Added to both thresholds, times the speech score. */
-  speechPenalty: 3,
+  speechPenalty: 4.5,
   /** An expected key at this logit is reported without waiting for a better frame. */
   immediate: 0,
 };
 
 // A note at one of these distances shares partials with the key, or is the usual slip of a finger.
 const RIVAL_INTERVALS = [-28, -24, -19, -12, -2, -1, 1, 2, 12];
-const FUNDAMENTAL_INTERVALS = [-36, -34, -31, -28, -24, -19, -12];
+const PARTIAL_INTERVALS = [12, 19, 24, 28, 31, 34, 36];
 const RECENT_FRAME_COUNT = 5;
 const SOUNDING_FRAME_COUNT = 150;
 const REPEAT_FRAME_COUNT = 4;
 // A doubtful onset may precede the real one, which must then not count a second time.
 const DOUBTFUL_REPEAT_FRAME_COUNT = 8;
+
+const isPartialOf = (key, fundamentalKey) => PARTIAL_INTERVALS.includes(key - fundamentalKey);
 
 function getHighestProbability(judgements) {
   return 1 / (1 + Math.exp(-Math.max(...judgements.map((judgement) => judgement.logit))));
@@ -38,11 +40,13 @@ export function createOnsetDecisions() {
       // The thump of any other key disturbs a string that still sounds, much as a new strike does.
       const maySound = frame - blockedUntilByKey.get(key) < SOUNDING_FRAME_COUNT;
       const rivals = recent.filter(
-        (other) => !other.isExpected && (maySound || RIVAL_INTERVALS.includes(other.key - key))
+        (other) =>
+          !other.isExpected &&
+          (RIVAL_INTERVALS.includes(other.key - key) || (maySound && !isPartialOf(other.key, key)))
       );
       return THRESHOLDS.expected + THRESHOLDS.rivalPenalty * getHighestProbability(rivals);
     }
-    const fundamentals = recent.filter((other) => FUNDAMENTAL_INTERVALS.includes(other.key - key));
+    const fundamentals = recent.filter((other) => isPartialOf(key, other.key));
     return THRESHOLDS.unexpected + THRESHOLDS.partialPenalty * getHighestProbability(fundamentals);
   }
 
