@@ -35,6 +35,8 @@ export function useImportDraft() {
   return {
     pickedFiles,
     title,
+    // True for a typed title, and for photos, whose title is never suggested.
+    hasUserInput: pickedFiles.length > 0 && title !== suggestTitle(pickedFiles[0].name),
     errorCode,
     setTitle,
     setErrorCode,

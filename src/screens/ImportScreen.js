@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
+import DiscardDraftGuard from '../components/import/DiscardDraftGuard';
 import ImportStatus from '../components/import/ImportStatus';
 import LevelsPreview from '../components/import/LevelsPreview';
 import PickedFileList from '../components/import/PickedFileList';
@@ -102,6 +103,7 @@ export default function ImportScreen({ navigation }) {
             onAddPage={(pickerName) => draft.pickFiles(pickerName, { isAppending: true })}
           />
           <LevelsPreview />
+          <DiscardDraftGuard isEnabled={draft.hasUserInput && !isStarting} />
         </>
       ) : (
         <SourceChooser onPick={draft.pickFiles} />

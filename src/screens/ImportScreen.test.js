@@ -25,6 +25,18 @@ test('the song gets the title that was typed', async () => {
   expect(await screen.findByRole('heading', { name: 'Our first dance' })).toBeOnTheScreen();
 });
 
+test('a typed title is discarded only after a question', async () => {
+  const { navigationRef, pickFile } = await renderApp();
+  await pickFile(WALTZ);
+  typeTitle('Our first dance');
+
+  await press('Back');
+  expect(navigationRef.getCurrentRoute().name).toBe('Import');
+
+  await press('Leave');
+  expect(navigationRef.getCurrentRoute().name).toBe('Home');
+});
+
 test('a blank title is refused', async () => {
   const { pickFile } = await renderApp();
   await pickFile(WALTZ);

@@ -39,6 +39,13 @@ export const scenes = {
   'input-check': { run: (preview) => chooseInput(preview, 'Computer keyboard') },
   'input-microphone-denied': { run: (preview) => chooseInput(preview, 'Microphone') },
   'calibration-start': { run: (preview) => preview.navigate('Calibration') },
+  'calibration-failed': {
+    async run(preview) {
+      await preview.navigate('Calibration');
+      await preview.press('Start');
+      await preview.waitForText('We didn’t catch enough notes');
+    },
+  },
   'calibration-running': {
     async run(preview) {
       await preview.navigate('Calibration');

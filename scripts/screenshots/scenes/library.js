@@ -68,6 +68,14 @@ export const scenes = {
       await preview.press('Create lesson');
     },
   },
+  'import-discard': {
+    async run(preview) {
+      await preview.navigate('Import');
+      await preview.chooseFiles('Choose a file', [createWaltzFile()]);
+      await preview.getControl('Title', 'textbox').fill('Our first dance');
+      await preview.press('Back');
+    },
+  },
   'import-offline': {
     async run(preview) {
       await preview.context.setOffline(true);
