@@ -27,11 +27,11 @@ type calibration struct {
 }
 
 func calibrate(samples []float32) calibration {
-	analyzer, bank := newAnalyzer(), newFilterbank(0)
+	analyzer, bank := new(analyzer), newFilterbank(0)
 	var tuningSum complex128
 	var peakLevels []float32
 	for frame := 0; frame <= len(samples)/hopLength; frame += calibrationFrameStride {
-		powers := analyzer.computePowers(samples, frame, longWindow)
+		powers := &analyzer.computePowers(samples, frame)[longWindow]
 		tuningSum += sumPeakDeviations(powers)
 		levels := bank.computeLevels(powers)
 		peakLevels = append(peakLevels, slices.Max(levels[:]))

@@ -39,13 +39,13 @@ type scaledFrame [windowCount][bandCount]float32
 type frameReader struct {
 	samples     []float32
 	referenceDB float32
-	analyzer    *analyzer
+	analyzer    analyzer
 	bank        *filterbank
 	frames      []scaledFrame
 }
 
 func newFrameReader(samples []float32, c calibration) *frameReader {
-	return &frameReader{samples: samples, referenceDB: c.referenceDB, analyzer: newAnalyzer(), bank: newFilterbank(c.tuningCents)}
+	return &frameReader{samples: samples, referenceDB: c.referenceDB, bank: newFilterbank(c.tuningCents)}
 }
 
 // readFrames returns the frames from firstFrame to endFrame, valid until the next call.
@@ -56,8 +56,9 @@ func (r *frameReader) readFrames(firstFrame, endFrame int) []scaledFrame {
 	for index := range frames {
 		frame := firstFrame + index
 		isInside := frame >= 0 && frame < len(r.samples)/hopLength
+		powers := r.analyzer.computePowers(r.samples, frame)
 		for window := range windowCount {
-			for band, level := range r.bank.computeLevels(r.analyzer.computePowers(r.samples, frame, window)) {
+			for band, level := range r.bank.computeLevels(&powers[window]) {
 				relativeDB := float32(-dynamicRangeDB)
 				if isInside {
 					relativeDB = max(level-r.referenceDB, relativeDB)

@@ -2,8 +2,7 @@ package transcribe
 
 import (
 	"math"
-
-	"gonum.org/v1/gonum/dsp/fourier"
+	"math/cmplx"
 
 	"fermata/server/internal/music"
 )
@@ -41,26 +40,27 @@ func createHannWindow(length int) []float64 {
 
 // analyzer computes power spectra. It is not safe for concurrent use.
 type analyzer struct {
-	fft      *fourier.FFT
-	windowed [fftLength]float64
-	bins     [binCount]complex128
-	powers   [binCount]float64
+	values [fftLength]complex128
+	powers [windowCount][binCount]float64
 }
 
-func newAnalyzer() *analyzer {
-	return &analyzer{fft: fourier.NewFFT(fftLength)}
-}
-
-// computePowers returns the spectrum centred on frame. It is valid until the next call.
-func (a *analyzer) computePowers(samples []float32, frame, window int) *[binCount]float64 {
-	weights := windows[window]
-	start := frame*hopLength - len(weights)/2
-	clear(a.windowed[:])
-	for index := max(0, -start); index < min(len(weights), len(samples)-start); index++ {
-		a.windowed[index] = float64(samples[start+index]) * weights[index]
+// computePowers returns each window's spectrum centred on frame, valid until the next call.
+// One complex transform computes both, as its real and its imaginary input.
+func (a *analyzer) computePowers(samples []float32, frame int) *[windowCount][binCount]float64 {
+	clear(a.values[:])
+	for window, unit := range [windowCount]complex128{1, 1i} {
+		weights := windows[window]
+		start := frame*hopLength - len(weights)/2
+		for index := max(0, -start); index < min(len(weights), len(samples)-start); index++ {
+			a.values[getInputIndex(index)] += unit * complex(float64(samples[start+index])*weights[index], 0)
+		}
 	}
-	for index, bin := range a.fft.Coefficients(a.bins[:], a.windowed[:]) {
-		a.powers[index] = real(bin)*real(bin) + imag(bin)*imag(bin)
+	computeFFT(&a.values)
+	for bin := range binCount {
+		value, mirror := a.values[bin], cmplx.Conj(a.values[(fftLength-bin)%fftLength])
+		for window, doubled := range [windowCount]complex128{value + mirror, value - mirror} {
+			a.powers[window][bin] = (real(doubled)*real(doubled) + imag(doubled)*imag(doubled)) / 4
+		}
 	}
 	return &a.powers
 }
