@@ -89,7 +89,6 @@ export const radii = { cover: 12, card: 16, hero: 24, pill: 999 };
 
 export const fonts = {
   regular: 'Inter_400Regular',
-  semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
   extraBold: 'Inter_800ExtraBold',
   black: 'Inter_900Black',

@@ -11,9 +11,6 @@ const EXTENSIONS_BY_SOURCE_TYPE = {
 };
 const ON_DEVICE_SOURCE_TYPES = ['midi', 'musicxml', 'mxl', 'xml'];
 
-/** Lower-case extensions without the dot. */
-export const ACCEPTED_EXTENSIONS = Object.values(EXTENSIONS_BY_SOURCE_TYPE).flat();
-
 /** Returns the `sourceType` for the extension of `fileName`, or null if it is not accepted. */
 export function getSourceType(fileName) {
   const extension = /\.([^.]+)$/.exec(fileName)?.[1].toLowerCase();

@@ -8,6 +8,6 @@ export function checkPickedFiles(pickedFiles) {
   return null;
 }
 
-export function getTotalSize(pickedFiles) {
+function getTotalSize(pickedFiles) {
   return pickedFiles.reduce((byteCount, file) => byteCount + file.size, 0);
 }

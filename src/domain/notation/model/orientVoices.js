@@ -11,7 +11,7 @@ function listNotesDuring(events, start, end) {
   return events.filter((event) => event.heads.length > 0 && overlaps(event, start, end));
 }
 
-export function listPositions(events) {
+function listPositions(events) {
   return events.flatMap((event) => event.heads.map((head) => head.position));
 }
 

@@ -49,7 +49,7 @@ function chooseCandidate(candidates, previous, isMeterChosen) {
 }
 
 /** Yields progress, and returns every scored combination of a pulse and a grouping. */
-export function* listMeterCandidates(onsets, groupings, knownPeriodSec) {
+function* listMeterCandidates(onsets, groupings, knownPeriodSec) {
   const cues = yield* measureAccentCues(onsets);
   const times = onsets.map((onset) => onset.timeSec);
   const pulseAccents = mixSeries(cues, PULSE_ACCENT_WEIGHTS, onsets.length);
