@@ -16,12 +16,12 @@ const (
 // On real pianos the network overrates some kinds of onset. These amounts are subtracted from
 // their logits. `npm run bench -- transcription` measures their effect.
 const (
-	basePenalty = 0.5
+	basePenalty = 0.7
 	// For a key that already sounds, which the thump of another key disturbs.
-	restrikePenalty = 1.8
+	restrikePenalty = 1.6
 	// For a key at a partial of a simultaneous note, plus an amount for each unit (0-1) by which
 	// that note's velocity is higher.
-	partialPenalty         = 0.5
+	partialPenalty         = 0.6
 	partialVelocityPenalty = 6.0
 )
 
