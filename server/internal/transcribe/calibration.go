@@ -20,7 +20,7 @@ const (
 
 // calibration is what makes the network's input independent of tuning and loudness.
 type calibration struct {
-	// tuningCents is the distance from A440, from -50 to 50.
+	// tuningCents is the distance from A440, within about 50 cents.
 	tuningCents float64
 	// referenceDB is the level of the recording's loud frames.
 	referenceDB float32
@@ -39,7 +39,7 @@ func calibrate(samples []float32) calibration {
 	slices.Sort(peakLevels)
 	last := len(peakLevels) - 1
 	return calibration{
-		tuningCents: 100 * cmplx.Phase(tuningSum) / (2 * math.Pi),
+		tuningCents: 100*cmplx.Phase(tuningSum)/(2*math.Pi) - inharmonicityCents,
 		referenceDB: max(peakLevels[int(referencePercentile*float64(last))], peakLevels[last]-maxHeadroomDB),
 	}
 }
@@ -57,7 +57,7 @@ func sumPeakDeviations(powers *[binCount]float64) (sum complex128) {
 			continue
 		}
 		position := float64(bin) + (below-above)/(2*(below+above))
-		cents := 1200*math.Log2(position*sampleRate/fftLength/440) - inharmonicityCents
+		cents := 1200 * math.Log2(position*sampleRate/fftLength/440)
 		sum += cmplx.Rect(math.Sqrt(power), 2*math.Pi*cents/100)
 	}
 	return sum

@@ -10,8 +10,9 @@ import (
 
 const (
 	minNoteCount = 3
-	// Below this confidence the notes are stray detections in speech or noise.
-	minConfidence = 0.25
+	// Notes that fall below both limits are stray detections in speech or noise.
+	minConfidence  = 0.25
+	minNotesPerSec = 0.5
 )
 
 // Result is a transcription.
@@ -39,7 +40,8 @@ func File(ctx context.Context, path string, onProgress func(float64)) (Result, e
 	}
 	onsets := activations.findOnsets()
 	notes, confidence := activations.extractNotes(onsets), activations.estimateConfidence(onsets)
-	if len(notes) < minNoteCount || confidence < minConfidence {
+	isSparse := float64(len(notes)) < minNotesPerSec*float64(len(samples))/sampleRate
+	if len(notes) < minNoteCount || isSparse && confidence < minConfidence {
 		return Result{}, fmt.Errorf("%w: found %d notes with confidence %.2f", music.ErrNoNotes, len(notes), confidence)
 	}
 	return Result{music.Performance{Parts: music.PianoParts(), Notes: notes}, confidence}, nil
