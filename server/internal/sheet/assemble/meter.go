@@ -70,13 +70,13 @@ func resolveTimes(bars []bar) {
 // isUnclear reports whether a scanned bar adds up only by guesswork: the detector was unsure of its
 // notes, or the search had to take many liberties.
 func isUnclear(b *bar) bool {
-	const minMeanProbability, maxCost = 0.75, 6
+	const minMeanProbability, clearProbability, maxCost = 0.75, 0.92, 6
 	total := 0.0
 	for _, event := range b.Events {
 		total += event.Probability
 	}
 	mean := total / float64(len(b.Events))
-	return mean < minMeanProbability || (mean < 1 && b.solution.Cost > maxCost)
+	return mean < minMeanProbability || (mean < clearProbability && b.solution.Cost > maxCost)
 }
 
 func addsUp(solution rhythm.Solution, beats float64) bool {

@@ -38,6 +38,7 @@ func ReadPage(ctx context.Context, page dewarp.Page) (symbol.Page, error) {
 	}
 	result.Stems = buildStems(result.Heads, headPeaks, output, page.Ink)
 	result.Glyphs = listGlyphs(output)
+	removeLedgerStaves(&result)
 	recoverStaves(&result, page.Ink)
 	alignStaves(&result, page.Ink)
 	result.BarLines = findBarLines(output.masks[barLineChannel], page.Ink, result.Staves)

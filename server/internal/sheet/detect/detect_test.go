@@ -53,6 +53,15 @@ func TestStaffThatTheTracerMissedIsRecoveredFromItsClef(t *testing.T) {
 	assert.InDelta(t, 14, page.Staves[1].Top, 0.1)
 }
 
+func TestLedgerLinesTracedAsAStaffAreDropped(t *testing.T) {
+	staff := symbol.Staff{Right: 90, Top: 10, Space: 1}
+	page := symbol.Page{Staves: []symbol.Staff{{Left: 60, Right: 85, Top: 5, Space: 1}, staff}}
+
+	removeLedgerStaves(&page)
+
+	assert.Equal(t, []symbol.Staff{staff}, page.Staves)
+}
+
 func TestLedgerStretchIsFittedFromTheHeads(t *testing.T) {
 	staves := []symbol.Staff{{Top: 10, Space: 1}}
 	var heads []symbol.Head

@@ -11,6 +11,18 @@ import (
 
 func isClearClef(glyph symbol.Glyph) bool { return glyph.Kind.IsClef() && glyph.Probability > 0.5 }
 
+// removeLedgerStaves drops a run of ledger lines that was traced as a staff: it has no clef, and it
+// adjoins a longer staff.
+func removeLedgerStaves(page *symbol.Page) {
+	const maxGap = 3.5
+	page.Staves = slices.DeleteFunc(slices.Clone(page.Staves), func(staff symbol.Staff) bool {
+		hasClef := slices.ContainsFunc(page.Glyphs, func(g symbol.Glyph) bool { return isClearClef(g) && staff.GetDistance(g.Y) == 0 })
+		return !hasClef && slices.ContainsFunc(page.Staves, func(other symbol.Staff) bool {
+			return math.Abs(other.Top-staff.Top) < 4+maxGap && other.Right-other.Left > staff.Right-staff.Left
+		})
+	})
+}
+
 // recoverStaves adds a staff at each clef that has none, as where chords or glare hid the lines
 // from the tracer. The staves around it have already straightened that part of the page.
 func recoverStaves(page *symbol.Page, ink *picture.Plane) {
