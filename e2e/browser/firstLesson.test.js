@@ -1,27 +1,16 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { createWaltzFile } from '../fixtures/songFiles';
-import { launchChromium } from './support/launchChromium';
 import { openPreview } from './support/openPreview';
 import { clickKey, getKey, getKeyPoint, playHintedKeys } from './support/playLesson';
-import { servePreview } from './support/servePreview';
+import { setUpPreview } from './support/setUpPreview';
 
 const LANDSCAPE_PHONE = { width: 844, height: 390 };
 
-let browser;
-let server;
-
-before(async () => {
-  [server, browser] = await Promise.all([servePreview(), launchChromium()]);
-});
-
-after(async () => {
-  await browser.close();
-  server.close();
-});
+const environment = setUpPreview();
 
 test('an imported file is played through in wait mode to its result', async () => {
-  const preview = await openPreview(browser, server.url);
+  const preview = await openPreview(environment.browser, environment.server.url);
   const { page, press, getControl, waitForText } = preview;
   await preview.importFile(createWaltzFile());
   await page.getByRole('radio', { name: /^Easy/ }).click();
@@ -44,7 +33,7 @@ test('an imported file is played through in wait mode to its result', async () =
 });
 
 test('three fingers play a chord, slide to another, and release every key', async () => {
-  const { page, press, context } = await openPreview(browser, server.url, {
+  const { page, press, context } = await openPreview(environment.browser, environment.server.url, {
     viewport: LANDSCAPE_PHONE,
     hasTouch: true,
   });

@@ -1,25 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { createWaltzFile } from '../fixtures/songFiles';
-import { launchChromium } from './support/launchChromium';
 import { openPreview } from './support/openPreview';
-import { servePreview } from './support/servePreview';
+import { setUpPreview } from './support/setUpPreview';
 import { swipeLeft } from './support/swipeLeft';
 
-let browser;
-let server;
-
-before(async () => {
-  [server, browser] = await Promise.all([servePreview(), launchChromium()]);
-});
-
-after(async () => {
-  await browser.close();
-  server.close();
-});
+const environment = setUpPreview();
 
 test('a swipe reveals Delete, which removes the song after a confirmation', async () => {
-  const preview = await openPreview(browser, server.url);
+  const preview = await openPreview(environment.browser, environment.server.url);
   const { page, press, getControl, waitForText } = preview;
   await preview.importFile(createWaltzFile());
   await press('Back');

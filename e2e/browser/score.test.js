@@ -1,26 +1,15 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { lightColors } from '../../src/constants/tokens';
 import { createMelodyFile } from '../fixtures/songFiles';
-import { launchChromium } from './support/launchChromium';
 import { openPreview } from './support/openPreview';
 import { playHintedKeys } from './support/playLesson';
-import { servePreview } from './support/servePreview';
+import { setUpPreview } from './support/setUpPreview';
 
 const createScaleFile = (barCount) =>
   createMelodyFile(Array.from({ length: barCount * 4 }, (_, beat) => [64, 65, 67, 69][beat % 4]));
 
-let browser;
-let server;
-
-before(async () => {
-  [server, browser] = await Promise.all([servePreview(), launchChromium()]);
-});
-
-after(async () => {
-  await browser.close();
-  server.close();
-});
+const environment = setUpPreview();
 
 /** Runs in the page. True once the cursor covers the awaited note, with room to read ahead. */
 function isCursorOnAwaitedNote(noteColor) {
@@ -34,7 +23,9 @@ function isCursorOnAwaitedNote(noteColor) {
 }
 
 test('the Classic score keeps the cursor on the awaited note, through the end of a loop', async () => {
-  const preview = await openPreview(browser, server.url, { reducedMotion: 'no-preference' });
+  const preview = await openPreview(environment.browser, environment.server.url, {
+    reducedMotion: 'no-preference',
+  });
   const { page } = preview;
   const songId = await preview.importFile(createScaleFile(8));
   await page.evaluate(() =>
@@ -51,7 +42,7 @@ test('the Classic score keeps the cursor on the awaited note, through the end of
 });
 
 test('a click on a note of the whole score opens that note for correction', async () => {
-  const preview = await openPreview(browser, server.url);
+  const preview = await openPreview(environment.browser, environment.server.url);
   const { page, press, getControl } = preview;
   await preview.navigate('Score', {
     songId: await preview.importFile(createScaleFile(2)),
@@ -67,7 +58,7 @@ test('a click on a note of the whole score opens that note for correction', asyn
 });
 
 test('the exported pages print to as many vector A4 sheets', async () => {
-  const preview = await openPreview(browser, server.url);
+  const preview = await openPreview(environment.browser, environment.server.url);
   await preview.importFile(createScaleFile(80));
   const [printView] = await Promise.all([
     preview.page.waitForEvent('popup'),
@@ -83,7 +74,7 @@ test('the exported pages print to as many vector A4 sheets', async () => {
 });
 
 test('the whole score scrolls to its last bar', async () => {
-  const preview = await openPreview(browser, server.url);
+  const preview = await openPreview(environment.browser, environment.server.url);
   const { page } = preview;
   await preview.navigate('Score', {
     songId: await preview.importFile(createScaleFile(60)),
