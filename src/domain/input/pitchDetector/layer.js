@@ -1,45 +1,49 @@
 /** Layers are computed in groups of this many outputs, whose sums stay in local variables. */
-export const GROUP_SIZE = 8;
+export const GROUP_SIZE = 16;
 
-/** Hermes reads a named property about twice as fast as an array element. */
-function toGroup(values, start) {
-  const [a, b = 0, c = 0, d = 0, e = 0, f = 0, g = 0, h = 0] = values.slice(start);
-  return { a, b, c, d, e, f, g, h };
+const FIELD_NAMES = [...'abcdefghijklmnop'];
+
+/** Returns `values` from `start` on as fields `a` to `p`, which Hermes reads faster than elements. */
+export function createGroup(values, start = 0) {
+  const group = {};
+  FIELD_NAMES.forEach((name, index) => (group[name] = values[start + index] ?? 0));
+  return group;
 }
 
 /** Repacks an exported layer: `weights[input][output]`, and `biases[row][output]`. */
 export function createLayer({ weights, biases }) {
-  return Array.from({ length: Math.ceil(biases[0].length / GROUP_SIZE) }, (_, group) => ({
-    weights: weights.map((row) => toGroup(row, group * GROUP_SIZE)),
-    biases: biases.map((row) => toGroup(row, group * GROUP_SIZE)),
+  return Array.from({ length: Math.ceil(biases[0].length / GROUP_SIZE) }, (_, groupIndex) => ({
+    weights: weights.map((row) => createGroup(row, groupIndex * GROUP_SIZE)),
+    biases: biases.map((row) => createGroup(row, groupIndex * GROUP_SIZE)),
   }));
 }
 
 /** A vector that lists only its non-zero values. Most rectified activations are zero. */
 export function createSparseVector(length) {
-  return { entries: Array.from({ length }, () => ({ index: 0, value: 0 })), count: 0 };
-}
-
-export function appendEntry(vector, index, value) {
-  const entry = vector.entries[vector.count++];
-  entry.index = index;
-  entry.value = value;
+  return { entries: Array.from({ length }, (_, index) => ({ index, value: 0 })), count: 0 };
 }
 
 /** Appends the positive `values` to `vector`, from `firstIndex` on: a ReLU. */
 export function appendRectified(vector, values, firstIndex) {
+  const { entries } = vector;
+  let { count } = vector;
   for (let index = 0, { length } = values; index < length; index++) {
     const value = values[index];
-    if (value > 0) appendEntry(vector, firstIndex + index, value);
+    if (value > 0) {
+      const entry = entries[count++];
+      entry.index = firstIndex + index;
+      entry.value = value;
+    }
   }
+  vector.count = count;
 }
 
 /** Writes `layer` applied to the sparse `input`, with the biases in `biasRow`, to `output`. */
 export function applyLayer(layer, input, biasRow, output) {
   const { entries, count } = input;
-  for (let group = 0; group < layer.length; group++) {
-    const { weights, biases } = layer[group];
-    let { a, b, c, d, e, f, g, h } = biases[biasRow];
+  for (let groupIndex = 0; groupIndex < layer.length; groupIndex++) {
+    const { weights, biases } = layer[groupIndex];
+    let { a, b, c, d, e, f, g, h, i, j, k, l, m, n, o, p } = biases[biasRow];
     for (let position = 0; position < count; position++) {
       const { index, value } = entries[position];
       const weight = weights[index];
@@ -51,8 +55,16 @@ export function applyLayer(layer, input, biasRow, output) {
       f += value * weight.f;
       g += value * weight.g;
       h += value * weight.h;
+      i += value * weight.i;
+      j += value * weight.j;
+      k += value * weight.k;
+      l += value * weight.l;
+      m += value * weight.m;
+      n += value * weight.n;
+      o += value * weight.o;
+      p += value * weight.p;
     }
-    const start = group * GROUP_SIZE;
+    const start = groupIndex * GROUP_SIZE;
     output[start] = a;
     output[start + 1] = b;
     output[start + 2] = c;
@@ -61,5 +73,13 @@ export function applyLayer(layer, input, biasRow, output) {
     output[start + 5] = f;
     output[start + 6] = g;
     output[start + 7] = h;
+    output[start + 8] = i;
+    output[start + 9] = j;
+    output[start + 10] = k;
+    output[start + 11] = l;
+    output[start + 12] = m;
+    output[start + 13] = n;
+    output[start + 14] = o;
+    output[start + 15] = p;
   }
 }

@@ -12,7 +12,7 @@ const PATCH_FRAMES = [
   ...[-6, -2, 0, 2].map((frameOffset) => [LONG_WINDOW, frameOffset]),
   ...[-3, -1, 0, 1, 2, 4].map((frameOffset) => [SHORT_WINDOW, frameOffset]),
 ];
-const OUTSIDE_SPECTRUM = -1;
+const OUTSIDE_SPECTRUM = BAND_COUNT + 1;
 
 const getOutputCount = (layer) => layer.biases[0].length;
 
@@ -23,34 +23,40 @@ export function createVerifier(spectrogram) {
   );
   const encodingSize = getOutputCount(weights.encoder);
   const patch = createSparseVector(PATCH_FRAMES.length * BANDS_PER_SEMITONE);
-  patch.entries.forEach((entry, index) => Object.assign(entry, { index }));
   patch.count = patch.entries.length;
   const activations = createSparseVector(weights.combiner.weights.length);
   const combined = new Float32Array(getOutputCount(weights.combiner));
   const refined = new Float32Array(getOutputCount(weights.hidden));
   const outputs = new Float32Array(GROUP_SIZE);
-  // The keys of one frame share partials, so each patch is encoded once.
-  const encodingsByBand = new Map();
+  // The keys of one frame share partials, so each patch is encoded once, by its first band.
+  const encodings = Array.from({ length: OUTSIDE_SPECTRUM + 1 }, () => ({
+    values: new Float32Array(encodingSize),
+    batchIndex: -1,
+  }));
+  let batchIndex = 0;
+  let patchLevels = [];
 
-  function encodePatch(firstBand) {
+  function encodePatch(firstBand, output) {
     const { entries } = patch;
     const referenceLevel = spectrogram.getReferenceLevel();
     const floor = referenceLevel - DYNAMIC_RANGE_DB;
-    for (let row = 0, position = 0; row < PATCH_FRAMES.length; row++) {
-      const { levels } = spectrogram.getSpectrum(PATCH_FRAMES[row][0], PATCH_FRAMES[row][1]);
-      for (let band = firstBand; band < firstBand + BANDS_PER_SEMITONE; band++) {
-        const level = firstBand === OUTSIDE_SPECTRUM ? floor : levels[band];
+    const isOutside = firstBand === OUTSIDE_SPECTRUM;
+    const endBand = firstBand + BANDS_PER_SEMITONE;
+    for (let row = 0, position = 0; row < patchLevels.length; row++) {
+      const levels = patchLevels[row];
+      for (let band = firstBand; band < endBand; band++) {
+        const level = isOutside ? floor : levels[band];
         entries[position++].value = ((level > floor ? level : floor) - referenceLevel) / 20 + 2;
       }
     }
-    const encoding = new Float32Array(encodingSize);
-    applyLayer(encoder, patch, 0, encoding);
-    return encoding;
+    applyLayer(encoder, patch, 0, output);
   }
 
   function appendPatch(firstBand, slot) {
-    if (!encodingsByBand.has(firstBand)) encodingsByBand.set(firstBand, encodePatch(firstBand));
-    appendRectified(activations, encodingsByBand.get(firstBand), slot * encodingSize);
+    const encoding = encodings[firstBand];
+    if (encoding.batchIndex !== batchIndex) encodePatch(firstBand, encoding.values);
+    encoding.batchIndex = batchIndex;
+    appendRectified(activations, encoding.values, slot * encodingSize);
   }
 
   function applyRectified(layer, input, output) {
@@ -75,7 +81,10 @@ export function createVerifier(spectrogram) {
 
   /** Returns `{key, logit, framesSinceOnset, velocity (0-1)}` for each key, in the judged frame. */
   return function verifyKeys(keys) {
-    encodingsByBand.clear();
+    batchIndex += 1;
+    patchLevels = PATCH_FRAMES.map(
+      ([window, frameOffset]) => spectrogram.getSpectrum(window, frameOffset).levels
+    );
     return keys.map(verifyKey);
   };
 }
