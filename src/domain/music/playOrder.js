@@ -14,13 +14,26 @@ function startsSection(previousBar, bar) {
   return Boolean(bar.repeatStart) && !bar.volta;
 }
 
-/** Returns the section `{startIndex, passCount}` of each bar. */
+/** A new meter or a jump ends a movement, so a start sign before it encloses nothing after it. */
+function endsMovement(bar, nextBar) {
+  return bar.timeSig !== nextBar.timeSig || hasMark(bar, 'daCapo') || hasMark(bar, 'dalSegno');
+}
+
+/**
+ * Returns the section `{startIndex, passCount, hasRepeat}` of each bar. Sections nest one level: a
+ * start sign that is still open at the next start sign resumes after the inner section.
+ */
 function findSections(barTable) {
   let section = null;
+  let outerSection = null;
   return barTable.map((bar, index) => {
     if (index === 0 || startsSection(barTable[index - 1], bar)) {
-      section = { startIndex: index, passCount: 1, hasRepeat: false };
+      const isOpen = index > 0 && barTable[section.startIndex].repeatStart && !section.hasRepeat;
+      if (isOpen && bar.repeatStart) outerSection = section;
+      const resumesOuter = outerSection !== null && !outerSection.hasRepeat && !bar.repeatStart;
+      section = resumesOuter ? outerSection : { startIndex: index, passCount: 1, hasRepeat: false };
     }
+    if (index > 0 && endsMovement(barTable[index - 1], bar)) outerSection = null;
     const lastEndingPass = bar.volta ? Math.max(...bar.volta) : 0;
     const repeatPassCount = bar.volta ? lastEndingPass + 1 : bar.repeatCount;
     const passCount = bar.repeatEnd ? (repeatPassCount ?? DEFAULT_REPEAT_COUNT) : lastEndingPass;
@@ -58,20 +71,17 @@ export function resolvePlayOrder(barTable) {
   const jumpTargets = findJumpTargets(barTable);
   const playOrder = [];
   let jumpIndex = -1;
-  let section = null;
-  let pass = 1;
+  const passesBySection = new Map();
   let index = 0;
 
   while (index < barTable.length) {
     const bar = barTable[index];
     const isAfterJump = index <= jumpIndex;
-    if (sections[index] !== section) {
-      section = sections[index];
-      pass = 1;
-    }
+    const section = sections[index];
     // Endings with no repeat sign belong to a D.C. or D.S.: the first is played before the jump.
     const isFinalPass = isAfterJump || (!section.hasRepeat && jumpIndex >= section.startIndex);
-    if (isFinalPass) pass = section.passCount;
+    if (isFinalPass) passesBySection.set(section, section.passCount);
+    const pass = passesBySection.get(section) ?? 1;
     const skipsEndings = section.hasRepeat || isFinalPass;
     if (skipsEndings && bar.volta && !bar.volta.includes(pass)) {
       index += 1;
@@ -82,7 +92,8 @@ export function resolvePlayOrder(barTable) {
     if (isAfterJump && (hasMark(bar, 'fine') || hasMark(bar, 'toCoda'))) {
       index = findExitIndex(barTable, bar, jumpIndex);
     } else if (bar.repeatEnd && pass < section.passCount) {
-      pass += 1;
+      for (const inner of sections.slice(section.startIndex, index)) passesBySection.delete(inner);
+      passesBySection.set(section, pass + 1);
       index = section.startIndex;
     } else if (!isAfterJump && jumpTargets[index] >= 0) {
       jumpIndex = index;

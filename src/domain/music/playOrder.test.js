@@ -16,6 +16,21 @@ it.each([
     [1, 1, 2, 3, 2, 3],
   ],
   ['ignores a start sign that is never closed', [PLAIN, START, PLAIN], [1, 2, 3]],
+  [
+    'repeats an inner section on each pass of the outer one',
+    [START, { ...START, ...END }, END],
+    [1, 2, 2, 3, 1, 2, 2, 3],
+  ],
+  [
+    'plays the endings of an outer section around an inner one',
+    [START, { ...START, ...END }, PLAIN, FIRST_ENDING, SECOND_ENDING],
+    [1, 2, 2, 3, 4, 1, 2, 2, 3, 5],
+  ],
+  [
+    'does not return to an open start sign in another meter',
+    [START, { ...START, ...END, timeSig: '3/4' }, { ...END, timeSig: '3/4' }],
+    [1, 2, 2, 3, 3],
+  ],
   ['plays each ending on its pass', [PLAIN, FIRST_ENDING, SECOND_ENDING, PLAIN], [1, 2, 1, 3, 4]],
   ['skips a lone first ending on the second pass', [PLAIN, FIRST_ENDING, PLAIN], [1, 2, 1, 3]],
   [

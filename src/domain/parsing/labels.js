@@ -3,7 +3,7 @@ const REPLACEMENT_CHARACTER = '\ufffd';
 
 // What editors and sequencers write when the user has typed nothing.
 const PLACEHOLDER =
-  /^(untitled( score)?|title|subtitle|score|composer( \/ arranger)?|unknown|music21( fragment)?|musicxml part|(control|tempo|conductor)( track)?|(track|staff|part|sequence|seq|midi|channel)?[\s\d:_-]*)$/i;
+  /^(untitled( score| song)?|(\w+ )?template|winjammer demo|smartmusic softsynth|unknown author|title|subtitle|score|composer( \/ arranger)?|unknown|music21( fragment)?|musicxml part|(control|tempo|conductor|master)( track)?|(track|staff|part|sequence|seq|midi|channel)?[\s\d:_-]*)$/i;
 
 const COPYRIGHT_NOTICE = /^(copyright|©|\(c\))/i;
 
@@ -13,7 +13,7 @@ export function cleanLabel(text) {
   const label = text
     .replace(/[^ -~\u00a1-\uffff]+/g, ' ')
     .replace(/ +/g, ' ')
-    .trim()
+    .replace(/^ |[ ,;:]+$/g, '')
     .slice(0, MAX_LABEL_LENGTH);
   return PLACEHOLDER.test(label) || COPYRIGHT_NOTICE.test(label) ? null : label;
 }

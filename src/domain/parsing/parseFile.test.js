@@ -65,6 +65,17 @@ describe('recognising a file by its content', () => {
     expect(await parseBytes(archive)).toEqual(await parseBytes(SCORE_XML));
   });
 
+  it('lets timers run while it inflates a large MXL', async () => {
+    const padding = Array.from({ length: 40000 }, (_, index) => `<!-- ${index ** 2} -->`).join('');
+    const archive = await createMxl(SCORE_XML + padding);
+    const setTimer = jest.spyOn(globalThis, 'setTimeout');
+    const { notes } = await parseBytes(archive);
+    const timerCount = setTimer.mock.calls.length;
+    setTimer.mockRestore();
+    expect(notes).toHaveLength(2);
+    expect(timerCount).toBeGreaterThan(2);
+  });
+
   it('reports progress that never falls', async () => {
     for (const bytes of [SCORE_BYTES, MIDI_BYTES]) {
       const values = [...(await openFile(bytes))];

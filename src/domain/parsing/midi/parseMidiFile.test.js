@@ -44,6 +44,21 @@ describe('notes', () => {
     ]);
   });
 
+  it('keeps the later notes of a key in time after a note with no note-off', async () => {
+    const events = [createNoteOn(60, 0), ...createLine([60, 62, 60], { startBeat: 8 })];
+    const { notes } = await readTracks(events);
+    expect(notes.map((note) => note.durationSec)).toEqual([0.5, 0.5, 0.5, 0.5]);
+  });
+
+  it('ends a held note where its key is struck again', async () => {
+    const events = [...createLine([60], { beats: 4 }), ...createLine([60], { startBeat: 2 })];
+    expect(toSpans(await readTracks(events))[0]).toEqual([60, 0, 1]);
+  });
+
+  it('shortens a note that is held for longer than a piano sounds', async () => {
+    expect(toSpans(await readTracks(createLine([60], { beats: 100 })))).toEqual([[60, 0, 2]]);
+  });
+
   it('ignores a stray note-off', async () => {
     const performance = await readTracks([createNoteOff(60, 0), ...createLine([60])]);
     expect(toSpans(performance)).toEqual([[60, 0, 0.5]]);

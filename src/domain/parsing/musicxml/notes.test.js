@@ -18,7 +18,7 @@ const createFingering = (text) =>
   `<notations><technical><fingering>${text}</fingering></technical></notations>`;
 
 describe('positions', () => {
-  it('places chords and voices by backup and forward', async () => {
+  it('positions chords and voices by backup and forward', async () => {
     const notes = await readNotes([
       createNote('C5', 4),
       createNote('E5', 4, '<chord/>'),
@@ -36,6 +36,22 @@ describe('positions', () => {
   it('stops a backup at the start of the bar', async () => {
     const notes = await readNotes([createNote('C5', 4), createBackup(99), createNote('C3', 4)]);
     expect(notes.map((note) => note.startBeat)).toEqual([0, 0]);
+  });
+
+  it('cancels a backup past the start of the bar with the forward that returns', async () => {
+    const notes = await readNotes([
+      createNote('C5', 4),
+      createBackup(600),
+      createForward(598),
+      createNote('C3', 2),
+    ]);
+    expect(notes.map((note) => note.startBeat)).toEqual([0, 2]);
+  });
+
+  it('uses the printed value of a note that precedes the divisions', async () => {
+    const measure = `<measure>${createNote('C4', 2, '<type>half</type>')}</measure>`;
+    const { notes } = await parseBytes(`<score-partwise><part>${measure}</part></score-partwise>`);
+    expect(toSpans(notes)).toEqual([[60, 0, 2]]);
   });
 
   it('restores a triplet that was rounded to whole divisions', async () => {

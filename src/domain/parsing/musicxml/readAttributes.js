@@ -45,7 +45,7 @@ function readKey(key, fifthsShift) {
 /** Applies an `attributes` element to the running state of `part` and to the current `measure`. */
 export function readAttributes(attributes, part, measure) {
   part.divisions = getChildNumber(attributes, 'divisions', part.divisions);
-  if (part.divisions <= 0) {
+  if (part.divisions !== null && part.divisions <= 0) {
     throw new ImportError('unreadable', `divisions must be positive, got ${part.divisions}`);
   }
   part.staffCount = Math.max(part.staffCount, getChildNumber(attributes, 'staves', 1));

@@ -10,7 +10,7 @@ export function createPart(partInfo) {
   return {
     ...partInfo,
     measures: [],
-    divisions: 1,
+    divisions: null,
     staffCount: 1,
     clefSigns: {},
     transposition: { semitones: 0, fifthsShift: 0 },
@@ -58,7 +58,20 @@ function addNote(note, part, measure, cursor) {
 }
 
 function readMoveBeats(element, part) {
-  return Math.max(0, getChildNumber(element, 'duration', 0)) / part.divisions;
+  return Math.max(0, getChildNumber(element, 'duration', 0)) / (part.divisions ?? 1);
+}
+
+/** Stops at the start of the measure, and records the excess in `cursor.overshootBeats`. */
+function moveBackward(cursor, beats) {
+  cursor.overshootBeats = Math.max(0, beats - cursor.offsetBeats);
+  cursor.offsetBeats = Math.max(0, cursor.offsetBeats - beats);
+}
+
+/** Some editors back up far past the start of the measure and return with a long `forward`. */
+function moveForward(cursor, beats) {
+  const isReturn = beats > cursor.overshootBeats;
+  cursor.offsetBeats += isReturn ? beats - cursor.overshootBeats : beats;
+  if (isReturn) cursor.overshootBeats = 0;
 }
 
 /** Reads one measure of `part`, with positions in beats from the start of the measure. */
@@ -71,17 +84,17 @@ export function readMeasure(measureElement, content, part) {
     contentBeats: 0,
     restBeats: 0,
   };
-  const cursor = { offsetBeats: 0, chordOffsetBeats: 0, chord: [] };
+  const cursor = { offsetBeats: 0, overshootBeats: 0, chordOffsetBeats: 0, chord: [] };
   for (const element of getChildren(content)) {
     switch (getName(element)) {
       case 'note':
         addNote(readNote(element, part), part, measure, cursor);
         break;
       case 'backup':
-        cursor.offsetBeats = Math.max(0, cursor.offsetBeats - readMoveBeats(element, part));
+        moveBackward(cursor, readMoveBeats(element, part));
         break;
       case 'forward':
-        cursor.offsetBeats += readMoveBeats(element, part);
+        moveForward(cursor, readMoveBeats(element, part));
         measure.contentBeats = Math.max(measure.contentBeats, cursor.offsetBeats);
         break;
       case 'attributes':

@@ -57,7 +57,7 @@ function readNotations(notations, note) {
   }
 }
 
-/** The length that the printed value gives, for a note with no `duration`. */
+/** The length that the printed value gives, for a note with no `duration` or no `divisions` yet. */
 function readPrintedBeats(element) {
   const typeBeats = NOTE_TYPE_BEATS.get(getChildText(element, 'type')) ?? 0;
   const tuplet = findChild(element, 'time-modification');
@@ -78,7 +78,6 @@ export function readNote(element, part) {
     voice: '1',
     isChordMember: false,
     isGrace: false,
-
     isMeasureRest: false,
     startsTie: false,
     stopsTie: false,
@@ -90,7 +89,7 @@ export function readNote(element, part) {
         note.sound = readPitch(child, part.transposition);
         break;
       case 'duration':
-        note.durationBeats = Number(getText(child)) / part.divisions;
+        note.durationBeats = Number(getText(child)) / (part.divisions ?? 1);
         break;
       case 'staff':
         note.staff = Number(getText(child)) || 1;
@@ -104,7 +103,6 @@ export function readNote(element, part) {
       case 'grace':
         note.isGrace = true;
         break;
-
       case 'rest':
         note.isMeasureRest = getAttribute(child, 'measure') === 'yes';
         break;
@@ -117,6 +115,9 @@ export function readNote(element, part) {
     }
   }
   const hasDuration = note.durationBeats > 0 && Number.isFinite(note.durationBeats);
-  if (!hasDuration) note.durationBeats = Math.max(0, readPrintedBeats(element));
+  if (!hasDuration || part.divisions === null) {
+    const printedBeats = Math.max(0, readPrintedBeats(element));
+    if (!hasDuration || printedBeats > 0) note.durationBeats = printedBeats;
+  }
   return note;
 }

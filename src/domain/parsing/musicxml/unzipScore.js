@@ -8,6 +8,7 @@ import { decodeXml, findChild, getAttribute, parseElement } from './xml';
 const CONTAINER_PATH = /(^|\/)META-INF\/container\.xml$/i;
 const SCORE_PATH = /\.(musicxml|xml)$/i;
 const METADATA_PATH = /(^|\/)(META-INF|__MACOSX)\//i;
+const BYTES_PER_SLICE = 128 * 1024;
 
 export function isZip(bytes) {
   return bytes[0] === 0x50 && bytes[1] === 0x4b;
@@ -23,7 +24,11 @@ function concatenateChunks(chunks, byteCount) {
   return bytes;
 }
 
-/** Inflates `entry`, counting the output because the size that an archive declares may be false. */
+/**
+ * Inflates `entry`, counting the output because the size that an archive declares may be false.
+ * JSZip continues with `setImmediate`, which lets no frame draw in React Native, so the stream is
+ * paused for a timer after every BYTES_PER_SLICE of output.
+ */
 function inflateEntry(entry) {
   // JSZip has no public accessor for the declared size, which spares inflating 50 MB to refuse it.
   assertWithinLimit('Unzipped size', entry._data?.uncompressedSize ?? 0, MAX_FILE_BYTES);
@@ -31,14 +36,26 @@ function inflateEntry(entry) {
     const stream = entry.internalStream('uint8array');
     const chunks = [];
     let byteCount = 0;
+    let sliceEndCount = BYTES_PER_SLICE;
+    let resumeTimer = 0;
+
+    function pauseUntilTimer() {
+      sliceEndCount = byteCount + BYTES_PER_SLICE;
+      stream.pause();
+      clearTimeout(resumeTimer);
+      resumeTimer = setTimeout(() => stream.resume(), 0);
+    }
+
     stream
       .on('data', (chunk) => {
         byteCount += chunk.length;
         try {
           assertWithinLimit('Unzipped size', byteCount, MAX_FILE_BYTES);
           chunks.push(chunk);
+          if (byteCount >= sliceEndCount) pauseUntilTimer();
         } catch (error) {
           stream.pause();
+          clearTimeout(resumeTimer);
           reject(error);
         }
       })
