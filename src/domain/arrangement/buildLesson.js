@@ -1,6 +1,5 @@
 import { ImportError } from '../ImportError';
 import { getKeyName } from '../music/key';
-
 import { scaleProgress } from '../steps';
 import { applyCorrections, applyLevelCorrections } from './corrections';
 import { rateDifficulty } from './difficulty';
@@ -32,7 +31,7 @@ function describeSong(source, { barTable, tempoMap, playOrder, keyMode }) {
   };
 }
 
-function requireNotes(notes) {
+function assertHasNotes(notes) {
   if (notes.length === 0) {
     throw new ImportError('no_notes', 'No notes remain after the part selection and corrections.');
   }
@@ -74,9 +73,9 @@ function* buildArrangements(notesByLevel, score, corrections) {
  * @throws {ImportError} With errorCode 'no_notes' if no note is left to arrange.
  */
 export function* buildLesson(source, { adjustments = {}, corrections = [] } = {}) {
-  requireNotes(source.notes);
+  assertHasNotes(source.notes);
   const prepared = yield* scaleProgress(prepareScore(source, adjustments), 0, PROGRESS.score);
-  requireNotes(prepared.notes);
+  assertHasNotes(prepared.notes);
 
   const notesWithHands = yield* scaleProgress(
     assignHands(prepared, adjustments),
@@ -89,7 +88,7 @@ export function* buildLesson(source, { adjustments = {}, corrections = [] } = {}
     adjustments.transposeSemitones ?? 0
   );
   const correctedNotes = mergeUnisons(sortNotes(applyCorrections(score.notes, corrections)));
-  requireNotes(correctedNotes);
+  assertHasNotes(correctedNotes);
   const notes = yield* scaleProgress(
     spellNotes(correctedNotes, score),
     PROGRESS.hands,

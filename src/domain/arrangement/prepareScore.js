@@ -1,5 +1,4 @@
 import { estimateKey } from '../music/estimateKey';
-
 import { resolvePlayOrder } from '../music/playOrder';
 import { createTimeMap } from '../music/tempo';
 import { buildScore } from '../rhythm/buildScore';
@@ -18,12 +17,14 @@ function selectParts(notes, parts, partIds) {
 
 /** Returns a function that converts a Score's note to a working note. */
 function createNoteConverter(tempoMap, parts) {
-  const melodyPart = parts.find((part) => part.role === 'melody');
+  const rolesByPartId = new Map(parts.map((part) => [part.id, part.role]));
   const { toSeconds } = createTimeMap(tempoMap);
   return (note) => {
     const onsetSec = toSeconds(note.startBeat);
     const workingNote = createWorkingNote(note, onsetSec, toSeconds(getEndBeat(note)) - onsetSec);
-    workingNote.isInMelodyPart = melodyPart !== undefined && note.partId === melodyPart.id;
+    const role = rolesByPartId.get(note.partId);
+    workingNote.isInMelodyPart = role === 'melody';
+    workingNote.isInAccompanimentPart = role === 'accompaniment';
     return workingNote;
   };
 }

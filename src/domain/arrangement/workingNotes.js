@@ -2,7 +2,7 @@ import { spellPitch } from '../music/key';
 import { foldIntoPianoRange } from '../music/pitch';
 
 /**
- * A note while it is being arranged: the Note of docs/data-model.md with three flags, and with
+ * A note while it is being arranged: the Note of docs/data-model.md with four flags, and with
  * `onsetSec` and `durationSec` at the written tempo. Every field is always present, so that the
  * engine sees one object shape. Stages copy a note with `changeNote` and never modify it.
  *
@@ -23,6 +23,7 @@ export function createWorkingNote(note, onsetSec, durationSec) {
     graceNotes: note.graceNotes,
     sourceOnsetSec: note.sourceOnsetSec,
     isInMelodyPart: note.isInMelodyPart === true,
+    isInAccompanimentPart: note.isInAccompanimentPart === true,
     isPitchCorrected: note.isPitchCorrected === true,
     isFingerCorrected: note.isFingerCorrected === true,
     onsetSec,

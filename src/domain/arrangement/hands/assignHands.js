@@ -3,6 +3,7 @@ import { scaleProgress } from '../../steps';
 import { mapInSteps } from '../mapInSteps';
 import { isSingleLine } from '../onsetGroups';
 import { changeNote, moveToHand } from '../workingNotes';
+import { dropUnreachableNotes } from './dropUnreachableNotes';
 import { separateHands } from './separateHands';
 
 const OTHER_HAND = { L: 'R', R: 'L' };
@@ -37,11 +38,12 @@ function* inferMissingHands(score) {
 
 /**
  * Returns the notes of a prepared score, each with a hand: by `splitPitch` if it is set, else as
- * the source gives it, else inferred. `swapHands` then exchanges the two.
+ * the source gives it, else inferred and without unreachable accompaniment. `swapHands` then
+ * exchanges the two.
  */
 export function* assignHands(score, { splitPitch, swapHands }) {
   const notes = Number.isFinite(splitPitch)
     ? score.notes.map((note) => moveToHand(note, note.pitch >= splitPitch ? 'R' : 'L'))
-    : yield* inferMissingHands(score);
+    : dropUnreachableNotes(yield* inferMissingHands(score));
   return swapHands ? notes.map((note) => moveToHand(note, OTHER_HAND[note.hand])) : notes;
 }

@@ -2,8 +2,10 @@ import { getMismatch } from './splitCosts';
 
 // Costs that depend on what each hand played before.
 
-const MAX_LEAP = 36;
+const MAX_LEAP_SEMITONES = 36;
 const MIN_MOVE_SEC = 0.08;
+// A leap costs less with more time, up to this interval.
+const MAX_LEAP_SEC = 3;
 const MAX_RHYTHM_SEC = 2;
 const OVERLAP_TOLERANCE_SEC = 0.04;
 const MIN_REST_SEC = 0.05;
@@ -14,7 +16,7 @@ const COLLISION_SEC = 0.6;
 
 // Indexed by the sum of two distances: a leap's cost grows more slowly than its size.
 const LEAP_SIZES = Array.from({ length: 256 }, (_, semitones) => {
-  const distance = Math.min(semitones / 2, MAX_LEAP);
+  const distance = Math.min(semitones / 2, MAX_LEAP_SEMITONES);
   return Math.sqrt(distance + 2) * 2 + distance / 4 - Math.sqrt(2) * 2;
 });
 
@@ -71,10 +73,13 @@ export function getMotionCost(hand, stroke, leapWeight, weights) {
   const lowPitch = stroke.lowPitch < previous.lowPitch ? stroke.lowPitch : previous.lowPitch;
   const excessSpan = highPitch - lowPitch - HAND_SPAN;
   const fromCentre = (stroke.lowPitch + stroke.highPitch) / 2 - hand.centre;
+  const speedCost =
+    leapSize * weights.leapSpeed +
+    (excessSpan > 0 ? excessSpan * weights.outOfPosition : 0) +
+    (stroke.noteCount - 1) * (leapSize > 0 ? weights.chordSpeed : weights.repeatedChordSpeed);
   let cost =
-    leapSize * leapWeight +
-    (leapSize * weights.leapSpeed + (excessSpan > 0 ? excessSpan * weights.outOfPosition : 0)) /
-      (intervalSec + MIN_MOVE_SEC) +
+    (leapSize * leapWeight) / (1 + (intervalSec < MAX_LEAP_SEC ? intervalSec : MAX_LEAP_SEC)) +
+    speedCost / (intervalSec + MIN_MOVE_SEC) +
     (fromCentre < 0 ? -fromCentre : fromCentre) * weights.fromCentre +
     getMismatch(stroke.durationSec, previous.durationSec, weights.durationSlackSec) *
       weights.durationChange +

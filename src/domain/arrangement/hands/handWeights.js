@@ -5,7 +5,7 @@ export const HAND_WEIGHTS = {
   belowLocalTop: 0.15,
   aboveLocalBottom: 0.053,
   underHeldNote: 0.8,
-  overHeldNote: 0.81,
+  overHeldNote: 1.2,
   leftNote: 0.056,
   // The notes that one hand strikes together.
   leftChordNote: 0.087,
@@ -20,7 +20,8 @@ export const HAND_WEIGHTS = {
   mixedDurations: 7.6,
   durationSlackSec: 0.051,
   mixedVelocities: 0.49,
-  oneHandedChord: 1.4,
+  oneHandedChord: 2,
+  highLeftChord: 0.3,
   // The boundary between the hands.
   narrowBoundary: 0.17,
   secondAtBoundary: 0.19,
@@ -28,9 +29,11 @@ export const HAND_WEIGHTS = {
   handsCollide: 0.016,
   handsCross: 1,
   // A hand's move from its previous notes.
-  leftLeap: 0.3,
-  rightLeap: 0.15,
-  leapSpeed: 0.037,
+  leftLeap: 0.38,
+  rightLeap: 0.2,
+  leapSpeed: 0.025,
+  chordSpeed: 0.1,
+  repeatedChordSpeed: 0.03,
   returnLeap: 0.12,
   outOfPosition: 0.065,
   fromCentre: 0.07,
@@ -43,7 +46,7 @@ export const HAND_WEIGHTS = {
   overlap: 0.87,
   chordOverlap: 0.63,
   heldBeyondOctave: 0.38,
-  reentry: 0.91,
+  reentry: 1.2,
   longRest: 0.16,
   firstStroke: 2.5,
 };

@@ -1,4 +1,4 @@
-import { arrange, createScore, formatHand } from '../../../../dev/testing/writtenScore';
+import { arrange, createScore, formatHand, parseVoice } from '../../../../dev/testing/writtenScore';
 
 function removeHands(score, keepsHand = () => false) {
   const notes = score.notes.map((note) => (keepsHand(note) ? note : { ...note, hand: undefined }));
@@ -21,6 +21,10 @@ test.each([
   [
     'repeated chords close under a slow melody',
     { right: 'B4:3 C5:1 B4:4', left: `G3+B3+E4:0.5${' G3+B3+E4'.repeat(15)}` },
+  ],
+  [
+    'a broken chord that opens the piece alone',
+    { right: 'r:4 G5:2 F5', left: 'C3:0.5 G3 E♭3 G3 B♭2 F3 D3 F3 C3 G3 E♭3 G3 B♭2 F3 D3 F3' },
   ],
 ])('recovers the hands of %s', (_, voices) => {
   const score = createScore(voices);
@@ -50,4 +54,17 @@ test('shares a chord of more than five notes between the hands', () => {
   const { pro } = arrange(removeHands(createScore({ right: 'C4+D4+E4+F4+G4+A4+B4' })));
   const leftCount = pro.filter((note) => note.hand === 'L').length;
   expect(Math.max(leftCount, pro.length - leftCount)).toBeLessThanOrEqual(5);
+});
+
+test('leaves out a band’s accompaniment note that neither hand can reach', () => {
+  const score = createScore({
+    parts: [
+      { id: 'P1', name: 'Flute and bass', isDefault: true },
+      { id: 'guitar', name: 'Guitar', isDefault: true, role: 'accompaniment' },
+    ],
+    right: 'C6:4',
+    left: 'C2:4',
+    notes: parseVoice('G2+C4+E5:4', { partId: 'guitar' }),
+  });
+  expect(arrange(score).pro.map((note) => note.pitch)).toEqual([36, 43, 76, 84]);
 });

@@ -6,6 +6,11 @@ const ONSET_TOLERANCE_SEC = 0.04;
 const CONTEXT_SEC = 1;
 const MAX_CONTEXT_ONSETS = 8;
 const MAX_COUNTED_DISTANCE = 18;
+// The range around an onset always includes E3 to F4, so that an accompaniment or a tune on its own
+// is not divided between the hands.
+const CONTEXT_LOW_PITCH = 52;
+const CONTEXT_HIGH_PITCH = 65;
+const HIGHEST_LEFT_CHORD_PITCH = 64; // E4
 const MIN_HELD_SEC = 0.08;
 const IMPOSSIBLE_COST = 50;
 const FORBIDDEN_COST = 1000;
@@ -47,7 +52,12 @@ export function groupOnsets(notes) {
 /** Returns the pitch range around an onset, and that of the earlier notes which still sound. */
 function describeContext(onsets, index) {
   const { onsetSec } = onsets[index];
-  const context = { lowPitch: 127, highPitch: 0, heldLowPitch: 127, heldHighPitch: 0 };
+  const context = {
+    lowPitch: CONTEXT_LOW_PITCH,
+    highPitch: CONTEXT_HIGH_PITCH,
+    heldLowPitch: 127,
+    heldHighPitch: 0,
+  };
   const end = Math.min(onsets.length, index + MAX_CONTEXT_ONSETS + 1);
   for (let other = Math.max(0, index - MAX_CONTEXT_ONSETS); other < end; other++) {
     const { notes, onsetSec: otherSec } = onsets[other];
@@ -108,6 +118,11 @@ function getChordCost(notes, start, end, chordNoteWeight, weights) {
   return cost;
 }
 
+function getHighLeftChordCost(notes, split, weights) {
+  const semitones = split > 1 ? notes[split - 1].pitch - HIGHEST_LEFT_CHORD_PITCH : 0;
+  return semitones > 0 ? semitones * weights.highLeftChord : 0;
+}
+
 function getBoundaryCost(notes, split, weights) {
   if (notes.length === 1) return 0;
   if (split === 0 || split === notes.length) return weights.oneHandedChord;
@@ -163,6 +178,7 @@ export function listSplits(onsets, index, weights, costMargin) {
       noteCost +
       getChordCost(notes, 0, split, weights.leftChordNote, weights) +
       getChordCost(notes, split, notes.length, weights.rightChordNote, weights) +
+      getHighLeftChordCost(notes, split, weights) +
       getBoundaryCost(notes, split, weights);
     costs.push(cost);
     if (cost < lowestCost) lowestCost = cost;

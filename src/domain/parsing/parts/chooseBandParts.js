@@ -1,8 +1,12 @@
-import { isBassInstrument, isPiano, isVoice } from './instruments';
+import { isBassInstrument, isNamedVoice, isPiano } from './instruments';
 
-const MELODY_NAME = /melod|\blead\b|\btune\b|\btheme\b|\bsolo\b/i;
-const BACKING_NAME = /back|harmon|chord|\bpad\b|arp|accomp|rhythm|echo|choir/i;
-const MELODY_PITCH = 70;
+const MELODY_NAME = /melod|\bmel\b|\btune\b|\btheme\b/i;
+// These also name a guitar or a saxophone that plays only between the verses.
+const FEATURED_NAME = /\blead\b|\bsolo\b/i;
+const BACKING_NAME =
+  /back|harmon(?!ica)|\bharm\b|chord|\bpad\b|\barp|\bacc(\b|omp)|rh?yth|echo|choir|chorus/i;
+// A man's voice is often sequenced at its real pitch, around middle C.
+const MELODY_PITCH = 62;
 const MAX_BASS_MEAN_PITCH = 57;
 const MAX_ACCOMPANIMENT_NOTES_PER_BEAT = 3.5;
 const MIN_ACCOMPANIMENT_COVERAGE = 0.4;
@@ -14,21 +18,29 @@ function findBest(parts, getScore) {
   );
 }
 
-/** A melody is a long, stepwise single line in the singing register. Names and lyrics outrank that. */
-function scoreMelody(part) {
+function scoreMelodyName(part) {
   const name = part.name ?? '';
-  const isNamedMelody = (MELODY_NAME.test(name) || isVoice(part)) && !BACKING_NAME.test(name);
+  if (BACKING_NAME.test(name)) return -1;
+  if (MELODY_NAME.test(name) || isNamedVoice(part)) return 2.5;
+  return FEATURED_NAME.test(name) ? 1 : 0;
+}
+
+/**
+ * A melody is a long, loud, stepwise single line in the singing register. Names and lyrics outrank
+ * that. A voice program is no evidence, because sequencers use it for the backing singers.
+ */
+function scoreMelody(part) {
   return (
     6 * (part.lyricShare ?? 0) +
-    (isNamedMelody ? 2 : 0) -
-    (BACKING_NAME.test(name) ? 1 : 0) -
+    scoreMelodyName(part) -
     (isBassInstrument(part) ? 3 : 0) +
     2.5 * part.coverage +
-    2 * part.stepShare -
-    0.6 * Math.min(part.notesPerChord - 1, 2) -
-    Math.max(0, 0.4 - part.chordsPerBeat) * 3 -
-    Math.max(0, part.chordsPerBeat - 2.5) * 0.5 -
-    Math.max(0, MELODY_PITCH - part.meanPitch) / 8
+    2 * part.stepShare +
+    2 * part.loudness -
+    0.9 * Math.min(part.notesPerChord - 1, 2) -
+    Math.max(0, 0.7 - part.chordsPerBeat) * 3 -
+    Math.max(0, part.chordsPerBeat - 1.75) * 0.5 -
+    Math.max(0, MELODY_PITCH - part.meanPitch) / 6
   );
 }
 

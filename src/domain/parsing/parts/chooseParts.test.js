@@ -79,6 +79,28 @@ describe('MIDI band files', () => {
     expect(parts.map((part) => part.role)).toEqual(['melody', 'bass', 'accompaniment']);
   });
 
+  it('does not take backing singers for the melody because of their program', async () => {
+    const backingTrack = createTrack(53, 3, [67, 69, 67, 65], { beats: 4 });
+    const { parts } = await readTracks(
+      backingTrack,
+      createTrack(73, 0, TUNE),
+      bassTrack,
+      DRUM_TRACK
+    );
+    expect(parts.find((part) => part.role === 'melody').name).toBe('Flute');
+  });
+
+  it('prefers a low part named as the singer to a lead guitar', async () => {
+    const lowTune = TUNE.map((pitch) => pitch - 17);
+    const { parts } = await readTracks(
+      [createName('Lead guitar'), ...createTrack(27, 0, TUNE)],
+      [createName('Vocal'), ...createTrack(66, 3, lowTune)],
+      bassTrack,
+      DRUM_TRACK
+    );
+    expect(parts.find((part) => part.role === 'melody').name).toBe('Vocal');
+  });
+
   it('takes the part that the lyrics follow as the melody', async () => {
     const sungTrack = createTrack(65, 3, Array(8).fill(60), { beats: 2, startBeat: 0.5 });
     const lyrics = BASS_LINE.map((_, index) => ({

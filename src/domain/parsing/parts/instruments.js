@@ -14,8 +14,12 @@ function hasProgramIn(part, [firstProgram, lastProgram]) {
   return part.program !== null && part.program >= firstProgram && part.program <= lastProgram;
 }
 
+export function isNamedVoice(part) {
+  return VOICE_NAME.test(part.name ?? '');
+}
+
 export function isVoice(part) {
-  return VOICE_NAME.test(part.name ?? '') || hasProgramIn(part, VOICE_PROGRAMS);
+  return isNamedVoice(part) || hasProgramIn(part, VOICE_PROGRAMS);
 }
 
 export function isNamedKeyboard(part) {

@@ -1,6 +1,7 @@
 const CHORD_WINDOW_BEATS = 0.1;
 const COVERAGE_WINDOW_BEATS = 4;
 const MAX_HAND_SPAN = 16;
+const MAX_VELOCITY = 127;
 
 function groupChords(notes) {
   const chords = [];
@@ -33,6 +34,8 @@ export function measurePart(notes) {
   return {
     activeWindows,
     meanPitch: notes.reduce((sum, note) => sum + note.pitch, 0) / notes.length,
+    loudness:
+      notes.reduce((sum, note) => sum + (note.velocity ?? 0), 0) / notes.length / MAX_VELOCITY,
     notesPerChord: notes.length / chords.length,
     chordsPerBeat: chords.length / activeBeats,
     stepShare: getShare(intervals, (interval) => interval === 1 || interval === 2),
