@@ -16,6 +16,8 @@ test.each([
   ['A harmonic minor, falling', 'R', 'A4:0.5 G♯4 F4 E4 D4 C4 B3 A3', '5 4 3 2 1 3 2 1'],
   ['a two-octave arpeggio', 'R', 'C4:0.5 E4 G4 C5 E5 G5 C6', '1 2 3 1 2 3 5'],
   ['a two-octave arpeggio', 'L', 'C2:0.5 E2 G2 C3 E3 G3 C4', '5 4 2 1 4 2 1'],
+  ['an inverted arpeggio', 'R', 'E4:0.5 G4 C5 E5 G5 C6 E6', '1 2 4 1 2 4 5'],
+  ['a seventh arpeggio', 'R', 'G3:0.5 B3 D4 F4 G4 B4 D5 F5 G5', '1 2 3 4 1 2 3 4 5'],
   ['a triad', 'R', 'C4+E4+G4', '1+3+5'],
   ['a triad', 'L', 'C3+E3+G3', '5+3+1'],
   ['an octave', 'L', 'C2+C3', '5+1'],

@@ -7,7 +7,7 @@ export const FINGERING_WEIGHTS = {
   useFinger4: 0.4,
   useFinger5: 0.71,
   thumbOnBlack: 1.6,
-  innerThumbOnBlack: 4.5,
+  innerThumbOnBlack: 2.5,
   finger4OnBlack: 0.12,
   finger5OnBlack: 0.86,
   // The fingers that a note leaves for the notes around it.
@@ -18,7 +18,7 @@ export const FINGERING_WEIGHTS = {
   // Two fingers, in sequence or together.
   thumbSlack: 3,
   thumbStretch: 0.3,
-  indexStretch: 1.1,
+  indexStretch: 0.7,
   outerStretch: 0.8,
   wideStretch: 0.58,
   overreach: 0.5,
@@ -28,7 +28,7 @@ export const FINGERING_WEIGHTS = {
   // Crossings.
   crossFinger2: 1.9,
   crossFinger3: 1.2,
-  crossFinger4: 4.2,
+  crossFinger4: 2.4,
   crossFinger5: 4.8,
   crossDistance: 0.41,
   crossOverBlack: 1.8,

@@ -1,9 +1,13 @@
+import { IS_BLACK_KEY } from './keyGeometry';
 import { ARPEGGIO_PATTERNS, SCALE_PATTERNS } from './standardFingerings';
 
+// `getFingers(notes)` returns the fingers of a run given from the thumb's side, or null.
 const RUN_TYPES = [
-  { patterns: SCALE_PATTERNS, minSemitones: 1, maxSemitones: 3, minNoteCount: 8 },
-  { patterns: ARPEGGIO_PATTERNS, minSemitones: 3, maxSemitones: 5, minNoteCount: 7 },
+  { getFingers: getScaleFingers, minSemitones: 1, maxSemitones: 3, minNoteCount: 8 },
+  { getFingers: getTriadFingers, minSemitones: 3, maxSemitones: 5, minNoteCount: 7 },
+  { getFingers: getSeventhFingers, minSemitones: 2, maxSemitones: 4, minNoteCount: 8 },
 ];
+const MIN_FOURTH_FINGER_SEMITONES = 8;
 const MAX_RUN_REST_SEC = 0.3;
 const FIGURE_RADIUS = 2;
 
@@ -24,8 +28,8 @@ function findRunEnd(events, start, { minSemitones, maxSemitones }) {
   return end;
 }
 
-/** Returns the standard fingers of a run given from the thumb's side, or null if it has none. */
-function getStandardFingers(notes, patterns) {
+/** Returns the fingers of the pattern that starts or ends the run on its tonic, or null. */
+function getPatternFingers(notes, patterns) {
   const { hand } = notes[0];
   const degreeStep = hand === 'R' ? 1 : -1;
   const pattern = patterns.find(({ degrees, fingers }) => {
@@ -39,15 +43,50 @@ function getStandardFingers(notes, patterns) {
   });
   if (pattern === undefined) return null;
   const degrees = notes.map(({ pitch }) => pattern.degrees[pitch % 12]);
-  // A run that neither starts nor ends on the tonic is passage work, and the search fingers it.
   if (degrees[0] !== 0 && degrees[degrees.length - 1] !== 0) return null;
+  return degrees.map((degree) => pattern.fingers[hand][degree]);
+}
 
-  const fingers = degrees.map((degree) => pattern.fingers[hand][degree]);
-  // The notes before the first thumb start from finger 2, and the outermost needs no crossing.
-  for (let index = 0; fingers[index] !== 1; index++) fingers[index] = index + 2;
-  const last = fingers.length - 1;
-  if (fingers[last] === 1) fingers[last] = patterns === SCALE_PATTERNS ? fingers[last - 1] + 1 : 5;
-  return fingers;
+/**
+ * Fingers an arpeggio that repeats at the octave every `cycleLength` notes, with the thumb on its
+ * first white key. Returns null for any other run.
+ */
+function getCycleFingers(notes, cycleLength) {
+  const getSemitones = (index, count) => Math.abs(notes[index + count].pitch - notes[index].pitch);
+  const isCycle = notes
+    .slice(cycleLength)
+    .every((_, index) => getSemitones(index, cycleLength) === 12);
+  const thumbIndex = notes.findIndex(({ pitch }) => !IS_BLACK_KEY[pitch]);
+  if (!isCycle || thumbIndex < 0) return null;
+  const isWide = cycleLength === 3 && getSemitones(thumbIndex, 2) >= MIN_FOURTH_FINGER_SEMITONES;
+  const cycle = isWide ? [1, 2, 4] : [1, 2, 3, 4];
+  return notes.map((_, index) => cycle[(index + cycleLength - thumbIndex) % cycleLength]);
+}
+
+/** The notes before the first thumb start from finger 2, and the outermost needs no crossing. */
+function adaptRunEnds(fingers, getLastFinger) {
+  if (fingers === null) return null;
+  const thumbIndex = fingers.indexOf(1);
+  return fingers.map((finger, index) => {
+    if (index < thumbIndex) return index + 2;
+    return finger === 1 && index === fingers.length - 1
+      ? getLastFinger(fingers[index - 1])
+      : finger;
+  });
+}
+
+/** A scale that neither starts nor ends on the tonic is passage work, and the search fingers it. */
+function getScaleFingers(notes) {
+  return adaptRunEnds(getPatternFingers(notes, SCALE_PATTERNS), (finger) => finger + 1);
+}
+
+function getTriadFingers(notes) {
+  const fingers = getPatternFingers(notes, ARPEGGIO_PATTERNS) ?? getCycleFingers(notes, 3);
+  return adaptRunEnds(fingers, () => 5);
+}
+
+function getSeventhFingers(notes) {
+  return adaptRunEnds(getCycleFingers(notes, 4), () => 5);
 }
 
 function suggestStandardRuns(events, suggestions) {
@@ -58,7 +97,7 @@ function suggestStandardRuns(events, suggestions) {
         const run = events.slice(start, end);
         if (run[0].pitches[0] > run[1].pitches[0]) run.reverse();
         const notes = run.map((event) => event.notes[0]);
-        const fingers = getStandardFingers(notes, runType.patterns);
+        const fingers = runType.getFingers(notes);
         fingers?.forEach((finger, index) => suggestions.set(notes[index], finger));
       }
       start = Math.max(start + 1, end - 1);
