@@ -28,6 +28,21 @@ test('resolves the play order of a score that has none', () => {
   expect(arrange({ ...WALTZ, barTable, playOrder: [] }).song.playOrder).toEqual([1, 2, 1, 2, 3]);
 });
 
+describe('silent bars at the end', () => {
+  const score = createScore({ right: 'C4:4 D4 E4 F4' });
+  const firstBarOnly = { ...score, notes: score.notes.slice(0, 1) };
+
+  test('are removed', () => {
+    expect(arrange(firstBarOnly).song).toMatchObject({ bars: 1, playOrder: [1] });
+  });
+
+  test('are kept up to a repeat sign', () => {
+    const barTable = score.barTable.map((bar, index) => ({ ...bar, repeatEnd: index === 1 }));
+    const { song } = arrange({ ...firstBarOnly, barTable, playOrder: [] });
+    expect(song.playOrder).toEqual([1, 2, 1, 2]);
+  });
+});
+
 test('keeps the longer note of a unison', () => {
   const { pro } = arrange(createScore({ right: ['C4:1', 'C4:4'] }));
   expect(pro).toMatchObject([{ pitch: 60, durationBeats: 4 }]);

@@ -7,6 +7,7 @@ import { scaleProgress } from '../steps';
 import { getSelectedPartIds } from './adjustments';
 import { mapInSteps } from './mapInSteps';
 import { getEndBeat, sortNotes } from './onsetGroups';
+import { trimSilentEnding } from './trimSilentEnding';
 import { createWorkingNote } from './workingNotes';
 
 function selectParts(notes, parts, partIds) {
@@ -52,12 +53,12 @@ export function* prepareScore(source, adjustments) {
     0.9,
     1
   );
-  return {
+  return trimSilentEnding({
     notes,
     barTable,
     tempoMap,
     playOrder: score.playOrder?.length > 0 ? score.playOrder : resolvePlayOrder(barTable),
     keyMode: score.keyMode ?? estimateKey(notes, barTable[0].keyFifths).keyMode,
     performedNotes: source.kind === 'performance' ? source.notes : null,
-  };
+  });
 }

@@ -18,6 +18,14 @@ describe('Easy', () => {
     expect(formatHand(easy, 'L')).toMatch(/^G\d$/);
   });
 
+  test('takes the root from a left-hand fifth, whatever the melody passes through', () => {
+    const { easy } = arrangeScore({
+      right: 'G5:0.5 F♯5 E5 G5 F♯5 E5 D5 C♯5',
+      left: 'G2:1 D3 D2 A2',
+    });
+    expect(formatHand(easy, 'L')).toMatch(/^G\d$/);
+  });
+
   test('brings a very low root into a comfortable register', () => {
     const { easy } = arrangeScore({ right: 'C5:2 E5', left: 'C1+G1:4' });
     expect(formatHand(easy, 'L')).toBe('C3');

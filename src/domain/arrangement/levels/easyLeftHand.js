@@ -5,7 +5,7 @@ import { mapInSteps } from '../mapInSteps';
 import { getEndBeat, groupByBar } from '../onsetGroups';
 import { changeNote } from '../workingNotes';
 import { getBarPositions } from './barPositions';
-import { findRoot, measurePitchClasses } from './harmony';
+import { findRoot, isChordOn, measurePitchClasses } from './harmony';
 
 const BARS_PER_STEP = 64;
 const LOWEST_ROOT_PITCH = 36; // C2
@@ -19,8 +19,10 @@ function findLowestNote(notes) {
   return notes.reduce((lowest, note) => (note.pitch < lowest.pitch ? note : lowest));
 }
 
-/** Chooses the octave of a root: below the melody, and near the previous root, the piece's own bass
- * and the middle of the bass staff. */
+/**
+ * Chooses the octave of a root: below the melody, and near the previous root, the piece's own bass
+ * and the middle of the bass staff.
+ */
 function chooseRootPitch(pitchClass, { previousPitch, bassPitch, lowestMelodyPitch }) {
   let bestPitch = LOWEST_ROOT_PITCH + pitchClass;
   const getDistance = (pitch) =>
@@ -47,11 +49,13 @@ function analyseBar(soundingNotes, bassNote, { startBeat, endBeat, secondaryBeat
   const harmonyEndBeat = bassNote.startBeat < changeBeat - BEAT_EPSILON ? changeBeat : endBeat;
   const shares = measurePitchClasses(soundingNotes, startBeat, harmonyEndBeat);
   const bassPitchClass = bassNote.pitch % 12;
-  // The user has just chosen a corrected pitch, so Easy shows it.
-  const root =
-    shares === null || bassNote.isPitchCorrected
-      ? bassPitchClass
-      : findRoot(shares, bassPitchClass);
+  const leftNotes = soundingNotes.filter((note) => note.hand === 'L');
+  const leftShares = measurePitchClasses(leftNotes, startBeat, harmonyEndBeat);
+  // The user has just chosen a corrected pitch, so Easy shows it. A left hand with a fifth or a
+  // triad on its bass settles the harmony, whatever passing notes the melody has.
+  const isBassRoot =
+    leftShares === null || bassNote.isPitchCorrected || isChordOn(leftShares, bassPitchClass);
+  const root = isBassRoot ? bassPitchClass : findRoot(shares, bassPitchClass);
   const laterShares = measurePitchClasses(soundingNotes, harmonyEndBeat, endBeat);
   return { root, rootEndBeat: clashesWith(laterShares, root) ? harmonyEndBeat : endBeat };
 }

@@ -9,6 +9,7 @@ const CHORD_TYPES = [
   { intervals: [0, 3, 7, 10], bias: -0.14 },
   { intervals: [0, 3, 6], bias: -0.08 },
 ];
+const ROOT_POSITION_INTERVALS = ['0,7', '0,3,7', '0,4,7'];
 const ROOT_IN_BASS_BONUS = 0.17;
 const MISSING_TONE_COST = 0.06;
 const LEFT_HAND_WEIGHT = 1.5;
@@ -56,4 +57,12 @@ export function findRoot(shares, bassPitchClass) {
     }
   }
   return bestRoot;
+}
+
+/** True if `shares` holds `root`, its fifth, and nothing else but a third. */
+export function isChordOn(shares, root) {
+  const intervals = shares
+    .map((_, interval) => interval)
+    .filter((interval) => shares[(root + interval) % 12] > 0);
+  return ROOT_POSITION_INTERVALS.includes(intervals.join());
 }

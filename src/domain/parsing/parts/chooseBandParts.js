@@ -10,6 +10,7 @@ const MELODY_PITCH = 62;
 const MAX_BASS_MEAN_PITCH = 57;
 const MAX_ACCOMPANIMENT_NOTES_PER_BEAT = 3.5;
 const MIN_ACCOMPANIMENT_COVERAGE = 0.4;
+const MIN_STEADY_BASS_COVERAGE = 0.85;
 
 function findBest(parts, getScore) {
   return parts.reduce(
@@ -73,10 +74,12 @@ export function chooseBandParts(parts) {
     (part) => part.meanPitch <= Math.min(MAX_BASS_MEAN_PITCH, melody.meanPitch)
   );
   const bass = findBest(lowParts, scoreBass);
-  const accompaniment = findBest(
-    bass ? backingParts.filter((part) => fitsBetween(part, melody, bass)) : backingParts,
-    scoreAccompaniment
-  );
+  // Where the bass rests for long, the left hand needs another part, even a dense one.
+  const isCandidate = (part) =>
+    !bass ||
+    fitsBetween(part, melody, bass) ||
+    (bass.coverage < MIN_STEADY_BASS_COVERAGE && part.coverage > MIN_STEADY_BASS_COVERAGE);
+  const accompaniment = findBest(backingParts.filter(isCandidate), scoreAccompaniment);
   const getHand = (part, hand) => (part?.fitsOneHand ? hand : undefined);
   return [
     { part: melody, role: 'melody', hand: getHand(melody, 'R') },

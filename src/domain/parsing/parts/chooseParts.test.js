@@ -79,6 +79,12 @@ describe('MIDI band files', () => {
     expect(parts.map((part) => part.role)).toEqual(['melody', 'bass', 'accompaniment']);
   });
 
+  it('adds dense strumming where the bass enters late', async () => {
+    const lateBass = createTrack(33, 1, [36, 43], { beats: 4, startBeat: 8 });
+    const { parts } = await readTracks(createTrack(73, 0, TUNE), lateBass, strumTrack, DRUM_TRACK);
+    expect(parts.map((part) => part.role)).toEqual(['melody', 'bass', 'accompaniment']);
+  });
+
   it('does not take backing singers for the melody because of their program', async () => {
     const backingTrack = createTrack(53, 3, [67, 69, 67, 65], { beats: 4 });
     const { parts } = await readTracks(
