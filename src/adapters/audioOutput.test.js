@@ -36,7 +36,7 @@ describe.each([
     expect(getLastPlayer()).toMatchObject({ isPlaying: false, positionSec: 0 });
   });
 
-  test('a mixed file plays from where it was sought, until it is released', async () => {
+  test('a mixed file plays from its seek position, until it is released', async () => {
     const player = await audioOutput.createWavPlayer(createWav(100).bytes);
     await player.seek(0.25);
     player.play({ rate: 1, volume: 1 });

@@ -27,7 +27,7 @@ function createStream() {
   };
 }
 
-function streamFor(durationMs) {
+function sendBuffersFor(durationMs) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 100) {
     stream.sendBuffer(SAMPLES, 16000);
     jest.advanceTimersByTime(100);
@@ -86,7 +86,7 @@ test('a stream that fails to start is released', async () => {
 test('a stall is reported once, and only after buffers cease', async () => {
   const onStall = jest.fn();
   await microphone.start(jest.fn(), onStall);
-  streamFor(10000);
+  sendBuffersFor(10000);
   expect(onStall).not.toHaveBeenCalled();
   jest.advanceTimersByTime(10000);
   expect(onStall).toHaveBeenCalledTimes(1);
@@ -96,7 +96,7 @@ test('a stream that stalls at startup restarts in its record-only session', asyn
   const onStall = jest.fn();
   await microphone.start(jest.fn(), onStall);
   jest.advanceTimersByTime(1500);
-  streamFor(5000);
+  sendBuffersFor(5000);
   expect(stream.start).toHaveBeenCalledTimes(2);
   expect(ExpoAudio.setAudioModeAsync).toHaveBeenCalledTimes(1);
   expect(onStall).not.toHaveBeenCalled();

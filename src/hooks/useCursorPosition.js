@@ -16,7 +16,7 @@ const CATCH_UP_MS = 120;
 const HORIZON_MS = 120000;
 
 // The scrolling is the content, not a decoration, so reduced motion does not stop it.
-const moveTo = (positionMs, duration) =>
+const animatePosition = (positionMs, duration) =>
   withTiming(positionMs, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never });
 
 function createAnimation(motion, timeMs) {
@@ -24,8 +24,8 @@ function createAnimation(motion, timeMs) {
   const targetMs = getMotionPosition(motion, timeMs + HORIZON_MS);
   return withSequence(
     ReduceMotion.Never,
-    moveTo(caughtUpMs, CATCH_UP_MS),
-    moveTo(targetMs, (targetMs - caughtUpMs) / motion.rate)
+    animatePosition(caughtUpMs, CATCH_UP_MS),
+    animatePosition(targetMs, (targetMs - caughtUpMs) / motion.rate)
   );
 }
 

@@ -34,7 +34,7 @@ export function usePracticeKeyboard({ session, arrangement, width }) {
   const hands = useStore(session.store, (state) => state.options.hands);
   const [scrollOffset, setScrollOffset] = useState(0);
 
-  const fit = useMemo(() => {
+  const fitting = useMemo(() => {
     const { notes } = arrangement;
     const shownNotes = hasWideKeys
       ? notes.filter((note) => isHandSelected(hands, note.hand))
@@ -53,17 +53,17 @@ export function usePracticeKeyboard({ session, arrangement, width }) {
   useEffect(() => {
     let dueNotes = null;
     let offset = 0;
-    function followMusic(state) {
+    function updateScrollOffset(state) {
       if (state.dueNotes === dueNotes) return;
       const isFirst = dueNotes === null;
       dueNotes = state.dueNotes;
-      const nextOffset = findScrollOffset(fit.layout, listUpcomingPitches(state), offset);
+      const nextOffset = findScrollOffset(fitting.layout, listUpcomingPitches(state), offset);
       if (isFirst || nextOffset !== offset) setScrollOffset(nextOffset);
       offset = nextOffset;
     }
-    followMusic(session.store.getState());
-    return fit.layout.width > width ? session.store.subscribe(followMusic) : undefined;
-  }, [fit, session, width]);
+    updateScrollOffset(session.store.getState());
+    return fitting.layout.width > width ? session.store.subscribe(updateScrollOffset) : undefined;
+  }, [fitting, session, width]);
 
-  return { ...fit, scrollOffset, hasWideKeys };
+  return { ...fitting, scrollOffset, hasWideKeys };
 }

@@ -1,6 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { connectSession } from '../services/practice/connectSession';
 import { openPractice } from '../services/practice/openPractice';
@@ -30,12 +29,7 @@ export function usePracticeSession({ song, arrangement, rememberedOptions, reque
   useFocusEffect(
     useCallback(() => {
       const disconnect = connectSession(session, services);
-      const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        session.endTake();
-        return true;
-      });
       return () => {
-        backSubscription.remove();
         session.pause();
         disconnect();
       };

@@ -1,18 +1,23 @@
 import Timer from 'lucide-react-native/icons/timer';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import IconDisc from '../components/IconDisc';
+import HeardClicks from '../components/input/HeardClicks';
 import InputProblem from '../components/input/InputProblem';
 import ProgressRing from '../components/ProgressRing';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import { INPUT_OPTIONS } from '../constants/inputOptions';
+import { spacing } from '../constants/tokens';
 import { useServices } from '../contexts/ServicesContext';
 import { MIDDLE_C } from '../domain/music/pitch';
 import { CLICK_COUNT, COUNT_IN_CLICK_COUNT, useCalibration } from '../hooks/useCalibration';
+import { useLayout } from '../hooks/useLayout';
 import { useStore } from '../hooks/useStore';
+
+const CONTENT_HEIGHT = 620;
 
 const FAILURES = {
   too_few_notes: {
@@ -43,6 +48,7 @@ function describeStep({ clickNumber, result }, action) {
 
 export default function CalibrationScreen({ navigation }) {
   const { inputs, settings } = useServices();
+  const { height, fontScale } = useLayout();
   const { activeInput, status } = useStore(inputs.store);
   const latencyMs = useStore(settings.store, (state) => state.latencyMs[activeInput]);
   const calibration = useCalibration(activeInput);
@@ -50,9 +56,9 @@ export default function CalibrationScreen({ navigation }) {
   const isRunning = clickNumber !== null;
   const hasSucceeded = Boolean(result) && !result.errorCode;
   const isOnScreen = activeInput === 'onscreen';
-  const action = `${isOnScreen ? 'tap the circle' : 'play middle C'} on every click`;
+  const action = `${isOnScreen ? 'tap the big circle' : 'play middle C'} on every click`;
 
-  const dial = (
+  const ring = (
     <Pressable
       role="button"
       aria-label="Tap on the click"
@@ -69,7 +75,7 @@ export default function CalibrationScreen({ navigation }) {
         {!isRunning && latencyMs === undefined ? (
           <IconDisc icon={Timer} size={96} />
         ) : (
-          <AppText variant="display" tabular>
+          <AppText variant="display" maxFontSizeMultiplier={1} tabular>
             {isRunning ? ((clickNumber - 1) % 4) + 1 || '…' : `${latencyMs} ms`}
           </AppText>
         )}
@@ -78,14 +84,19 @@ export default function CalibrationScreen({ navigation }) {
   );
 
   const footer = isRunning ? (
-    <Button title="Stop" variant="secondary" onPress={calibration.stop} style={styles.fill} />
+    <Button
+      title="Stop"
+      variant="secondary"
+      onPress={calibration.stopCalibration}
+      style={styles.fill}
+    />
   ) : (
     <>
       <Button
         title={result ? 'Try again' : 'Start'}
         variant={hasSucceeded ? 'secondary' : 'primary'}
         disabled={status !== 'ready'}
-        onPress={calibration.start}
+        onPress={calibration.startCalibration}
         style={styles.fill}
       />
       {hasSucceeded && <Button title="Done" onPress={navigation.goBack} style={styles.fill} />}
@@ -104,12 +115,30 @@ export default function CalibrationScreen({ navigation }) {
       footer={footer}
     >
       <InputProblem />
-      <EmptyState illustration={dial} style={styles.fill} {...describeStep(calibration, action)} />
+      <EmptyState
+        illustration={
+          <View style={styles.illustration}>
+            {ring}
+            <HeardClicks
+              clickCount={CLICK_COUNT - COUNT_IN_CLICK_COUNT}
+              heardClicks={calibration.heardClicks}
+            />
+          </View>
+        }
+        style={[
+          styles.step,
+          { paddingTop: Math.max(0, (height - CONTENT_HEIGHT * fontScale) / 2) },
+        ]}
+        {...describeStep(calibration, action)}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
+  // The ring is a tap target, so it must not move when the text below it changes length.
+  step: { justifyContent: 'flex-start' },
+  illustration: { alignItems: 'center', gap: spacing.lg },
   pressed: { transform: [{ scale: 0.96 }] },
 });

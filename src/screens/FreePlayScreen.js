@@ -15,7 +15,7 @@ import { layOutFreePlay } from '../domain/practice/freePlayLayout';
 import { useKeyMonitor } from '../hooks/useKeyMonitor';
 import { useLayout } from '../hooks/useLayout';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
-import { useMusicStand } from '../hooks/useMusicStand';
+import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useStore } from '../hooks/useStore';
 
 export default function FreePlayScreen() {
@@ -32,7 +32,7 @@ export default function FreePlayScreen() {
   const keyMonitor = useKeyMonitor(useMemo(() => layout.keys.map((key) => key.pitch), [layout]));
   const isSustained = useStore(keyMonitor.store, (state) => state.isSustained);
 
-  useMusicStand();
+  useKeepAwake();
   useFocusEffect(useCallback(() => inputs.acquire({ withMicrophone: false }), [inputs]));
 
   const frame = {

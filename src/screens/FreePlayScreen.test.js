@@ -13,7 +13,7 @@ test('a chord on the computer keyboard sounds, and is named', async () => {
   const { adapters, listSampleNames } = await openFreePlay();
   await act(async () => ['a', 'd', 'g'].forEach(adapters.hardwareKeys.press));
   expect(listSampleNames()).toEqual(['piano60', 'piano63', 'piano66']);
-  expect(screen.getByTestId('held-notes')).toHaveTextContent('C E G');
+  expect(screen.getByTestId('held-notes')).toHaveTextContent('C · E · G');
 });
 
 test('the octave shift moves the keys and their computer labels', async () => {

@@ -14,12 +14,14 @@ import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import { spacing } from '../constants/tokens';
 import { useServices } from '../contexts/ServicesContext';
+import { useLayout } from '../hooks/useLayout';
 import { useStore } from '../hooks/useStore';
 
 export default function MidiDevicesScreen({ navigation }) {
   const { midiDevices } = useServices();
   const connectedDevice = useStore(midiDevices.store, (state) => state.connectedDevice);
   const { usbDevices, bluetoothDevices, bluetoothStatus } = useStore(midiDevices.discoveryStore);
+  const { isTablet } = useLayout();
   const isScanning = bluetoothStatus === 'scanning';
 
   useEffect(() => midiDevices.stopScan, [midiDevices]);
@@ -37,17 +39,22 @@ export default function MidiDevicesScreen({ navigation }) {
       header={<ScreenHeader title="MIDI devices" onBack={navigation.goBack} />}
       contentStyle={styles.content}
       footer={
-        <Button
-          title={isScanning ? 'Stop scanning' : 'Scan'}
-          variant={isScanning ? 'secondary' : 'primary'}
-          icon={Radar}
-          onPress={isScanning ? midiDevices.stopScan : midiDevices.startScan}
-          style={styles.fill}
-        />
+        <>
+          <Button
+            title={isScanning ? 'Stop scanning' : 'Scan'}
+            variant={isScanning || connectedDevice ? 'secondary' : 'primary'}
+            icon={connectedDevice ? undefined : Radar}
+            onPress={isScanning ? midiDevices.stopScan : midiDevices.startScan}
+            style={styles.fill}
+          />
+          {connectedDevice && (
+            <Button title="Done" onPress={navigation.goBack} style={styles.fill} />
+          )}
+        </>
       }
     >
       {connectedDevice && <ConnectedDeviceSection device={connectedDevice} />}
-      {!connectedDevice && bluetoothStatus === 'idle' && (
+      {!connectedDevice && (isTablet || bluetoothStatus === 'idle') && (
         <EmptyState
           icon={KeyboardMusic}
           title="Connect your keyboard"
@@ -81,5 +88,5 @@ export default function MidiDevicesScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
 });

@@ -42,7 +42,7 @@ test.each([
   expect(screen.getByRole('button', { name: 'Connect Stage piano' })).toBeOnTheScreen();
 });
 
-test('the introduction makes room for the results of a scan', async () => {
+test('the results of a scan replace the introduction', async () => {
   await scanForDevices('ready');
   expect(screen.queryByText('Connect your keyboard')).toBeNull();
 });

@@ -4,11 +4,11 @@ import Button from '../components/Button';
 import PaidLessonGate from '../components/course/PaidLessonGate';
 import EmptyState from '../components/EmptyState';
 import LoadingState from '../components/LoadingState';
-import PracticeRoom from '../components/practice/PracticeRoom';
+import PracticeView from '../components/practice/PracticeView';
 import Screen from '../components/Screen';
 import { useCourse } from '../hooks/useCourse';
 import { useLesson } from '../hooks/useLesson';
-import { useMusicStand } from '../hooks/useMusicStand';
+import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useRememberedOptions } from '../hooks/useRememberedOptions';
 import { useSong } from '../hooks/useSong';
 
@@ -20,7 +20,7 @@ export default function PracticeScreen({ navigation, route }) {
   const { options, error: optionsError } = useRememberedOptions(songId);
   const courseLesson = useCourse().lessons.find((entry) => entry.songId === songId);
 
-  useMusicStand();
+  useKeepAwake();
 
   // A classic is free, even one that a paid lesson uses.
   if (song?.collection === 'course' && courseLesson?.needsSubscription) return <PaidLessonGate />;
@@ -45,7 +45,7 @@ export default function PracticeScreen({ navigation, route }) {
       </Screen>
     );
   }
-  return <PracticeRoom {...lesson} rememberedOptions={options} request={route.params} />;
+  return <PracticeView {...lesson} rememberedOptions={options} request={route.params} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createMemoryAdapters } from '../../dev/standIns/createMemoryAdapters';
+import { createMemoryKeyValueStore } from '../../dev/standIns/memoryKeyValueStore';
 import { listHintedKeys, openPractice, playKey } from '../../dev/testing/practiceDriver';
-import { press } from '../../dev/testing/renderApp';
+import { press, renderApp } from '../../dev/testing/renderApp';
 import { createMelodyFile, createMidiFile, createWaltzFile } from '../../e2e/fixtures/songFiles';
 import { KEYBOARD_GESTURE_ID } from '../hooks/useKeyTouches';
 
@@ -19,14 +21,25 @@ function createChordFile(pitches) {
   return createMidiFile({ name: 'Chords.mid', rightHand, leftHand });
 }
 
-test('a second wrong key names the right one, and offers to skip it', async () => {
+async function playWrongKeys(pitches) {
   await openPractice(MELODY);
   await press('Play');
-  await playKey(62);
+  for (const pitch of pitches) await playKey(pitch);
+}
+
+test('a first wrong key is marked, without a hint', async () => {
+  await playWrongKeys([62]);
   expect(screen.getByText('Wrong key')).toBeOnTheScreen();
   expect(screen.queryByText('Play C')).toBeNull();
-  await playKey(65);
+});
+
+test('a second wrong key names the right one', async () => {
+  await playWrongKeys([62, 65]);
   expect(screen.getByText('Play C')).toBeOnTheScreen();
+});
+
+test('after two wrong keys the note can be skipped', async () => {
+  await playWrongKeys([62, 65]);
   await press('Skip note');
   expect(listHintedKeys()).toEqual(['E4']);
 });
@@ -61,14 +74,22 @@ test('the computer keyboard plays, and brings up its labels and octave controls'
   expect(screen.getByLabelText('D5 key')).toHaveTextContent('S');
 });
 
-test('a MIDI note starts the take, and a disconnect pauses it with a toast', async () => {
+async function startTakeOnMidi() {
   const adapters = createMemoryAdapters();
   adapters.usbMidi.attach('Stage piano');
   await openPractice(MELODY, {}, { adapters, settings: { defaultInput: 'midi' } });
   await screen.findByLabelText('Input: MIDI keyboard, ready');
   await act(async () => adapters.usbMidi.sendBytes([0x90, 60, 80]));
-  expect(screen.getByLabelText('Pause')).toBeOnTheScreen();
+  return adapters;
+}
 
+test('a MIDI note starts the take', async () => {
+  await startTakeOnMidi();
+  expect(screen.getByLabelText('Pause')).toBeOnTheScreen();
+});
+
+test('a MIDI disconnect pauses the take with a toast, and loses no note', async () => {
+  const adapters = await startTakeOnMidi();
   await act(async () => adapters.usbMidi.detach('Stage piano'));
   expect(screen.getByText(/MIDI keyboard disconnected/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Play')).toBeOnTheScreen();
@@ -103,12 +124,58 @@ test('leaving the app pauses the take', async () => {
   expect(screen.getByLabelText('See result')).toBeOnTheScreen();
 });
 
-test('keeps the screen awake until it closes, and saves no take without a scored note', async () => {
-  const { adapters, services, songId } = await openPractice(MELODY);
+test('keeps the screen awake until it closes', async () => {
+  const { adapters } = await openPractice(MELODY);
   expect(adapters.keepAwake.isActive()).toBe(true);
   await press('End take');
   expect(adapters.keepAwake.isActive()).toBe(false);
+});
+
+test('saves no take without a scored note', async () => {
+  const { services, songId } = await openPractice(MELODY);
+  await press('End take');
   expect(await services.takes.listTakes(songId)).toEqual([]);
+});
+
+describe('after the process is killed in the background', () => {
+  /** Plays two notes, leaves the app, runs `beforeKill`, and launches on a copy of the storage. */
+  async function relaunch(beforeKill) {
+    const { adapters, songId } = await openPractice(MELODY);
+    for (const pitch of PITCHES.slice(0, 2)) await playKey(pitch);
+    await act(async () => adapters.appState.setActive(false));
+    await beforeKill?.();
+    const keyValueStore = createMemoryKeyValueStore(new Map(adapters.keyValueStore.entries));
+    const { services } = await renderApp({
+      adapters: createMemoryAdapters({ keyValueStore, files: adapters.files }),
+    });
+    return services.takes.listTakes(songId);
+  }
+
+  test('the paused take is saved, and the user is told', async () => {
+    expect(await relaunch()).toMatchObject([{ hits: 2, isComplete: false }]);
+    expect(screen.getByText(/closed during your last take/)).toBeOnTheScreen();
+  });
+
+  test('a take that had ended is not saved twice', async () => {
+    expect(await relaunch(() => press('End take'))).toHaveLength(1);
+  });
+
+  test('a take that was started again is not saved', async () => {
+    expect(await relaunch(() => press('Start again'))).toEqual([]);
+  });
+});
+
+test('Android’s back button closes an open panel before it ends the take', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = () => act(async () => addListener.mock.lastCall[1]());
+  await openPractice(MELODY);
+  await press('Tempo 100%');
+
+  await pressBack();
+  expect(screen.queryByLabelText('Close tempo')).not.toBeOnTheScreen();
+  expect(screen.getByLabelText('End take')).toBeOnTheScreen();
+  await pressBack();
+  expect(screen.queryByLabelText('End take')).not.toBeOnTheScreen();
 });
 
 test('saves the take, with the bar to resume at, if the screen is closed from outside', async () => {

@@ -2,13 +2,14 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import LoadingState from '../components/LoadingState';
 import ExportPdfButton from '../components/notation/ExportPdfButton';
 import NoteEditor from '../components/notation/NoteEditor';
 import ScoreHint from '../components/notation/ScoreHint';
-import ScorePaper from '../components/notation/ScorePaper';
+import ScoreCard from '../components/notation/ScoreCard';
 import SystemList from '../components/notation/SystemList';
 import { useCorrections } from '../components/notation/useCorrections';
 import Screen from '../components/Screen';
@@ -26,16 +27,22 @@ export default function ScoreScreen({ navigation, route }) {
   const song = useSong(songId);
   const insets = useSafeAreaInsets();
   const { lesson, error } = useLesson(songId, level);
-  const { selectedNoteId, selectNote, correct, undo, canUndo } = useCorrections(song, level);
-  if (!song) return <Screen />;
-
-  const isEditable = song.source === 'import';
-  const note = lesson?.arrangement.notes.find(({ id }) => id === selectedNoteId);
+  const { selectedNoteId, selectNote, correctNote, undoCorrection, canUndo } = useCorrections(
+    song,
+    level
+  );
+  const hasFailed = !song || Boolean(error);
+  const isEditable = song?.source === 'import';
+  const note = hasFailed
+    ? undefined
+    : lesson?.arrangement.notes.find(({ id }) => id === selectedNoteId);
 
   const header = (
-    <ScreenHeader title={song.title} onBack={navigation.goBack}>
-      {isEditable && <IconButton icon={Undo} label="Undo" disabled={!canUndo} onPress={undo} />}
-      <ExportPdfButton songId={songId} level={level} isIconOnly />
+    <ScreenHeader title={song?.title} onBack={navigation.goBack}>
+      {isEditable && (
+        <IconButton icon={Undo} label="Undo" disabled={!canUndo} onPress={undoCorrection} />
+      )}
+      {!hasFailed && <ExportPdfButton songId={songId} level={level} isIconOnly />}
     </ScreenHeader>
   );
   const editor = note && (
@@ -43,7 +50,7 @@ export default function ScoreScreen({ navigation, route }) {
       {...lesson}
       note={note}
       onSelect={selectNote}
-      onCorrect={(correction) => correct(note, correction)}
+      onCorrect={(correction) => correctNote(note, correction)}
     />
   );
 
@@ -55,7 +62,7 @@ export default function ScoreScreen({ navigation, route }) {
       footer={editor}
       contentStyle={[styles.content, !note && { paddingBottom: spacing.sm + insets.bottom }]}
     >
-      {!note && (
+      {song && !note && (
         <SegmentedControl
           label="Level"
           options={LEVEL_OPTIONS}
@@ -63,17 +70,20 @@ export default function ScoreScreen({ navigation, route }) {
           onChange={(nextLevel) => navigation.setParams({ level: nextLevel })}
         />
       )}
-      {error && (
+      {hasFailed && (
         <EmptyState
           icon={FileX}
           tone="danger"
           title="We couldn’t open this score"
-          message="Try another level, or import the song again."
-        />
+          message="Go back and try again. If it still won’t open, import the song again."
+          style={styles.fill}
+        >
+          <Button title="Go back" onPress={navigation.goBack} />
+        </EmptyState>
       )}
-      {!lesson && !error && <LoadingState message="Opening the score…" />}
-      {lesson && (
-        <ScorePaper testID="full-score" style={styles.paper}>
+      {!lesson && !hasFailed && <LoadingState message="Opening the score…" />}
+      {lesson && !hasFailed && (
+        <ScoreCard testID="full-score" style={styles.fill}>
           {(size) => (
             <SystemList
               key={lesson.arrangement.level}
@@ -83,7 +93,7 @@ export default function ScoreScreen({ navigation, route }) {
               onSelect={isEditable ? selectNote : undefined}
             />
           )}
-        </ScorePaper>
+        </ScoreCard>
       )}
       {lesson && isEditable && !note && <ScoreHint song={lesson.song} />}
     </Screen>
@@ -92,5 +102,5 @@ export default function ScoreScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   content: { gap: 12, paddingHorizontal: 12, paddingTop: spacing.xs },
-  paper: { flex: 1 },
+  fill: { flex: 1 },
 });

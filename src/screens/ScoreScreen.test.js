@@ -24,25 +24,25 @@ const FIRST_SYSTEM = /^Bars? 1\b/;
 const selectFirstNote = () => press(FIRST_SYSTEM);
 const findNoteName = (name) => screen.findByRole('heading', { name });
 
-test('a tap selects the note under it, and a tap on empty paper selects none', async () => {
+test('a tap selects the note under it, and a tap away from every note selects none', async () => {
   await openScore();
   await selectFirstNote();
   await press('Next note');
   const { left, top } = Object.assign({}, ...screen.getByTestId('selected-note').props.style);
-  async function tap(locationX, locationY) {
+  async function tapAt(locationX, locationY) {
     fireEvent(screen.getByRole('button', { name: FIRST_SYSTEM }), 'pressIn', {
       nativeEvent: { locationX, locationY },
     });
     await press(FIRST_SYSTEM);
   }
 
-  await tap(0, 0);
+  await tapAt(0, 0);
   expect(screen.queryByTestId('selected-note')).toBeNull();
-  await tap(left + 3, top - 3);
+  await tapAt(left + 3, top - 3);
   expect(await findNoteName('E4')).toBeOnTheScreen();
 });
 
-test('a pitch correction reaches every level, and undo takes it back', async () => {
+test('a pitch correction reaches every level', async () => {
   const { expectOpeningNotes } = await openScore();
   await selectFirstNote();
 
@@ -50,17 +50,31 @@ test('a pitch correction reaches every level, and undo takes it back', async () 
   await press('Up a semitone');
   await findNoteName('D4');
   await expectOpeningNotes([{ hand: 'L' }, { pitch: 62 }], 'easy');
-
-  await press('Undo');
-  await findNoteName('C♯4');
 });
 
-test('the finger and the hand of a note can be changed', async () => {
+test('Undo reverts the newest correction', async () => {
+  await openScore();
+  await selectFirstNote();
+  await press('Up a semitone');
+  await press('Up a semitone');
+  await findNoteName('D4');
+
+  await press('Undo');
+  expect(await findNoteName('C♯4')).toBeOnTheScreen();
+});
+
+test('the finger of a note can be changed', async () => {
   const { expectOpeningNotes } = await openScore();
   await selectFirstNote();
 
   await press('Finger 4', 'radio');
   await expectOpeningNotes([{ pitch: 48 }, { pitch: 60, finger: 4 }]);
+});
+
+test('the hand of a note can be changed', async () => {
+  const { expectOpeningNotes } = await openScore();
+  await selectFirstNote();
+
   await press('Left hand', 'radio');
   await expectOpeningNotes([{ pitch: 48 }, { pitch: 60, hand: 'L' }]);
 });
@@ -110,6 +124,13 @@ test('a built-in song is shown but cannot be corrected', async () => {
   await navigate('Score', { songId: BUILTIN_SONGS[0].id, level: 'easy' });
   await layOutScore('full-score', 360, 600);
 
-  expect(screen.getByLabelText(/^Bars [01] to/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Bars|Undo/ })).toBeNull();
+  expect(screen.getByLabelText(/^(Bars 1|The pickup) /)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Bars|^The pickup|Undo/ })).toBeNull();
+});
+
+test('a song that no longer exists offers the way back', async () => {
+  const { navigate, navigationRef } = await renderApp();
+  await navigate('Score', { songId: 'deleted', level: 'easy' });
+  await press('Go back');
+  expect(navigationRef.getCurrentRoute().name).toBe('Home');
 });

@@ -2,13 +2,15 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
-import LessonOutcome from '../components/course/LessonOutcome';
 import LoadingState from '../components/LoadingState';
 import AccuracySummary from '../components/result/AccuracySummary';
 import BarByBarCard from '../components/result/BarByBarCard';
 import { getCoachAdvice } from '../components/result/coachAdvice';
 import CoachCard from '../components/result/CoachCard';
+import LessonOutcome, { isPassingTake } from '../components/result/LessonOutcome';
+import NextLessonButton from '../components/result/NextLessonButton';
 import SilentTakeNotice from '../components/result/SilentTakeNotice';
+import TakeDiagnosis from '../components/result/TakeDiagnosis';
 import TakeFigures from '../components/result/TakeFigures';
 import Screen from '../components/Screen';
 import { spacing } from '../constants/tokens';
@@ -24,7 +26,12 @@ export default function TakeResultScreen({ navigation, route }) {
   const { takes, toasts } = useServices();
   const { isLandscape } = useLayout();
   const { lesson, error } = useLesson(take.songId, take.level);
-  const needsCompleteTake = findTakeLesson(useCourse(), take)?.completed === false;
+  const course = useCourse();
+  const courseLesson = isSaved ? findTakeLesson(course, take) : null;
+  const needsCompleteTake = courseLesson?.completed === false;
+  const nextLesson = courseLesson?.completed ? course.currentLesson : null;
+  // After a pass the footer leads on, and the coach's action moves into its card.
+  const isNextLessonPrimary = Boolean(nextLesson) && isPassingTake(courseLesson, take);
   const advice = lesson && getCoachAdvice(lesson, take, { requiredHands, needsCompleteTake });
 
   function handlePractise(options) {
@@ -40,16 +47,18 @@ export default function TakeResultScreen({ navigation, route }) {
     });
   }
 
+  const coachAction = advice && {
+    title: advice.actionTitle,
+    onPress: () => handlePractise(advice.options),
+  };
   const paneStyle = [styles.stack, isLandscape && styles.pane];
   const footer = (
     <>
       <Button title="Done" variant="secondary" onPress={navigation.goBack} style={styles.done} />
-      {advice && (
-        <Button
-          title={advice.actionTitle}
-          onPress={() => handlePractise(advice.options)}
-          style={styles.action}
-        />
+      {isNextLessonPrimary ? (
+        <NextLessonButton lesson={nextLesson} style={styles.action} />
+      ) : (
+        coachAction && <Button {...coachAction} style={styles.action} />
       )}
     </>
   );
@@ -64,26 +73,37 @@ export default function TakeResultScreen({ navigation, route }) {
           action={{ label: 'Try again', onPress: handleSaveRetry }}
         />
       )}
-      {error && <TakeFigures take={take} />}
-      {!lesson && !error && <LoadingState message="Scoring your take…" />}
-      {lesson && (
-        <View style={isLandscape ? styles.twoPanes : styles.stack}>
-          <View style={paneStyle}>
-            <AccuracySummary song={lesson.song} take={take} previousBest={previousBest} />
-            <TakeFigures take={take} />
-          </View>
-          <View style={paneStyle}>
-            <SilentTakeNotice take={take} />
-            {isSaved && <LessonOutcome take={take} />}
-            <CoachCard title={advice.title} lines={advice.lines} />
-            <BarByBarCard
-              song={lesson.song}
-              take={take}
-              onBarPress={(bar) => handlePractise({ ...getTakeOptions(take), loop: [bar, bar] })}
-            />
-          </View>
+      <View style={isLandscape ? styles.twoPanes : styles.stack}>
+        <View style={paneStyle}>
+          <AccuracySummary song={lesson?.song} take={take} previousBest={previousBest} />
+          <TakeFigures take={take} />
         </View>
-      )}
+        <View style={paneStyle}>
+          <SilentTakeNotice take={take} />
+          {courseLesson && <LessonOutcome course={course} lesson={courseLesson} take={take} />}
+          {error && (
+            <Banner
+              icon={CircleAlert}
+              message="We couldn’t open the song, so there’s no advice on this take."
+            />
+          )}
+          {!lesson && !error && <LoadingState message="Preparing your advice…" />}
+          {lesson && (
+            <>
+              <CoachCard {...advice} action={isNextLessonPrimary ? coachAction : null} />
+              <BarByBarCard
+                song={lesson.song}
+                take={take}
+                onLoopPress={(loop) => handlePractise({ ...getTakeOptions(take), loop })}
+              />
+            </>
+          )}
+          <TakeDiagnosis take={take} />
+          {nextLesson && !isNextLessonPrimary && (
+            <NextLessonButton lesson={nextLesson} variant="outline" />
+          )}
+        </View>
+      </View>
     </Screen>
   );
 }

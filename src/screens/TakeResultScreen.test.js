@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openPractice, playKey } from '../../dev/testing/practiceDriver';
 import { openTab, press, renderApp } from '../../dev/testing/renderApp';
 import { createMelodyFile } from '../../e2e/fixtures/songFiles';
+import { createTake } from '../../e2e/fixtures/takes';
 
 const PITCHES = [60, 64, 67, 72, 71, 67, 62, 60];
 
@@ -59,6 +60,38 @@ test('a tap on a bar loops it', async () => {
   await playMelody();
   await press('Loop bar 2, 100%');
   expect(await screen.findByLabelText('Loop: bar 2')).toBeOnTheScreen();
+});
+
+describe('a take of nine bars with a weak pickup', () => {
+  async function openResult() {
+    const { navigate } = await renderApp();
+    const perBarAccuracy = [0, 40, 70, 85, 90, 66, 80, 100, 95];
+    const take = createTake({
+      songId: 'classic-fur-elise',
+      level: 'easy',
+      perBarAccuracy,
+      missReasons: {},
+    });
+    await navigate('TakeResult', { take, requiredHands: 'both', isSaved: true });
+  }
+
+  test('names the pickup in its tip', async () => {
+    await openResult();
+    expect(await screen.findByText('Loop the pickup and bar 1')).toBeOnTheScreen();
+  });
+
+  test('loops two bars on a tap, because one column is too narrow to tap', async () => {
+    await openResult();
+    await press('Loop bars 1–2, 40% and 70%');
+    expect(await screen.findByLabelText('Loop: bars 1–2')).toBeOnTheScreen();
+  });
+});
+
+test('a take is still shown if its song cannot be read', async () => {
+  await playMelody(({ services }) =>
+    jest.spyOn(services.songs, 'loadLesson').mockRejectedValue(new Error('Reading failed'))
+  );
+  expect(await screen.findByText(/no advice on this take/)).toBeOnTheScreen();
 });
 
 test('Done returns to the song, which shows its bars across takes', async () => {

@@ -1,5 +1,5 @@
-import { playHintedKeys } from '../../../e2e/browser/support/playLesson';
 import { createWaltzFile } from '../../../e2e/fixtures/songFiles';
+import { failMethod, stallMethod } from '../support/injectFaults';
 
 const RAG = { songId: 'classic-the-entertainer', level: 'pro' };
 
@@ -21,15 +21,11 @@ async function openImportedScore({ page, importFile, navigate }, lowConfidenceBa
   await navigate('Score', { songId, level: 'pro' });
 }
 
-function createClassicScene(params, settings, keyCount) {
+function createFaultScene(injectFault) {
   return {
-    isLandscape: true,
-    async run({ page, navigate, getControl }) {
-      const patch = { practiceStyle: 'classic', ...settings };
-      await page.evaluate((value) => globalThis.fermata.services.settings.update(value), patch);
-      await navigate('Practice', params);
-      await getControl('End take').waitFor();
-      await playHintedKeys(page, keyCount);
+    async run(preview) {
+      await injectFault(preview, 'services.songs.loadLesson');
+      await preview.navigate('Score', RAG);
     },
   };
 }
@@ -47,7 +43,7 @@ export const scenes = {
       await page.getByTestId('system-list').waitFor();
     },
   },
-  'score-doubtful': {
+  'score-low-confidence': {
     async run(preview) {
       await openImportedScore(preview, [2, 5]);
       await preview.waitForText('We weren’t sure');
@@ -62,14 +58,6 @@ export const scenes = {
       await preview.waitForText('F4');
     },
   },
-  'score-practice-loop': createClassicScene(
-    { songId: 'classic-minuet-in-g', level: 'medium', loop: [3, 4] },
-    {},
-    3
-  ),
-  'score-practice-dense': createClassicScene(
-    { ...RAG, startBar: 6, hands: 'R' },
-    { noteNames: 'letters' },
-    0
-  ),
+  'score-loading': createFaultScene(stallMethod),
+  'score-failed': createFaultScene(failMethod),
 };

@@ -1,66 +1,88 @@
 import { clickKey, getKey, playHintedKeys } from '../../../e2e/browser/support/playLesson';
-import { createTake } from '../../../e2e/fixtures/takes';
+import { createWaltzFile } from '../../../e2e/fixtures/songFiles';
+import { stallMethod } from '../support/injectFaults';
 
 const MINUET = { songId: 'classic-minuet-in-g', level: 'medium' };
-const BAR_ACCURACIES = [92, 100, 95, 88, 96, 85, 50, 58, 86, 92, 100, 94, 75, 90, 95, 100];
+const RAG = { songId: 'classic-the-entertainer', level: 'pro', startBar: 6 };
+const CLOCK_STEP_MS = 120;
+const CLASSIC = { practiceStyle: 'classic' };
 
-async function openPractice({ page, navigate, getControl }, params, settings = {}) {
-  await page.evaluate((patch) => globalThis.fermata.services.settings.update(patch), settings);
-  await navigate('Practice', { ...MINUET, ...params });
-  await getControl('End take').waitFor();
-}
-
-function createPracticeScene({ params, settings, act }) {
+/** `prepare` runs before Practice opens, and may resolve to more route parameters. */
+function createPracticeScene({ params, settings = {}, prepare, act }) {
   return {
     isLandscape: true,
     async run(preview) {
-      await openPractice(preview, params, settings);
+      const { page, navigate, getControl } = preview;
+      await page.evaluate((patch) => globalThis.fermata.services.settings.update(patch), settings);
+      await navigate('Practice', { ...MINUET, ...params, ...(await prepare?.(preview)) });
+      await getControl('End take').waitFor();
       await act?.(preview);
     },
   };
 }
 
-function createResultScene(fields, { isSaved = true } = {}) {
-  const take = createTake({
-    ...MINUET,
-    hits: 98,
-    misses: 24,
-    extras: 6,
-    accuracy: 78.4,
-    timingBiasMs: -32,
-    missReasons: { early: 9, late: 2, wrongKey: 5, missed: 8 },
-    perBarAccuracy: [...BAR_ACCURACIES, ...BAR_ACCURACIES],
-    perHandAccuracy: { L: 60, R: 90 },
-    ...fields,
-  });
-  return {
-    async run({ navigate, waitForText }) {
-      const previousBest = { accuracy: 72.3 };
-      await navigate('TakeResult', { take, previousBest, requiredHands: 'both', isSaved });
-      await waitForText('Bar by bar');
-    },
-  };
+/** Holds the clock of the session and of its animations at `offsetMs` from the present time. */
+function freezeClock({ page }, offsetMs = 0) {
+  return page.evaluate((durationMs) => {
+    const timeMs = performance.now() + durationMs;
+    performance.now = () => timeMs;
+    globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(timeMs), 16);
+  }, offsetMs);
 }
 
-async function playFirstLesson({ page, press }, noteCount) {
-  await press('Start lesson');
-  await press('Play the piece');
-  await playHintedKeys(page, noteCount);
+function grantSilentMicrophone({ page }) {
+  return page.evaluate(() => {
+    const { microphone } = globalThis.fermata.adapters;
+    microphone.requestAccess = async () => true;
+    microphone.start = async () => () => {};
+  });
+}
+
+async function importLongTitle({ page, importFile }) {
+  const songId = await importFile(createWaltzFile());
+  const title = 'Variations on a theme that my grandmother used to hum (second version)';
+  await page.evaluate(
+    (args) => void globalThis.fermata.services.songs.updateSong(...args),
+    [songId, { title }]
+  );
+  return { songId, level: 'pro' };
 }
 
 const playOpening = ({ page }) => playHintedKeys(page, 14);
 
+async function playAndPause(preview) {
+  await playOpening(preview);
+  await preview.press('Pause');
+}
+
+async function playTimed(preview, controlName, elapsedMs) {
+  await freezeClock(preview);
+  await preview.press(controlName);
+  // The cursor's animation is a sequence, which advances one part a frame.
+  for (let stepIndex = 0; stepIndex < elapsedMs / CLOCK_STEP_MS; stepIndex++) {
+    await preview.page.waitForTimeout(CLOCK_STEP_MS);
+    await freezeClock(preview, CLOCK_STEP_MS);
+  }
+}
+
 export const scenes = {
+  'practice-first-lesson': {
+    isLandscape: true,
+    async run({ press, getControl }) {
+      await press('Start lesson');
+      await press('Play the piece');
+      await getControl('End take').waitFor();
+    },
+  },
   'practice-ready': createPracticeScene({ settings: { noteNames: 'letters' } }),
   'practice-new': createPracticeScene({ params: { tempoPct: 60, loop: [1, 4] }, act: playOpening }),
-  'practice-classic': createPracticeScene({
-    params: { loop: [1, 4] },
-    settings: { practiceStyle: 'classic' },
-    act: playOpening,
+  'practice-paused': createPracticeScene({ act: playAndPause }),
+  'practice-count-in': createPracticeScene({
+    params: { waitMode: false },
+    act: (preview) => playTimed(preview, 'Play', 1680),
   }),
-  'practice-dense': createPracticeScene({
-    params: { songId: 'classic-the-entertainer', level: 'pro', startBar: 6, hands: 'R' },
-    settings: { defaultInput: 'computer' },
+  'practice-listening': createPracticeScene({
+    act: (preview) => playTimed(preview, 'Listen', 1500),
   }),
   'practice-hint': createPracticeScene({
     async act({ page, press }) {
@@ -68,52 +90,49 @@ export const scenes = {
       for (const keyName of ['E4', 'F4']) await clickKey(page, getKey(page, keyName));
     },
   }),
+  'practice-computer-keys': createPracticeScene({
+    params: { ...RAG, hands: 'R' },
+    settings: { defaultInput: 'computer' },
+  }),
+  'practice-hands-too-wide': createPracticeScene({ params: RAG }),
+  'practice-long-title': createPracticeScene({ prepare: importLongTitle }),
+  'practice-classic-playing': createPracticeScene({
+    params: { loop: [1, 4] },
+    settings: CLASSIC,
+    act: playOpening,
+  }),
+  'practice-classic-paused': createPracticeScene({ settings: CLASSIC, act: playAndPause }),
+  'practice-classic-dense': createPracticeScene({
+    params: { ...RAG, hands: 'R' },
+    settings: { ...CLASSIC, noteNames: 'letters' },
+  }),
   'practice-loop': createPracticeScene({
-    params: { loop: [3, 4] },
-    act: ({ press }) => press('Loop: bars 3–4'),
+    params: { songId: 'classic-fur-elise', loop: [1, 3] },
+    act: ({ press }) => press('Loop: the pickup to bar 2'),
   }),
   'practice-tempo': createPracticeScene({ act: ({ press }) => press('Tempo 100%') }),
   'practice-options': createPracticeScene({ act: ({ press }) => press('Practice options') }),
+  'practice-input': createPracticeScene({
+    act: ({ press }) => press('Input: On-screen keyboard, ready'),
+  }),
+  'practice-midi-disconnected': createPracticeScene({
+    params: RAG,
+    settings: { defaultInput: 'midi' },
+  }),
+  'practice-microphone-waiting': createPracticeScene({
+    settings: { ...CLASSIC, defaultInput: 'mic' },
+    prepare: grantSilentMicrophone,
+    act: ({ press }) => press('Play'),
+  }),
   'practice-microphone-denied': createPracticeScene({
     settings: { defaultInput: 'mic' },
     act: ({ waitForText }) => waitForText(/microphone/i),
   }),
-  'result-tip': createResultScene(),
-  'result-next-step': createResultScene({
-    accuracy: 100,
-    misses: 0,
-    extras: 0,
-    waitMode: true,
-    meanTimingMs: null,
-    timingBiasMs: null,
-    missReasons: {},
-    perBarAccuracy: [100, 100, 100, 100],
-    perHandAccuracy: { L: null, R: 100 },
-    hands: 'R',
-  }),
-  'result-unsaved': createResultScene({}, { isSaved: false }),
-  'result-silent': createResultScene({
-    input: 'mic',
-    accuracy: 0,
-    hits: 0,
-    extras: 0,
-    meanTimingMs: null,
-    timingBiasMs: null,
-    missReasons: { missed: 24 },
-    perBarAccuracy: [0, 0, 0, 0],
-    perHandAccuracy: { L: 0, R: 0 },
-  }),
-  'result-lesson-complete': {
+  'practice-loading': {
+    isLandscape: true,
     async run(preview) {
-      await playFirstLesson(preview);
-      await preview.getControl('Next lesson').waitFor();
-    },
-  },
-  'result-lesson-unfinished': {
-    async run(preview) {
-      await playFirstLesson(preview, 4);
-      await preview.press('End take');
-      await preview.press('New medal: First take. Dismiss');
+      await stallMethod(preview, 'services.songs.loadLesson');
+      await preview.navigate('Practice', MINUET);
     },
   },
   'practice-locked': {
@@ -123,14 +142,5 @@ export const scenes = {
   'practice-failed': {
     isLandscape: true,
     run: ({ navigate }) => navigate('Practice', { songId: 'missing', level: 'easy' }),
-  },
-  'free-play': {
-    isLandscape: true,
-    async run({ page, press }) {
-      await press('Free Play', 'tab');
-      await getKey(page, 'C4').waitFor();
-      await page.locator(':focus').blur();
-      for (const key of ['a', 'd', 'g']) await page.keyboard.down(key);
-    },
   },
 };

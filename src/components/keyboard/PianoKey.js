@@ -1,16 +1,17 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { fonts, radii } from '../../constants/tokens';
-import { useTheme, useThemedStyles } from '../../contexts/PaletteContext';
+// The keys are ivory in both themes, and the dark theme's bright hand colours suit them.
+import { darkColors as colors, fonts, radii } from '../../constants/tokens';
 import { getPitchName } from '../../domain/music/pitch';
 import { BLACK_KEY_HEIGHT_RATIO } from '../../domain/practice/keyboardLayout';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 const MAX_BADGE_SIZE = 24;
 const MIN_LABELLED_WIDTH = 13;
+const MIN_BADGE_AND_LABEL_HEIGHT = 115;
 
-function getGradient(colors, { isBlack, color, isHeld }) {
+function getGradient({ isBlack, color, isHeld }) {
   const restingGradient = isBlack ? colors.blackKeyGradient : colors.whiteKeyGradient;
   if (!color) return restingGradient;
   return [isHeld ? colors[color] : restingGradient[0], colors[color]];
@@ -31,13 +32,13 @@ function PianoKey({
   shortcut,
   onActivate,
 }) {
-  const { colors } = useTheme();
-  const styles = useThemedStyles(createStyles);
   const { pitch, x, width, isBlack } = pianoKey;
   const frame = isBlack
     ? { left: x, width, height: height * BLACK_KEY_HEIGHT_RATIO }
     : { left: x + 0.5, width: width - 1, height: height - (isHeld ? 0 : 2) };
   const badgeSize = Math.min(MAX_BADGE_SIZE, Math.max(16, width - 6));
+  const fitsBadgeAndLabel = !shortcut && height >= MIN_BADGE_AND_LABEL_HEIGHT;
+  const isLabelShown = width >= MIN_LABELLED_WIDTH && (!finger || fitsBadgeAndLabel);
   const litTextColor = color === 'accentFill' ? colors.onAccent : colors.onHand;
   const restingTextColor = isBlack ? colors.onBlackKey : colors.keyLabel;
   const textColor = color ? litTextColor : restingTextColor;
@@ -56,7 +57,7 @@ function PianoKey({
       style={[styles.key, isBlack && styles.blackKey, frame]}
     >
       <LinearGradient
-        colors={getGradient(colors, { isBlack, color, isHeld })}
+        colors={getGradient({ isBlack, color, isHeld })}
         style={[styles.face, isEmphasised && styles.emphasised]}
       />
       {shortcut ? (
@@ -73,7 +74,7 @@ function PianoKey({
           </Text>
         </View>
       ) : null}
-      {label && !finger && width >= MIN_LABELLED_WIDTH ? (
+      {label && isLabelShown ? (
         <Text allowFontScaling={false} numberOfLines={1} style={textStyle}>
           {label}
         </Text>
@@ -84,35 +85,34 @@ function PianoKey({
 
 export default memo(PianoKey);
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    key: {
-      position: 'absolute',
-      top: 0,
-      alignItems: 'center',
-      justifyContent: 'flex-end',
-      gap: 3,
-      paddingBottom: 7,
-      borderBottomLeftRadius: 5,
-      borderBottomRightRadius: 5,
-    },
-    blackKey: { boxShadow: `0 3px 4px ${colors.shadow}` },
-    face: {
-      position: 'absolute',
-      inset: 0,
-      borderBottomLeftRadius: 5,
-      borderBottomRightRadius: 5,
-    },
-    emphasised: { borderWidth: 4, borderColor: colors.accentFill },
-    label: { fontFamily: fonts.bold, lineHeight: 14 },
-    shortcut: { minWidth: 16, alignItems: 'center', borderWidth: 1, borderRadius: 4 },
-    litShortcut: { borderColor: colors.keyGap, backgroundColor: colors.keyGap },
-    litShortcutText: { color: colors.onBlackKey },
-    badge: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radii.pill,
-      backgroundColor: colors.keyGap,
-    },
-    finger: { fontFamily: fonts.extraBold, fontSize: 13, color: colors.onBlackKey },
-  });
+const styles = StyleSheet.create({
+  key: {
+    position: 'absolute',
+    top: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 3,
+    paddingBottom: 7,
+    borderBottomLeftRadius: 5,
+    borderBottomRightRadius: 5,
+  },
+  blackKey: { boxShadow: `0 3px 4px ${colors.shadow}` },
+  face: {
+    position: 'absolute',
+    inset: 0,
+    borderBottomLeftRadius: 5,
+    borderBottomRightRadius: 5,
+  },
+  emphasised: { borderWidth: 4, borderColor: colors.accentFill },
+  label: { fontFamily: fonts.bold, lineHeight: 14 },
+  shortcut: { minWidth: 16, alignItems: 'center', borderWidth: 1, borderRadius: 4 },
+  litShortcut: { borderColor: colors.keyGap, backgroundColor: colors.keyGap },
+  litShortcutText: { color: colors.onBlackKey },
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.keyGap,
+  },
+  finger: { fontFamily: fonts.extraBold, fontSize: 13, color: colors.onBlackKey },
+});

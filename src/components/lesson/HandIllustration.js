@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import { HAND_COLORS } from '../../constants/hands';
 import { fonts } from '../../constants/tokens';
 import { useTheme } from '../../contexts/PaletteContext';
 
@@ -18,8 +19,7 @@ const FINGERS = [
 export default function HandIllustration({ hand, activeFingers }) {
   const { colors } = useTheme();
   const isLeft = hand === 'L';
-  const skin = colors.textMuted;
-  const handColor = isLeft ? colors.leftHand : colors.rightHand;
+  const handColor = colors[HAND_COLORS[hand]];
 
   return (
     <View
@@ -29,7 +29,7 @@ export default function HandIllustration({ hand, activeFingers }) {
     >
       <Svg width={SIZE * 0.8} height={SIZE * 0.8} viewBox={`0 0 ${SIZE} ${SIZE}`}>
         <G opacity={0.3} transform={isLeft ? `translate(${SIZE} 0) scale(-1 1)` : undefined}>
-          <Path d={PALM_PATH} fill={skin} />
+          <Path d={PALM_PATH} fill={colors.textMuted} />
           {FINGERS.map(({ base, tip, width }) => (
             <Line
               key={tip[0]}
@@ -37,7 +37,7 @@ export default function HandIllustration({ hand, activeFingers }) {
               y1={base[1]}
               x2={tip[0]}
               y2={tip[1]}
-              stroke={skin}
+              stroke={colors.textMuted}
               strokeWidth={width}
               strokeLinecap="round"
             />

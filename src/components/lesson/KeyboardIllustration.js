@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Rect, Text } from 'react-native-svg';
+import { HAND_COLORS } from '../../constants/hands';
 import { fonts } from '../../constants/tokens';
 import { useTheme } from '../../contexts/PaletteContext';
 import { getNoteName, getPitchName, MIDDLE_C } from '../../domain/music/pitch';
@@ -12,7 +13,6 @@ import {
 const WIDTH = 320;
 const KEY_HEIGHT = 132;
 const MAX_KEY_WIDTH = 30;
-const HAND_COLORS = { L: 'leftHand', R: 'rightHand' };
 
 function Key({ layoutKey: { pitch, x, width, isBlack }, note }) {
   const { colors } = useTheme();
@@ -61,6 +61,7 @@ function Key({ layoutKey: { pitch, x, width, isBlack }, note }) {
 
 /** The keys that `notes` use, each with its name and the first finger that plays it. */
 export default function KeyboardIllustration({ notes }) {
+  const { colors } = useTheme();
   const notesByPitch = new Map([...notes].reverse().map((note) => [note.pitch, note]));
   const { keys } = layOutKeyboard({
     pitchRange: getPitchRange([...notes, { pitch: MIDDLE_C }]),
@@ -85,6 +86,7 @@ export default function KeyboardIllustration({ notes }) {
         {paintOrder.map((key) => (
           <Key key={key.pitch} layoutKey={key} note={notesByPitch.get(key.pitch)} />
         ))}
+        <Rect x={-0.5} y={0} width={WIDTH + 1} height={3} fill={colors.accentFill} />
       </Svg>
     </View>
   );

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
 import { getNoteName } from '../../domain/music/pitch';
 import { getExcerpt } from '../../domain/progress/excerpt';
-import { useLesson } from '../../hooks/useLesson';
 import Banner from '../Banner';
 import Card from '../Card';
 import LoadingState from '../LoadingState';
@@ -39,8 +38,7 @@ function Hands({ notes }) {
 }
 
 /** The lesson's pictures. Each is drawn from the illustrated bars of its piece, so they always agree. */
-export default function LessonIllustrations({ lesson }) {
-  const { lesson: piece, error } = useLesson(lesson.songId, lesson.level);
+export default function LessonIllustrations({ lesson, piece, error }) {
   if (error) {
     const message = 'We couldn’t draw this lesson. Go back and open it again.';
     return <Banner icon={TriangleAlert} tone="danger" message={message} />;

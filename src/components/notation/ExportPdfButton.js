@@ -22,7 +22,7 @@ export default function ExportPdfButton({ songId, level, isIconOnly, style }) {
     }
   }
 
-  const props = { icon: Share, label: 'Export PDF', onPress: handlePress, style };
-  if (isIconOnly) return <IconButton disabled={isBusy} {...props} />;
-  return <Button title="Export PDF" variant="secondary" isBusy={isBusy} {...props} />;
+  const props = { icon: Share, label: 'Export PDF', isBusy, onPress: handlePress, style };
+  if (isIconOnly) return <IconButton {...props} />;
+  return <Button title="Export PDF" variant="secondary" {...props} />;
 }

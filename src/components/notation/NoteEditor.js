@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
 import { getPitchName } from '../../domain/music/pitch';
 import { createAddCorrection, createPitchCorrection } from '../../domain/notation/noteEdits';
+import { formatBarTitle } from '../../utils/formatBars';
 import AppText from '../AppText';
 import Button from '../Button';
 import IconButton from '../IconButton';
@@ -34,7 +35,7 @@ const FINGER_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({
 /** The controls for the selected `note`. `onCorrect` receives a correction. */
 export default function NoteEditor({ song, arrangement, note, onSelect, onCorrect }) {
   const { notes, level } = arrangement;
-  const { displayNumber, keyFifths } = song.barTable[note.bar - 1];
+  const { keyFifths } = song.barTable[note.bar - 1];
   const handNotes = notes.filter(({ hand }) => hand === note.hand);
   const noteIndex = handNotes.indexOf(note);
   const addCorrection = createAddCorrection(notes, note, keyFifths);
@@ -75,9 +76,7 @@ export default function NoteEditor({ song, arrangement, note, onSelect, onCorrec
           <AppText variant="heading" role="heading">
             {getPitchName(note.pitch, note.spelling)}
           </AppText>
-          <AppText variant="secondary">
-            {displayNumber > 0 ? `Bar ${displayNumber}` : 'Pickup'}
-          </AppText>
+          <AppText variant="secondary">{formatBarTitle(song, note.bar)}</AppText>
         </View>
         {renderNeighbourButton(handNotes[noteIndex - 1], ChevronLeft, 'Previous note')}
         {renderNeighbourButton(handNotes[noteIndex + 1], ChevronRight, 'Next note')}

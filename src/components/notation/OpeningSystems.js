@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { engravePreview } from '../../domain/notation/layout/engraveToFit';
 import { useLayout } from '../../hooks/useLayout';
-import DoubtfulBars from './DoubtfulBars';
+import LowConfidenceBars from './LowConfidenceBars';
 import ScoreLine from './ScoreLine';
 import { useNotation } from './useNotation';
 
@@ -27,7 +27,7 @@ export default function OpeningSystems({ song, arrangement, width }) {
 
   return systems.map(({ line, scale }) => (
     <View key={line.bars[0].bar} style={{ height: SYSTEM_HEIGHT, justifyContent: 'center' }}>
-      <DoubtfulBars line={line} scale={scale} lowConfidenceBars={song.lowConfidenceBars} />
+      <LowConfidenceBars line={line} scale={scale} lowConfidenceBars={song.lowConfidenceBars} />
       <ScoreLine line={line} scale={scale} />
     </View>
   ));

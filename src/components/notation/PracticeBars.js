@@ -1,5 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
+import { isBarInLoop } from '../../domain/practice/practiceOptions';
+import { formatBarName } from '../../utils/formatBars';
 import Touchable from '../Touchable';
 import BarShade from './BarShade';
 
@@ -9,7 +11,7 @@ export default function PracticeBars({ line, scale, barTable, loop, onBarPress }
     const { bar, left, right } = lineBar;
     return (
       <Fragment key={bar}>
-        {loop && bar >= loop[0] && bar <= loop[1] && (
+        {isBarInLoop(loop, bar) && (
           <BarShade
             bar={lineBar}
             scale={scale}
@@ -19,7 +21,7 @@ export default function PracticeBars({ line, scale, barTable, loop, onBarPress }
           />
         )}
         <Touchable
-          label={`Score, bar ${barTable[bar - 1].displayNumber}`}
+          label={`Score, ${formatBarName(barTable[bar - 1].displayNumber)}`}
           onPress={() => onBarPress(bar)}
           style={[styles.target, { left: left * scale, width: (right - left) * scale }]}
         />

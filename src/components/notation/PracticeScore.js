@@ -2,13 +2,13 @@ import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { estimateVerticalFrame } from '../../domain/notation/layout/estimateVerticalFrame';
 import { getNoteLabel } from '../../domain/practice/noteLabels';
-import ScorePaper from './ScorePaper';
+import { getOtherHand } from '../../domain/practice/noteRoles';
+import ScoreCard from './ScoreCard';
 import ScrollingScore from './ScrollingScore';
 import TwoSystemScore from './TwoSystemScore';
 import { useNotation } from './useNotation';
 
 const MIN_TWO_SYSTEM_HEIGHT = 330;
-const OTHER_HANDS = { L: 'R', R: 'L' };
 const HIT_STYLE = { color: 'scoreHit' };
 const MISS_STYLE = { color: 'scoreMiss', isCrossed: true };
 const ACTIVE_STYLES = { L: { color: 'scoreLeftHand' }, R: { color: 'scoreRightHand' } };
@@ -38,9 +38,13 @@ export default function PracticeScore({
   );
   const getNoteStyle = useCallback(
     (noteIds, hand) => {
-      const result = noteIds.map((noteId) => noteResults.get(noteId)).find(Boolean);
-      if (result) return result === 'hit' ? HIT_STYLE : MISS_STYLE;
-      return noteIds.some((noteId) => activeNoteIds.includes(noteId)) ? ACTIVE_STYLES[hand] : null;
+      let style = null;
+      for (let index = 0; index < noteIds.length; index++) {
+        const result = noteResults.get(noteIds[index]);
+        if (result) return result === 'hit' ? HIT_STYLE : MISS_STYLE;
+        if (activeNoteIds.includes(noteIds[index])) style = ACTIVE_STYLES[hand];
+      }
+      return style;
     },
     [noteResults, activeNoteIds]
   );
@@ -54,19 +58,19 @@ export default function PracticeScore({
         size={size}
         getLabel={hasLabels ? getLabel : undefined}
         getNoteStyle={getNoteStyle}
-        dimmedHand={OTHER_HANDS[hands]}
+        dimmedHand={getOtherHand(hands)}
         {...viewProps}
       />
     );
   }
 
   return (
-    <ScorePaper testID="practice-score" style={styles.paper}>
+    <ScoreCard testID="practice-score" style={styles.card}>
       {renderScore}
-    </ScorePaper>
+    </ScoreCard>
   );
 }
 
 const styles = StyleSheet.create({
-  paper: { flex: 1 },
+  card: { flex: 1 },
 });

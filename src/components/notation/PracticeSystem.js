@@ -2,17 +2,16 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { MOTION_DURATION_MS, spacing } from '../../constants/tokens';
-import { engraveToFit } from '../../domain/notation/layout/engraveToFit';
 import { createCursorTrack } from './cursorGeometry';
 import PracticeBars from './PracticeBars';
 import ScoreCursor from './ScoreCursor';
 import ScoreLine from './ScoreLine';
 
-/** One justified system of the two-system layout. `layout` holds the options of `engraveToFit`. */
+/** One justified system of the two-system layout. `line` and `scale` come from `engraveToFit`. */
 export default function PracticeSystem({
-  notation,
-  spec,
-  layout,
+  barTable,
+  line,
+  scale,
   scoreBeat,
   currentBar,
   loop,
@@ -20,12 +19,8 @@ export default function PracticeSystem({
   dimmedHand,
   onBarPress,
 }) {
-  const { line, scale } = useMemo(
-    () => engraveToFit(notation, spec, layout),
-    [notation, spec, layout]
-  );
   const track = useMemo(() => createCursorTrack(line.bars), [line]);
-  const currentIndex = spec.bars.indexOf(currentBar);
+  const currentIndex = line.bars.findIndex(({ bar }) => bar === currentBar);
 
   return (
     <Animated.View
@@ -36,7 +31,7 @@ export default function PracticeSystem({
       <PracticeBars
         line={line}
         scale={scale}
-        barTable={notation.barTable}
+        barTable={barTable}
         loop={loop}
         onBarPress={onBarPress}
       />

@@ -2,44 +2,30 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '../../contexts/PaletteContext';
-import { getGlyph, GLYPHS } from '../../domain/notation/engraving/glyphs';
-import { formatGlyphs, formatLines } from '../../domain/notation/output/pathData';
+import { getLayerPaths, listNotePaths } from './layerPaths';
 
-// Room in drawing units for ink outside the line's box, such as a tie into the next tile.
+// Margin in drawing units for paths outside the line's box, such as a tie into the next tile.
 const BLEED = { left: 16, right: 72, vertical: 24 };
 const DIMMED_OPACITY = 0.32;
 
 const FilledPath = memo(function FilledPath({ pathData, color }) {
-  return pathData ? <Path d={pathData} fill={color} /> : null;
+  return <Path d={pathData} fill={color} />;
 });
 
-/** The ink that never changes colour: everything but note heads and their text. */
-const FixedInk = memo(function FixedInk({ layer, color }) {
+/** The paths that never change colour: everything but note heads and their text. */
+const StaticPaths = memo(function StaticPaths({ layer, color }) {
+  const { strokes, fills } = getLayerPaths(layer);
   return (
     <>
-      {formatLines(layer.lines).map(({ thickness, pathData }) => (
+      {strokes.map(({ thickness, pathData }) => (
         <Path key={thickness} d={pathData} fill="none" stroke={color} strokeWidth={thickness} />
       ))}
-      <FilledPath pathData={layer.shapes.join('')} color={color} />
-      <FilledPath
-        pathData={formatGlyphs(layer.glyphs.filter((item) => !item.noteIds))}
-        color={color}
-      />
+      {fills.map((pathData, index) => (
+        <Path key={index} d={pathData} fill={color} />
+      ))}
     </>
   );
 });
-
-function groupNoteGlyphs({ glyphs, hand }, getNoteStyle) {
-  const glyphsByColor = new Map();
-  for (const item of glyphs) {
-    if (!item.noteIds) continue;
-    const { color = 'scoreInk', isCrossed } = getNoteStyle?.(item.noteIds, hand) ?? {};
-    if (!glyphsByColor.has(color)) glyphsByColor.set(color, []);
-    const glyph = isCrossed && item.role === 'head' ? getGlyph(GLYPHS.crossHead) : item.glyph;
-    glyphsByColor.get(color).push({ glyph, x: item.x, y: item.y });
-  }
-  return [...glyphsByColor];
-}
 
 /**
  * Draws an engraved line at `scale` dp per unit. `getNoteStyle(noteIds, hand)` may return
@@ -57,7 +43,7 @@ export default memo(function ScoreLine({ line, scale, getNoteStyle, dimmedHand }
         width={width * scale}
         height={height * scale}
         viewBox={`${-BLEED.left} ${-BLEED.vertical} ${width} ${height}`}
-        style={[styles.picture, bleedStyle]}
+        style={[styles.svg, bleedStyle]}
       >
         {line.layers.map((layer) => (
           <G
@@ -65,9 +51,9 @@ export default memo(function ScoreLine({ line, scale, getNoteStyle, dimmedHand }
             transform={`translate(0 ${layer.y})`}
             opacity={layer.hand && layer.hand === dimmedHand ? DIMMED_OPACITY : 1}
           >
-            <FixedInk layer={layer} color={colors.scoreInk} />
-            {groupNoteGlyphs(layer, getNoteStyle).map(([color, glyphs]) => (
-              <FilledPath key={color} pathData={formatGlyphs(glyphs)} color={colors[color]} />
+            <StaticPaths layer={layer} color={colors.scoreInk} />
+            {listNotePaths(layer, getNoteStyle).map(([colorName, pathData]) => (
+              <FilledPath key={colorName} pathData={pathData} color={colors[colorName]} />
             ))}
           </G>
         ))}
@@ -78,5 +64,5 @@ export default memo(function ScoreLine({ line, scale, getNoteStyle, dimmedHand }
 
 const styles = StyleSheet.create({
   line: { pointerEvents: 'none' },
-  picture: { position: 'absolute' },
+  svg: { position: 'absolute' },
 });

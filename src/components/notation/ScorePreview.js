@@ -5,7 +5,7 @@ import { useTheme } from '../../contexts/PaletteContext';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 import OpeningSystems from './OpeningSystems';
-import ScorePaper from './ScorePaper';
+import ScoreCard from './ScoreCard';
 
 const PADDING = 12;
 
@@ -16,11 +16,11 @@ export default function ScorePreview({ song, arrangement, onPress, children }) {
   return (
     <View>
       <Touchable label="Open the full score" onPress={onPress}>
-        <ScorePaper testID="score-preview" style={styles.paper}>
+        <ScoreCard testID="score-preview" style={styles.card}>
           {({ width }) => (
             <OpeningSystems song={song} arrangement={arrangement} width={width - 2 * PADDING} />
           )}
-        </ScorePaper>
+        </ScoreCard>
         <View style={styles.hint}>
           <Maximize2 size={15} color={colors.scoreMuted} />
           <AppText variant="secondaryStrong" color="scoreMuted">
@@ -34,7 +34,7 @@ export default function ScorePreview({ song, arrangement, onPress, children }) {
 }
 
 const styles = StyleSheet.create({
-  paper: {
+  card: {
     minHeight: 250,
     justifyContent: 'center',
     padding: PADDING,

@@ -4,17 +4,16 @@ import { sizes } from '../../constants/tokens';
 import { useThemedStyles } from '../../contexts/PaletteContext';
 import { engraveToFit } from '../../domain/notation/layout/engraveToFit';
 import { findNoteAt, listHeads } from '../../domain/notation/layout/findNote';
-import DoubtfulBars from './DoubtfulBars';
+import { formatBarRange } from '../../utils/formatBars';
+import LowConfidenceBars from './LowConfidenceBars';
 import ScoreLine from './ScoreLine';
 
 const RING_SIZE = 24;
 const LAST_SYSTEM_MAX_STRETCH = 2;
 
-function describeBars({ barTable }, { bars }) {
-  const [first, last] = [bars[0], bars[bars.length - 1]].map(
-    (bar) => barTable[bar - 1].displayNumber
-  );
-  return first === last ? `Bar ${first}` : `Bars ${first} to ${last}`;
+function describeBars(notation, { bars }) {
+  const text = formatBarRange(notation, [bars[0], bars[bars.length - 1]]).replace('–', ' to ');
+  return text[0].toUpperCase() + text.slice(1);
 }
 
 /** One system of the whole score. With `onSelect`, a tap selects the nearest note. */
@@ -24,7 +23,7 @@ export default memo(function ScoreSystem({
   width,
   maxScale,
   lowConfidenceBars,
-  selectedNoteId,
+  selectedNote,
   onSelect,
 }) {
   const styles = useThemedStyles(createStyles);
@@ -56,14 +55,14 @@ export default memo(function ScoreSystem({
       onPressIn={onSelect && handlePressIn}
       onPress={onSelect && handlePress}
     >
-      <DoubtfulBars line={line} scale={scale} lowConfidenceBars={lowConfidenceBars} />
+      <LowConfidenceBars line={line} scale={scale} lowConfidenceBars={lowConfidenceBars} />
       {heads
-        .filter(({ noteId }) => noteId === selectedNoteId)
+        .filter(({ noteId }) => noteId === selectedNote?.id)
         .map(({ x, y }) => (
           <View
             key={x}
             testID="selected-note"
-            style={[styles.ring, { left: x * scale, top: y * scale }]}
+            style={[styles.ring, styles[selectedNote.hand], { left: x * scale, top: y * scale }]}
           />
         ))}
       <ScoreLine line={line} scale={scale} />
@@ -80,8 +79,9 @@ const createStyles = (colors) =>
       margin: -RING_SIZE / 2,
       borderRadius: RING_SIZE / 2,
       borderWidth: 2,
-      borderColor: colors.scoreLeftHand,
-      backgroundColor: colors.scoreCursor,
+      backgroundColor: colors.scoreHighlight,
       pointerEvents: 'none',
     },
+    L: { borderColor: colors.scoreLeftHand },
+    R: { borderColor: colors.scoreRightHand },
   });

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
 import { useTheme } from '../../contexts/PaletteContext';
@@ -7,9 +7,11 @@ import { createStrip, FADE_WIDTH } from '../../domain/notation/layout/createStri
 import { getFrameHeight } from '../../domain/notation/layout/estimateVerticalFrame';
 import { createCursorTrack } from './cursorGeometry';
 import PracticeBars from './PracticeBars';
+import { prefetchBars, prefetchPaths } from './prefetchSteps';
 import ScoreCursor from './ScoreCursor';
 import ScoreLine from './ScoreLine';
 import StripTile from './StripTile';
+import { useBackgroundSteps } from './useBackgroundSteps';
 import { useDerivedFromPrevious } from './useDerivedFromPrevious';
 import { useStripScroll } from './useStripScroll';
 
@@ -30,6 +32,15 @@ function listTileBars(tiles) {
       columnXs: bar.columnXs.map((x) => left + x),
     })
   );
+}
+
+function* prefetchNextView(notation, strip, view, { upcomingBars, loop }) {
+  if (upcomingBars.length === 0) return;
+  const drawnBars = view.tiles.map((tile) => tile.bar);
+  yield* prefetchBars(notation, upcomingBars, drawnBars);
+  const [currentBar, ...laterBars] = upcomingBars;
+  const { tiles } = strip.getView(view, { currentBar, upcomingBars: laterBars, loop });
+  for (const { bar, line } of tiles) if (!drawnBars.includes(bar)) yield* prefetchPaths(line);
 }
 
 /** One endless system that slides past fixed clefs, with repeats and long loops unrolled. */
@@ -63,6 +74,12 @@ export default function ScrollingScore({
   const header = useMemo(() => strip.getHeader(headerBar), [strip, headerBar]);
   const track = useMemo(() => createCursorTrack(listTileBars(view.tiles)), [view]);
   const scrollX = useStripScroll({ scoreBeat, view, track, viewWidth: strip.viewWidth, loop });
+  useBackgroundSteps(
+    useCallback(
+      () => prefetchNextView(notation, strip, view, { upcomingBars, loop }),
+      [notation, strip, view, upcomingBars, loop]
+    )
+  );
 
   return (
     <View testID="scrolling-score" style={styles.row}>

@@ -5,7 +5,7 @@ import { createSnippet } from '../../domain/notation/createSnippet';
 import { createSystemSpec } from '../../domain/notation/layout/breakSystems';
 import { engraveToFit } from '../../domain/notation/layout/engraveToFit';
 import ScoreLine from './ScoreLine';
-import ScorePaper from './ScorePaper';
+import ScoreCard from './ScoreCard';
 
 const SCALE = 1.05;
 
@@ -24,12 +24,12 @@ function SnippetLine({ notes, timeSig, keyFifths, pickupBeats, width }) {
 /** A few notes `{pitch, startBeat, durationBeats, hand, finger?, spelling?, label?}` on a staff. */
 export default function StaffSnippet({ accessibilityLabel, ...snippet }) {
   return (
-    <ScorePaper accessible role="img" aria-label={accessibilityLabel} style={styles.paper}>
+    <ScoreCard accessible role="img" aria-label={accessibilityLabel} style={styles.card}>
       {({ width }) => <SnippetLine {...snippet} width={width - 2 * spacing.md} />}
-    </ScorePaper>
+    </ScoreCard>
   );
 }
 
 const styles = StyleSheet.create({
-  paper: { minHeight: 110, alignItems: 'center', justifyContent: 'center', padding: spacing.md },
+  card: { minHeight: 110, alignItems: 'center', justifyContent: 'center', padding: spacing.md },
 });

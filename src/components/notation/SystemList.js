@@ -11,10 +11,10 @@ const PADDING = 10;
 const SYSTEMS_PER_BATCH = 5;
 // A phone shows this many drawing units across, about three bars; a wider screen stops at MAX_SCALE.
 const MIN_WIDTH_UNITS = 480;
-const MAX_SCALE = 0.92;
+const MAX_SCALE = 1.2;
 
 /**
- * The whole score, broken into systems as it is scrolled. The breaks outlive a correction, so the
+ * The whole score, broken into systems as it is scrolled. The breaks persist across a correction, so the
  * note being corrected stays where it is.
  */
 export default function SystemList({ song, arrangement, size, selectedNote, onSelect }) {
@@ -61,7 +61,7 @@ export default function SystemList({ song, arrangement, size, selectedNote, onSe
           width={width}
           maxScale={maxScale}
           lowConfidenceBars={song.lowConfidenceBars}
-          selectedNoteId={index === selectedIndex ? selectedNote.id : null}
+          selectedNote={index === selectedIndex ? selectedNote : null}
           onSelect={onSelect}
         />
       )}

@@ -26,8 +26,8 @@ export function findTrackBar(track, currentIndex, beat) {
 
 function interpolateX({ beats, xs }, firstIndex, lastIndex, beat) {
   'worklet';
-  const share = (beat - beats[firstIndex]) / (beats[lastIndex] - beats[firstIndex] || 1);
-  return xs[firstIndex] + Math.min(1, Math.max(0, share)) * (xs[lastIndex] - xs[firstIndex]);
+  const ratio = (beat - beats[firstIndex]) / (beats[lastIndex] - beats[firstIndex] || 1);
+  return xs[firstIndex] + Math.min(1, Math.max(0, ratio)) * (xs[lastIndex] - xs[firstIndex]);
 }
 
 /** Returns the x of the cursor, which is on each note at that note's beat. */
@@ -38,8 +38,8 @@ export function getCursorX(trackBar, beat) {
   return interpolateX(trackBar, index, index + 1, beat);
 }
 
-/** Returns an x that crosses the bar at constant speed, for scrolling that does not jerk. */
-export function getSteadyX(trackBar, beat) {
+/** Returns an x that crosses the bar at constant speed, for smooth scrolling. */
+export function getLinearX(trackBar, beat) {
   'worklet';
   return interpolateX(trackBar, 0, trackBar.beats.length - 1, beat);
 }

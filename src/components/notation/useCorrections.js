@@ -15,7 +15,7 @@ function findCorrectedNote(notes, note, correction) {
 
 /**
  * The selected note of an imported song and its saved corrections. Changes are saved one at a time,
- * in the order of the taps, and `undo` removes the newest, whenever it was made.
+ * in the order of the taps, and `undoCorrection` removes the newest, whenever it was made.
  */
 export function useCorrections(song, level) {
   const { songs, toasts } = useServices();
@@ -42,7 +42,7 @@ export function useCorrections(song, level) {
     await songs.applyEdits(songId, { ...edits, corrections: changeList(edits.corrections) });
   }
 
-  function correct(note, correction) {
+  function correctNote(note, correction) {
     return enqueue(async () => {
       await saveCorrections((corrections) => [...corrections, correction]);
       const { arrangement } = await songs.loadLesson(songId, level);
@@ -55,11 +55,11 @@ export function useCorrections(song, level) {
     }).catch(showError);
   }
 
-  function undo() {
+  function undoCorrection() {
     return enqueue(() => saveCorrections((corrections) => corrections.slice(0, -1))).catch(
       showError
     );
   }
 
-  return { selectedNoteId, selectNote, correct, undo, canUndo: correctionCount > 0 };
+  return { selectedNoteId, selectNote, correctNote, undoCorrection, canUndo: correctionCount > 0 };
 }

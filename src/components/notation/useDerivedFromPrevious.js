@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 /**
  * Returns `compute(previousValue)`, computed again when the string `inputKey` changes. A new
- * `layout` object starts afresh, with no previous value.
+ * `layout` object resets it: `compute` then gets no previous value.
  */
 export function useDerivedFromPrevious(layout, inputKey, compute) {
   const [state, setState] = useState(() => ({ layout, inputKey, value: compute(undefined) }));

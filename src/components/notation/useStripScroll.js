@@ -6,11 +6,11 @@ import {
 } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../../constants/tokens';
 import { FADE_WIDTH } from '../../domain/notation/layout/createStrip';
-import { findTrackBar, getSteadyX } from './cursorGeometry';
+import { findTrackBar, getLinearX } from './cursorGeometry';
 
-// The cursor stays at this share of the view, which leaves most of it for reading ahead.
-const CURSOR_SHARE = 0.25;
-// A larger move in one frame is a seek, which glides.
+// The cursor stays at this fraction of the view, which leaves most of it for reading ahead.
+const CURSOR_RATIO = 0.25;
+// A larger move in one frame is a seek, which is animated.
 const MAX_FRAME_DISTANCE = 40;
 const END_MARGIN = 12;
 
@@ -24,7 +24,7 @@ function getScrollRange({ tiles, isStill }, viewWidth, loop) {
   const [first, last] = loop.map((bar) => tiles.find((tile) => tile.bar === bar));
   const scrollX = Math.max(
     minScrollX,
-    first.left - viewWidth * CURSOR_SHARE,
+    first.left - viewWidth * CURSOR_RATIO,
     getRight(last) - viewWidth
   );
   return [scrollX, scrollX];
@@ -35,21 +35,21 @@ export function useStripScroll({ scoreBeat, view, track, viewWidth, loop }) {
   const { currentIndex } = view;
   const [minScrollX, maxScrollX] = getScrollRange(view, viewWidth, loop);
   const targetX = useDerivedValue(() => {
-    const x = getSteadyX(findTrackBar(track, currentIndex, scoreBeat.value), scoreBeat.value);
-    return Math.min(maxScrollX, Math.max(minScrollX, x - viewWidth * CURSOR_SHARE));
+    const x = getLinearX(findTrackBar(track, currentIndex, scoreBeat.value), scoreBeat.value);
+    return Math.min(maxScrollX, Math.max(minScrollX, x - viewWidth * CURSOR_RATIO));
   });
   const scrollX = useSharedValue(0);
-  const glideOffset = useSharedValue(0);
+  const animatedOffset = useSharedValue(0);
 
   useAnimatedReaction(
-    () => ({ x: targetX.value, offset: glideOffset.value }),
+    () => ({ x: targetX.value, offset: animatedOffset.value }),
     (current, previous) => {
       const distance = previous ? previous.x - current.x : 0;
       if (Math.abs(distance) > MAX_FRAME_DISTANCE && Math.abs(distance) < viewWidth) {
-        glideOffset.value = current.offset + distance;
-        glideOffset.value = withTiming(0, { duration: MOTION_DURATION_MS });
+        animatedOffset.value = current.offset + distance;
+        animatedOffset.value = withTiming(0, { duration: MOTION_DURATION_MS });
       }
-      scrollX.value = current.x + glideOffset.value;
+      scrollX.value = current.x + animatedOffset.value;
     }
   );
   return scrollX;

@@ -3,21 +3,22 @@ import { GRADE_COLORS } from '../../constants/grades';
 import { radii, sizes } from '../../constants/tokens';
 import { useTheme, useThemedStyles } from '../../contexts/PaletteContext';
 import { gradeAccuracy } from '../../domain/practice/coach';
+import { formatBarLabel, formatBarTitle, isPickup } from '../../utils/formatBars';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
 const GAP = 4;
-export const BAR_BUTTON_PITCH = sizes.touchTarget + GAP;
+export const BAR_BUTTON_STRIDE = sizes.touchTarget + GAP;
 
 /** A numbered bar. `marker` is its loop letter, and a line under it grades `accuracy`. */
-export default function BarButton({ number, marker, accuracy, isCurrent, isInLoop, onPress }) {
+export default function BarButton({ song, bar, marker, accuracy, isCurrent, isInLoop, onPress }) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const grade = gradeAccuracy(accuracy);
 
   return (
     <Touchable
-      label={`Bar ${number}`}
+      label={formatBarTitle(song, bar)}
       aria-selected={isInLoop}
       onPress={onPress}
       style={[styles.button, isInLoop && styles.inLoop, isCurrent && styles.current]}
@@ -28,12 +29,12 @@ export default function BarButton({ number, marker, accuracy, isCurrent, isInLoo
         </AppText>
       ) : null}
       <AppText
-        variant="strong"
+        variant={isPickup(song, bar) ? 'caption' : 'strong'}
         color={isInLoop ? 'accentText' : 'text'}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={isPickup(song, bar) ? 1 : 1.2}
         tabular
       >
-        {number}
+        {formatBarLabel(song, bar)}
       </AppText>
       {grade && <View style={[styles.grade, { backgroundColor: colors[GRADE_COLORS[grade]] }]} />}
     </Touchable>

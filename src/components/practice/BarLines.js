@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../contexts/PaletteContext';
 import { useStore } from '../../hooks/useStore';
-import { getBarNumber } from '../../utils/formatBars';
+import { formatBarLabel } from '../../utils/formatBars';
 import AppText from '../AppText';
 
 const LINE_BOX_HEIGHT = 28;
@@ -14,7 +14,7 @@ export default function BarLines({ session, song, pixelsPerMs }) {
   return bars.map(({ barIndex, bar, startMs }) => (
     <View key={barIndex} style={[styles.line, { top: -startMs * pixelsPerMs - LINE_BOX_HEIGHT }]}>
       <AppText variant="secondary" tabular>
-        {getBarNumber(song, bar) || ''}
+        {formatBarLabel(song, bar)}
       </AppText>
     </View>
   ));

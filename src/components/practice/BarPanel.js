@@ -7,7 +7,7 @@ import { formatBarRange } from '../../utils/formatBars';
 import AppText from '../AppText';
 import Chip from '../Chip';
 import SegmentedControl from '../SegmentedControl';
-import BarButton, { BAR_BUTTON_PITCH } from './BarButton';
+import BarButton, { BAR_BUTTON_STRIDE } from './BarButton';
 import StagePanel from './StagePanel';
 
 const MODE_OPTIONS = [
@@ -18,8 +18,8 @@ const EARLIER_BAR_COUNT = 3;
 
 const getItemLayout = (_, index) => ({
   index,
-  length: BAR_BUTTON_PITCH,
-  offset: index * BAR_BUTTON_PITCH,
+  length: BAR_BUTTON_STRIDE,
+  offset: index * BAR_BUTTON_STRIDE,
 });
 
 function getInstruction({ song, mode, loop, isAwaitingLastBar }) {
@@ -35,7 +35,7 @@ export default function BarPanel({ session, song, mode, barPicker, onModeChange,
   const loop = useStore(session.store, (state) => state.options.loop);
   const perBarAccuracy = useStore(session.store, (state) => state.perBarAccuracy);
   const { isAwaitingLastBar, handleBarPress, handleLoopClear } = barPicker;
-  const visibleCount = Math.floor(width / BAR_BUTTON_PITCH);
+  const visibleCount = Math.floor(width / BAR_BUTTON_STRIDE);
   const [initialIndex] = useState(() =>
     Math.max(
       0,
@@ -43,12 +43,13 @@ export default function BarPanel({ session, song, mode, barPicker, onModeChange,
     )
   );
 
-  function renderBar({ item, index }) {
+  function renderBar({ index }) {
     const bar = index + 1;
     const isLast = bar === loop?.[1] && !isAwaitingLastBar;
     return (
       <BarButton
-        number={item.displayNumber}
+        song={song}
+        bar={bar}
         marker={(bar === loop?.[0] ? 'A' : '') + (isLast ? 'B' : '')}
         accuracy={perBarAccuracy[index]}
         isCurrent={bar === currentBar}

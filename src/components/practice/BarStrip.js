@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { GRADE_COLORS } from '../../constants/grades';
-import { radii } from '../../constants/tokens';
+import { radii, sizes } from '../../constants/tokens';
 import { useTheme } from '../../contexts/PaletteContext';
 import { groupBars } from '../../domain/practice/barHistory';
 import { gradeAccuracy } from '../../domain/practice/coach';
 import { useStore } from '../../hooks/useStore';
 import Touchable from '../Touchable';
+
+/** The height that the strip occupies. Its touch target continues over the view below. */
+export const BAR_STRIP_HEIGHT = 18;
 
 const MAX_SEGMENT_COUNT = 48;
 
@@ -33,6 +36,13 @@ export default function BarStrip({ session, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: 2, paddingTop: 6, paddingBottom: 7 },
+  strip: {
+    height: sizes.touchTarget,
+    marginBottom: BAR_STRIP_HEIGHT - sizes.touchTarget,
+    zIndex: 1,
+    flexDirection: 'row',
+    gap: 2,
+    paddingTop: 6,
+  },
   segment: { flex: 1, height: 5, borderRadius: radii.pill },
 });

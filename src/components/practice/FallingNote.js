@@ -41,6 +41,7 @@ function FallingNote({ note, pianoKey, pixelsPerMs, isDue, isListening, noteName
   };
   const name =
     height >= MIN_HEIGHT_FOR_NAME ? getNoteLabel(noteNames, note.pitch, note.spelling) : null;
+  const discTextColor = textColor === colors.onHand ? colors.text : colors.background;
   const isShaded = pianoKey.isBlack && note.isScored && !isDue;
 
   return (
@@ -54,9 +55,15 @@ function FallingNote({ note, pianoKey, pixelsPerMs, isDue, isListening, noteName
         </Text>
       ) : null}
       {textColor ? (
-        <Text allowFontScaling={false} style={[styles.finger, { color: textColor }]}>
-          {note.finger}
-        </Text>
+        // Beside a name the finger is in a disc, so that "G" over "5" is not read as the pitch G5.
+        <View style={name && [styles.disc, { backgroundColor: textColor }]}>
+          <Text
+            allowFontScaling={false}
+            style={[styles.finger, { color: name ? discTextColor : textColor }]}
+          >
+            {note.finger}
+          </Text>
+        </View>
       ) : null}
     </View>
   );
@@ -69,6 +76,7 @@ const styles = StyleSheet.create({
   outlined: { borderWidth: 2 },
   unscored: { borderWidth: 1.5, borderStyle: 'dashed', opacity: 0.55 },
   shaded: { opacity: 0.82 },
+  disc: { width: 17, maxWidth: '100%', marginTop: 1, alignItems: 'center', borderRadius: 9 },
   name: { fontFamily: fonts.bold, lineHeight: 12 },
   finger: { fontFamily: fonts.extraBold, fontSize: 13, lineHeight: 17 },
 });

@@ -13,7 +13,7 @@ import ResultPill from './ResultPill';
 export const MARK_WIDTH = 120;
 
 const HIT_VISIBLE_MS = 200;
-const FAULT_VISIBLE_MS = 700;
+const ERROR_VISIBLE_MS = 700;
 
 /** Shows the result of `mark` above its key, then fades. */
 function NoteMark({ mark, left, hasTitle }) {
@@ -21,7 +21,7 @@ function NoteMark({ mark, left, hasTitle }) {
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    const visibleMs = mark.result === 'hit' ? HIT_VISIBLE_MS : FAULT_VISIBLE_MS;
+    const visibleMs = mark.result === 'hit' ? HIT_VISIBLE_MS : ERROR_VISIBLE_MS;
     const fade = withTiming(0, { duration: MOTION_DURATION_MS });
     opacity.set(1);
     opacity.set(withDelay(visibleMs, fade, ReduceMotion.Never));

@@ -5,14 +5,14 @@ import NoteMark, { MARK_WIDTH } from './NoteMark';
 
 const EDGE_MARGIN = 40;
 
-/** The latest results, above their keys. Only the newest fault is named, so that words never overlap. */
+/** The latest results, above their keys. Only the newest error is named, so that words never overlap. */
 export default function NoteMarks({ session, layout, scrollOffset }) {
   const marks = useStore(session.store, (state) => state.marks);
-  const newestFault = marks.filter((mark) => mark.result !== 'hit').pop();
+  const newestError = marks.filter((mark) => mark.result !== 'hit').pop();
 
   function getCentre(mark) {
     const key = getKey(layout, Math.min(layout.highPitch, Math.max(layout.lowPitch, mark.pitch)));
-    const margin = mark === newestFault ? EDGE_MARGIN : 0;
+    const margin = mark === newestError ? EDGE_MARGIN : 0;
     const centre = key.x + key.width / 2 - scrollOffset;
     return Math.min(layout.viewportWidth - margin, Math.max(margin, centre));
   }
@@ -24,7 +24,7 @@ export default function NoteMarks({ session, layout, scrollOffset }) {
           key={mark.slotIndex}
           mark={mark}
           left={getCentre(mark) - MARK_WIDTH / 2}
-          hasTitle={mark === newestFault}
+          hasTitle={mark === newestError}
         />
       ))}
     </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../contexts/PaletteContext';
 import { getPitchClass, STEP_SEMITONES } from '../../domain/music/pitch';
 
-/** A vertical line above each C and a fainter one above each F, to lead the eye from note to key. */
+/** A vertical line above each C and a fainter one above each F, which align notes with keys. */
 function OctaveGuides({ layout }) {
   const styles = useThemedStyles(createStyles);
 

@@ -14,8 +14,8 @@ const CHOICES = [
     name: 'practiceStyle',
     title: 'Layout',
     options: [
-      { value: 'new', title: 'New' },
-      { value: 'classic', title: 'Classic' },
+      { value: 'new', title: 'New (falling notes)', label: 'New' },
+      { value: 'classic', title: 'Classic (score)', label: 'Classic' },
     ],
   },
   {
@@ -59,6 +59,15 @@ export default function OptionsSheet({ session, hasMetronomeSwitch, visible, onC
 
   return (
     <Sheet visible={visible} title="Practice options" onClose={onClose}>
+      {hasMetronomeSwitch && (
+        <ListSection>
+          <SwitchRow
+            title="Metronome"
+            value={metronome}
+            onChange={(value) => session.setOptions({ metronome: value })}
+          />
+        </ListSection>
+      )}
       {CHOICES.map(({ name, title, options }) => (
         <View key={name} style={styles.choice}>
           <AppText variant="label">{title}</AppText>
@@ -71,13 +80,6 @@ export default function OptionsSheet({ session, hasMetronomeSwitch, visible, onC
         </View>
       ))}
       <ListSection>
-        {hasMetronomeSwitch && (
-          <SwitchRow
-            title="Metronome"
-            value={metronome}
-            onChange={(value) => session.setOptions({ metronome: value })}
-          />
-        )}
         {SWITCHES.map(({ name, title, detail }) => (
           <SwitchRow
             key={name}

@@ -6,7 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { ScrollView, StyleSheet } from 'react-native';
 import { HAND_COLORS, HAND_NAMES } from '../../constants/hands';
 import { useStore } from '../../hooks/useStore';
-import { formatBarNumbers, formatBarRange } from '../../utils/formatBars';
+import { formatRangeLabel, formatBarRange } from '../../utils/formatBars';
 import Chip from '../Chip';
 import IconButton from '../IconButton';
 import SegmentedControl from '../SegmentedControl';
@@ -19,7 +19,7 @@ const HAND_OPTIONS = ['L', 'R', 'both'].map((value) => ({
   color: HAND_COLORS[value],
 }));
 
-/** The practice controls. They drop words as `density` goes from roomy to regular to compact. */
+/** The practice controls. They drop words as `density` goes from wide to regular to compact. */
 export default function PracticeControls({ session, lesson, song, density, onPanelToggle }) {
   const { hands, waitMode, tempoPct, loop, metronome } = useStore(
     session.store,
@@ -35,7 +35,7 @@ export default function PracticeControls({ session, lesson, song, density, onPan
       style={styles.scroll}
       contentContainerStyle={styles.controls}
     >
-      <InputIndicator hasTitle={density === 'roomy'} onPress={() => onPanelToggle('input')} />
+      <InputIndicator hasTitle={density === 'wide'} onPress={() => onPanelToggle('input')} />
       {hasBothHands && (
         <SegmentedControl
           label="Hands"
@@ -54,14 +54,14 @@ export default function PracticeControls({ session, lesson, song, density, onPan
         onPress={() => session.setOptions({ waitMode: !waitMode })}
       />
       <Chip
-        icon={density === 'roomy' ? Gauge : null}
+        icon={density === 'wide' ? Gauge : null}
         title={`${tempoPct}%`}
         label={`Tempo ${tempoPct}%`}
         onPress={() => onPanelToggle('tempo')}
       />
       <Chip
         icon={Repeat}
-        title={loop && !isCompact ? formatBarNumbers(song, loop) : null}
+        title={loop && !isCompact ? formatRangeLabel(song, loop) : null}
         label={loop ? `Loop: ${formatBarRange(song, loop)}` : 'Loop'}
         isActive={Boolean(loop)}
         onPress={() => onPanelToggle('loop')}

@@ -4,19 +4,19 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { sizes } from '../../constants/tokens';
 import { useStore } from '../../hooks/useStore';
-import { getBarNumber } from '../../utils/formatBars';
+import { formatBarTitle, getBarNumber, isPickup } from '../../utils/formatBars';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
-import BarStrip from './BarStrip';
 
-/** The title, current bar, play button and bar strip. `controls` get a row of their own if `isStacked`. */
+/** The title, current bar and play button. `controls` get a row of their own if `isStacked`. */
 export default function PracticeHeader({ session, song, controls, isStacked, onBarsPress }) {
   const currentBar = useStore(session.store, (state) => state.playedBar.bar);
   const isPlaying = useStore(session.store, (state) => state.status === 'playing');
-  const barNumber = getBarNumber(song, currentBar);
-  const barText =
-    barNumber === 0 ? 'Pickup' : `Bar ${barNumber} of ${getBarNumber(song, song.barTable.length)}`;
+  const barTitle = formatBarTitle(song, currentBar);
+  const barText = isPickup(song, currentBar)
+    ? barTitle
+    : `${barTitle} of ${getBarNumber(song, song.barTable.length)}`;
 
   return (
     <View>
@@ -46,7 +46,6 @@ export default function PracticeHeader({ session, song, controls, isStacked, onB
         />
       </View>
       {isStacked && <View style={styles.row}>{controls}</View>}
-      <BarStrip session={session} onPress={onBarsPress} />
     </View>
   );
 }

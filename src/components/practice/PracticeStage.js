@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/tokens';
+import { sizes, spacing } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
 import { listPitchesByFrequency } from '../../domain/practice/keyboardLayout';
 import { useCursorPosition } from '../../hooks/useCursorPosition';
@@ -10,6 +10,7 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { usePracticeKeyboard } from '../../hooks/usePracticeKeyboard';
 import { useStore } from '../../hooks/useStore';
 import PianoKeyboard from '../keyboard/PianoKeyboard';
+import BarStrip, { BAR_STRIP_HEIGHT } from './BarStrip';
 import ClassicScore from './ClassicScore';
 import CountIn from './CountIn';
 import FallingNotes from './FallingNotes';
@@ -25,7 +26,7 @@ function selectComputerOctave({ activeInput, hasUsedComputerKeys, computerOctave
   return activeInput === 'computer' || hasUsedComputerKeys ? computerOctave : null;
 }
 
-/** The falling notes or the score, above the keyboard. An open `panel` replaces the prompts. */
+/** The bar strip, the falling notes or the score, and the keyboard. An open `panel` replaces the prompts. */
 export default function PracticeStage({
   session,
   lesson,
@@ -33,10 +34,11 @@ export default function PracticeStage({
   arrangement,
   width,
   panel,
+  onBarsPress,
   onBarPress,
 }) {
   const { inputs, settings } = useServices();
-  const { height: windowHeight } = useLayout();
+  const { height: windowHeight, isTablet } = useLayout();
   const isClassic = useStore(settings.store, (state) => state.practiceStyle === 'classic');
   const computerOctave = useStore(inputs.store, selectComputerOctave);
   const isMicrophone = useStore(inputs.store, (state) => state.activeInput === 'mic');
@@ -53,17 +55,19 @@ export default function PracticeStage({
     width,
   });
   const [{ height }, handleLayout] = useMeasuredSize({ height: windowHeight / 2 });
+  const keyboardRatio = (hasWideKeys ? 0.3 : 0.26) - (isClassic && isTablet ? 0.08 : 0);
   const keyboardHeight = Math.max(
     MIN_KEYBOARD_HEIGHT,
-    Math.min(windowHeight * (hasWideKeys ? 0.3 : 0.26), layout.whiteKeyWidth * MAX_KEY_LENGTH_RATIO)
+    Math.min(windowHeight * keyboardRatio, layout.whiteKeyWidth * MAX_KEY_LENGTH_RATIO)
   );
   const music = { session, song, arrangement, position };
 
   return (
     <View style={[styles.stage, { width }]}>
+      <BarStrip session={session} onPress={onBarsPress} />
       <View style={styles.music} onLayout={handleLayout}>
         {isClassic ? (
-          <View style={styles.score}>
+          <View style={[styles.score, isTablet && styles.belowPrompts]}>
             <ClassicScore {...music} lesson={lesson} onBarPress={onBarPress} />
           </View>
         ) : (
@@ -86,7 +90,7 @@ export default function PracticeStage({
           <StageNotice session={session} isTooNarrow={isTooNarrow}>
             <StagePrompts
               session={session}
-              isOnRight={isClassic}
+              isOverScore={isClassic && !isTablet}
               hasOctaveControl={computerOctave !== null}
             />
           </StageNotice>
@@ -100,9 +104,10 @@ const styles = StyleSheet.create({
   stage: { flex: 1 },
   music: { flex: 1 },
   score: { flex: 1, paddingVertical: spacing.sm },
+  belowPrompts: { paddingTop: sizes.touchTarget + 2 * spacing.sm },
   overlay: {
     position: 'absolute',
-    top: spacing.sm,
+    top: BAR_STRIP_HEIGHT + spacing.sm,
     left: 0,
     right: 0,
     zIndex: 2,

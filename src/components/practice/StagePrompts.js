@@ -9,27 +9,29 @@ import { useThemedStyles } from '../../contexts/PaletteContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { getNoteLabel } from '../../domain/practice/noteLabels';
 import { WRONG_KEYS_BEFORE_HINT } from '../../domain/practice/waitMatcher';
+import { useLayout } from '../../hooks/useLayout';
 import { useStore } from '../../hooks/useStore';
 import AppText from '../AppText';
 import Chip from '../Chip';
 import OctaveControl from '../keyboard/OctaveControl';
 
+const OVER_SCORE_WIDTH = 272;
 const UNSCORED_NOTICE_LEAD_MS = 1000;
 const UNSCORED_MESSAGES = {
   denseChord: 'More than 4 notes at once: not scored',
   outOfRange: 'Beyond your keyboard: not scored',
 };
 
-const isStuck = (state) => state.isWaiting && state.wrongKeyCount >= WRONG_KEYS_BEFORE_HINT;
+const needsHint = (state) => state.isWaiting && state.wrongKeyCount >= WRONG_KEYS_BEFORE_HINT;
 
 function getMessage(state, noteNames) {
   const { status, dueNotes, notes, scrollMs, isListening } = state;
-  if (isListening || status === 'paused' || status === 'ended') return null;
+  if (isListening || status === 'ended') return null;
+  if (status === 'paused') return 'Press play to carry on';
   if (status === 'ready') {
-    if (state.hasScoredNotes) return null;
     return dueNotes.length > 0 ? 'Play the first note to start' : 'Press play to start';
   }
-  if (isStuck(state)) {
+  if (needsHint(state)) {
     const system = noteNames === 'off' ? 'letters' : noteNames;
     return `Play ${dueNotes.map((note) => getNoteLabel(system, note.pitch, note.spelling)).join(' + ')}`;
   }
@@ -45,10 +47,11 @@ function getMessage(state, noteNames) {
   return unscoredNote ? UNSCORED_MESSAGES[unscoredNote.role] : null;
 }
 
-/** What the player can do next, in the corner of the stage where the music is least likely to be. */
-export default function StagePrompts({ session, isOnRight, hasOctaveControl }) {
+/** What the player can do next. With `isOverScore`, it stays over the bars furthest from the cursor. */
+export default function StagePrompts({ session, isOverScore, hasOctaveControl }) {
   const { inputs, settings } = useServices();
   const styles = useThemedStyles(createStyles);
+  const { fontScale } = useLayout();
   const noteNames = useStore(settings.store, (state) => state.noteNames);
   const isMicrophone = useStore(inputs.store, (state) => state.activeInput === 'mic');
   const message = useStore(session.store, (state) => getMessage(state, noteNames));
@@ -57,17 +60,27 @@ export default function StagePrompts({ session, isOnRight, hasOctaveControl }) {
   const hasScoredNotes = useStore(session.store, (state) => state.hasScoredNotes);
   const canSkip = useStore(
     session.store,
-    (state) => isStuck(state) || (isMicrophone && state.options.waitMode && !state.isListening)
+    (state) => needsHint(state) || (isMicrophone && state.options.waitMode && !state.isListening)
   );
   const renderChip = (icon, title, onPress) => (
     <Chip icon={icon} title={title} onPress={onPress} style={styles.floating} />
   );
 
   return (
-    <View style={[styles.prompts, isOnRight && styles.onRight]}>
+    <View
+      style={[
+        styles.prompts,
+        isOverScore && [styles.overScore, { maxWidth: OVER_SCORE_WIDTH * fontScale }],
+      ]}
+    >
       {message ? (
         <View style={[styles.message, styles.floating]}>
-          <AppText variant="secondaryStrong" color="accentText" aria-live="polite">
+          <AppText
+            variant="secondaryStrong"
+            color="accentText"
+            maxFontSizeMultiplier={1.25}
+            aria-live="polite"
+          >
             {message}
           </AppText>
         </View>
@@ -91,8 +104,14 @@ const createStyles = (colors) =>
       gap: spacing.sm,
       pointerEvents: 'box-none',
     },
-    onRight: { justifyContent: 'flex-end' },
-    floating: { boxShadow: `0 2px 10px ${colors.border}` },
+    overScore: {
+      alignSelf: 'flex-end',
+      justifyContent: 'flex-end',
+
+      gap: spacing.xs,
+      padding: spacing.xs,
+    },
+    floating: { boxShadow: `0 1px 6px ${colors.shadow}` },
     message: {
       paddingHorizontal: 14,
       paddingVertical: spacing.sm,

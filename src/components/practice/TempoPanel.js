@@ -41,9 +41,9 @@ export default function TempoPanel({ session, song, onClose }) {
       onClose={onClose}
       header={
         <>
-          <View style={styles.reading}>
-            <AppText variant="section" tabular>
-              {shownTempoPct}%
+          <View style={styles.value}>
+            <AppText variant="strong" tabular>
+              Tempo {shownTempoPct}%
             </AppText>
             <AppText variant="secondary" tabular>
               {formatTempo(song, shownTempoPct)}
@@ -86,7 +86,7 @@ export default function TempoPanel({ session, song, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  reading: { minWidth: 72, paddingLeft: spacing.sm },
+  value: { minWidth: 108, paddingLeft: spacing.sm },
   controls: { flex: 1, minWidth: 200, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   slider: { flex: 1, height: sizes.touchTarget },
 });

@@ -10,7 +10,7 @@ import BarChart from './BarChart';
 const SHORT_HAND_NAMES = { R: 'Right', L: 'Left' };
 
 /** A take's accuracy by bar and by hand. */
-export default function BarByBarCard({ song, take, onBarPress }) {
+export default function BarByBarCard({ song, take, onLoopPress }) {
   const { isTablet } = useLayout();
   const { perBarAccuracy, perHandAccuracy } = take;
   const isScored = perBarAccuracy.map((accuracy) => accuracy !== null);
@@ -22,14 +22,14 @@ export default function BarByBarCard({ song, take, onBarPress }) {
         <AppText variant="label" role="heading">
           Bar by bar
         </AppText>
-        <AppText variant="secondary">Tap a bar to loop it</AppText>
+        <AppText variant="secondary">Tap to loop</AppText>
       </View>
       <BarChart
         song={song}
         perBarAccuracy={perBarAccuracy}
         range={range}
         height={isTablet ? 120 : 48}
-        onBarPress={onBarPress}
+        onLoopPress={onLoopPress}
       />
       {['R', 'L']
         .filter((hand) => perHandAccuracy[hand] !== null)

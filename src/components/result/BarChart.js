@@ -1,59 +1,51 @@
-import { FlatList, StyleSheet, View } from 'react-native';
-import { GRADE_COLORS } from '../../constants/grades';
-import { useTheme } from '../../contexts/PaletteContext';
-import { findWeakestBars, gradeAccuracy } from '../../domain/practice/coach';
+import { FlatList, View } from 'react-native';
+import { sizes } from '../../constants/tokens';
+import { listLoopRanges } from '../../domain/practice/barHistory';
+import { findWeakestBars } from '../../domain/practice/coach';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { getBarNumber } from '../../utils/formatBars';
-import AppText from '../AppText';
-import Touchable from '../Touchable';
+import { isPickup } from '../../utils/formatBars';
+import BarChartCell from './BarChartCell';
 
-const MIN_COLUMN_WIDTH = 24;
-const MAX_COLUMN_WIDTH = 160;
-const MIN_HEIGHT_RATIO = 0.16;
+/** Cells fill `width`. If they overflow it, the last visible one is cut, to show that the chart scrolls. */
+function getCellWidth(width, cellCount) {
+  const visibleCount = Math.floor(width / sizes.touchTarget - 0.25) + 0.25;
+  return width / (cellCount * sizes.touchTarget <= width ? cellCount : visibleCount);
+}
 
-/** One column for each bar of `range`, whose height and colour show its accuracy. A long piece scrolls. */
-export default function BarChart({ song, perBarAccuracy, range, height, onBarPress }) {
-  const { colors } = useTheme();
+/**
+ * One column for each bar of `range`, whose height and colour show its accuracy. Columns that are too
+ * narrow to tap share a touch target in pairs. `onLoopPress` receives the tapped `[firstBar, lastBar]`.
+ */
+export default function BarChart({ song, perBarAccuracy, range, height, onLoopPress }) {
   const [{ width }, handleLayout] = useMeasuredSize({ width: 320 });
-  const bars = Array.from({ length: range[1] - range[0] + 1 }, (_, index) => range[0] + index);
-  const columnWidth = Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, width / bars.length));
-  const visibleCount = Math.round(width / columnWidth);
-  const weakestIndex = (findWeakestBars(perBarAccuracy)?.[0] ?? range[0]) - range[0];
-  const centredIndex = weakestIndex - Math.floor(visibleCount / 2);
-
-  function renderColumn({ item: bar }) {
-    const accuracy = perBarAccuracy[bar - 1];
-    const grade = gradeAccuracy(accuracy);
-    const number = getBarNumber(song, bar);
-    const column = {
-      height: height * Math.max(MIN_HEIGHT_RATIO, (accuracy ?? 0) / 100),
-      backgroundColor: colors[GRADE_COLORS[grade] ?? 'track'],
-    };
-    return (
-      <Touchable
-        label={`Loop bar ${number}, ${grade ? `${Math.round(accuracy)}%` : 'not played'}`}
-        onPress={() => onBarPress(bar)}
-        style={{ width: columnWidth }}
-      >
-        <View style={[styles.track, { height }]}>
-          <View style={[styles.column, column]} />
-        </View>
-        <AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1}>
-          {number}
-        </AppText>
-      </Touchable>
-    );
-  }
+  const isPaired = (range[1] - range[0] + 1) * sizes.touchTarget > width;
+  const loops = listLoopRanges(range, { isPaired, startsWithPickup: isPickup(song, range[0]) });
+  const cellWidth = getCellWidth(width, loops.length);
+  const visibleCount = Math.round(width / cellWidth);
+  const [weakestBar] = findWeakestBars(perBarAccuracy) ?? range;
+  const centredIndex = loops.findIndex((loop) => weakestBar <= loop[1]) - (visibleCount >> 1);
 
   return (
     <View onLayout={handleLayout}>
       <FlatList
+        // `initialScrollIndex` applies only on mounting, and depends on the measured width.
+        key={cellWidth}
         horizontal
-        data={bars}
+        data={loops}
         keyExtractor={String}
-        renderItem={renderColumn}
-        getItemLayout={(_, index) => ({ index, length: columnWidth, offset: index * columnWidth })}
-        initialScrollIndex={Math.max(0, Math.min(centredIndex, bars.length - visibleCount))}
+        renderItem={({ item: loop }) => (
+          <BarChartCell
+            song={song}
+            loop={loop}
+            accuracies={perBarAccuracy.slice(loop[0] - 1, loop[1])}
+            width={cellWidth}
+            columnWidth={isPaired ? cellWidth / 2 : cellWidth}
+            height={height}
+            onPress={() => onLoopPress(loop)}
+          />
+        )}
+        getItemLayout={(_, index) => ({ index, length: cellWidth, offset: index * cellWidth })}
+        initialScrollIndex={Math.max(0, Math.min(centredIndex, loops.length - visibleCount))}
         initialNumToRender={visibleCount + 1}
         windowSize={5}
         showsHorizontalScrollIndicator={false}
@@ -61,8 +53,3 @@ export default function BarChart({ song, perBarAccuracy, range, height, onBarPre
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { justifyContent: 'flex-end', marginBottom: 4, paddingHorizontal: 2 },
-  column: { borderRadius: 5 },
-});

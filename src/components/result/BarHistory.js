@@ -14,7 +14,7 @@ import BarChart from './BarChart';
 const MAX_TAKE_COUNT = 100;
 
 /** Bar-by-bar accuracy across the recent takes of one level. */
-export default function BarHistory({ songId, level, onBarPress }) {
+export default function BarHistory({ songId, level, onLoopPress }) {
   const { takes } = useServices();
   const { lesson } = useLesson(songId, level);
   const summary = useStore(takes.store, (state) => state.summaries[songId]);
@@ -44,9 +44,7 @@ export default function BarHistory({ songId, level, onBarPress }) {
           Your bars
         </AppText>
         <AppText variant="secondary">
-          {weakestBars
-            ? `Work on ${formatBarRange(lesson.song, weakestBars)}`
-            : 'Tap a bar to loop it'}
+          {weakestBars ? `Work on ${formatBarRange(lesson.song, weakestBars)}` : 'Tap to loop'}
         </AppText>
       </View>
       {levelTakes.length === 0 && (
@@ -59,7 +57,7 @@ export default function BarHistory({ songId, level, onBarPress }) {
         perBarAccuracy={perBarAccuracy}
         range={[1, barCount]}
         height={32}
-        onBarPress={onBarPress}
+        onLoopPress={onLoopPress}
       />
     </Card>
   );

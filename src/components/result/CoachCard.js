@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
 import { useTheme } from '../../contexts/PaletteContext';
 import AppText from '../AppText';
+import Button from '../Button';
 import HeroCard from '../HeroCard';
 
-export default function CoachCard({ title, lines }) {
+/** The coach's advice. `action` (`{title, onPress}`) adds a button that follows it. */
+export default function CoachCard({ title, lines, action }) {
   const { colors } = useTheme();
 
   return (
@@ -20,6 +22,7 @@ export default function CoachCard({ title, lines }) {
           </AppText>
         </View>
       ))}
+      {action && <Button variant="secondary" isCompact {...action} />}
     </HeroCard>
   );
 }

@@ -1,25 +1,24 @@
+import { getMedian } from '../rhythm/statistics';
+
 const MIN_MATCHED_CLICK_COUNT = 6;
 const MAX_SPREAD_MS = 45;
 const MAX_LEAD_MS = 150;
 const MAX_LATENCY_MS = 500;
 
-function getMedian(values) {
-  const sorted = [...values].sort((a, b) => a - b);
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+/** Returns how long after each click its note arrived, or `undefined`. Clicks are over 650 ms apart. */
+export function listClickOffsets(clickTimesMs, noteTimesMs) {
+  return clickTimesMs.map((clickMs) =>
+    noteTimesMs
+      .map((noteMs) => noteMs - clickMs)
+      .find((offsetMs) => offsetMs >= -MAX_LEAD_MS && offsetMs <= MAX_LATENCY_MS)
+  );
 }
 
-/**
- * Measures how long after the clicks the notes arrived. Returns `{latencyMs}`, or `{errorCode}`:
- * `too_few_notes` or `uneven`. Clicks are more than 650 ms apart.
- */
+/** Returns `{latencyMs}`, the notes' delay after the clicks, or `{errorCode}`: `too_few_notes` or `uneven`. */
 export function measureLatency(clickTimesMs, noteTimesMs) {
-  const offsetsMs = clickTimesMs
-    .map((clickMs) =>
-      noteTimesMs
-        .map((noteMs) => noteMs - clickMs)
-        .find((offsetMs) => offsetMs >= -MAX_LEAD_MS && offsetMs <= MAX_LATENCY_MS)
-    )
-    .filter((offsetMs) => offsetMs !== undefined);
+  const offsetsMs = listClickOffsets(clickTimesMs, noteTimesMs).filter(
+    (offsetMs) => offsetMs !== undefined
+  );
   if (offsetsMs.length < MIN_MATCHED_CLICK_COUNT) return { errorCode: 'too_few_notes' };
 
   const latencyMs = getMedian(offsetsMs);

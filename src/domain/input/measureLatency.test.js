@@ -1,9 +1,10 @@
 import { measureLatency } from './measureLatency';
 
 const CLICK_TIMES_MS = [0, 750, 1500, 2250, 3000, 3750, 4500, 5250];
-const playWithOffsets = (offsetsMs) => offsetsMs.map((offsetMs, i) => CLICK_TIMES_MS[i] + offsetMs);
+const playWithOffsets = (offsetsMs) =>
+  offsetsMs.map((offsetMs, index) => CLICK_TIMES_MS[index] + offsetMs);
 
-test('the latency is the median offset, so one slip does not move it', () => {
+test('the latency is the median offset, so one outlier does not move it', () => {
   const noteTimesMs = playWithOffsets([80, 90, 70, 80, 400, 80, 85, 75]);
   expect(measureLatency(CLICK_TIMES_MS, noteTimesMs)).toEqual({ latencyMs: 80 });
 });

@@ -38,3 +38,13 @@ export function groupBars(perBarAccuracy, maxGroupCount) {
   }
   return groups;
 }
+
+/** Splits `[firstBar, lastBar]` into ranges of one bar, or of two if `isPaired`. A pickup stays alone. */
+export function listLoopRanges([firstBar, lastBar], { isPaired, startsWithPickup }) {
+  const ranges = [];
+  for (let bar = firstBar; bar <= lastBar; bar = ranges[ranges.length - 1][1] + 1) {
+    const isAlone = !isPaired || bar === lastBar || (startsWithPickup && bar === firstBar);
+    ranges.push([bar, isAlone ? bar : bar + 1]);
+  }
+  return ranges;
+}

@@ -1,4 +1,4 @@
-import { groupBars, mergeBarAccuracy } from './barHistory';
+import { groupBars, listLoopRanges, mergeBarAccuracy } from './barHistory';
 
 test('averages each bar over the three latest takes that scored it', () => {
   const takes = [
@@ -18,4 +18,13 @@ test('keeps a weak bar visible when bars are grouped', () => {
     { firstBar: 1, lastBar: 3, accuracy: 20 },
     { firstBar: 4, lastBar: 5, accuracy: null },
   ]);
+});
+
+test.each([
+  [{ isPaired: false }, '1-1 2-2 3-3 4-4'],
+  [{ isPaired: true }, '1-2 3-4'],
+  [{ isPaired: true, startsWithPickup: true }, '1-1 2-3 4-4'],
+])('the loop ranges of four bars with %j are %s', (options, expectedRanges) => {
+  const ranges = listLoopRanges([1, 4], options);
+  expect(ranges.map((range) => range.join('-')).join(' ')).toBe(expectedRanges);
 });

@@ -74,9 +74,8 @@ test.each([
   expect(findNextStep({ ...GOOD_TAKE, ...fields }, PIECE)).toMatchObject({ kind, options });
 });
 
-test('there is no next step below 90%, or after Pro', () => {
-  expect(findNextStep({ ...GOOD_TAKE, accuracy: 89.9 }, PIECE)).toBeNull();
-  expect(findNextStep({ ...GOOD_TAKE, level: 'pro' }, PIECE)).toBeNull();
+test.each([{ accuracy: 89.9 }, { level: 'pro' }])('there is no next step after %j', (fields) => {
+  expect(findNextStep({ ...GOOD_TAKE, ...fields }, PIECE)).toBeNull();
 });
 
 test.each([

@@ -32,9 +32,13 @@ test('finds a black key above the white keys that it lies on', () => {
   ]);
 });
 
-test('scrolls to the coming notes, and stays still while they are in view', () => {
+test('scrolls to the coming notes', () => {
   const offset = findScrollOffset(WIDE_LAYOUT, [72, 84], 0);
   expect([72, 84].every((pitch) => isInView(pitch, offset))).toBe(true);
+});
+
+test('does not scroll while the coming notes are in view', () => {
+  const offset = findScrollOffset(WIDE_LAYOUT, [72, 84], 0);
   expect(findScrollOffset(WIDE_LAYOUT, [76], offset)).toBe(offset);
 });
 

@@ -4,7 +4,7 @@ export const MAX_MICROPHONE_CHORD_SIZE = 4;
 export const CHORD_TOLERANCE_MS = 1;
 
 /** Splits notes that are sorted by `startMs` into chords. */
-export function groupChords(notes) {
+function groupChords(notes) {
   const chords = [];
   for (const note of notes) {
     const chord = chords[chords.length - 1];
@@ -12,6 +12,11 @@ export function groupChords(notes) {
     else chords.push([note]);
   }
   return chords;
+}
+
+/** Returns the hand that `hands` leaves out, or `'none'`. */
+export function getOtherHand(hands) {
+  return { L: 'R', R: 'L', both: 'none' }[hands];
 }
 
 export function isHandSelected(hands, hand) {

@@ -19,7 +19,7 @@ const LISTEN_LEAD_IN_MS = 700;
 const POSITION_EPSILON_MS = 0.01;
 
 /**
- * One uninterrupted reading of the lesson, from `startBar` under fixed `rules` (see `assignRoles`), loop
+ * One uninterrupted playback of the lesson, from `startBar` under fixed `rules` (see `assignRoles`), loop
  * and mode. A seek or a change to any of them starts a new run. Every `timeMs` is monotonic clock time.
  *
  * `fromBarIndex` chooses among the repeats of `startBar` (see `findWrittenBar`).
@@ -159,7 +159,7 @@ export function createRun({
    * Wait mode: returns the clicks and other-hand notes that are due by `timeMs`, each once. A click
    * sounds on reaching an awaited chord; the other hand sounds only after the chord is played.
    */
-  function takeDueCues(timeMs) {
+  function dequeueDueCues(timeMs) {
     const dueMs = transport.getPosition(timeMs) + CHORD_TOLERANCE_MS;
     const awaitedMs = transport.getState().limitMs - CHORD_TOLERANCE_MS;
     return {
@@ -179,7 +179,7 @@ export function createRun({
     pause,
     advance,
     pressKey,
-    takeDueCues,
+    dequeueDueCues,
     getCurrentBar,
     getBars: noteWindow.getBars,
     getNotes: noteWindow.getNotes,

@@ -20,14 +20,14 @@ export function createScorecard(barCount) {
   const missReasons = { early: 0, late: 0, wrongKey: 0, missed: 0 };
   const timing = { count: 0, sumMs: 0, absoluteSumMs: 0 };
 
-  function increment(field, bar, hand) {
+  function incrementCount(field, bar, hand) {
     total[field] += 1;
     barTallies[bar - 1][field] += 1;
     if (hand) handTallies[hand][field] += 1;
   }
 
   function addJudgement({ note, result, offsetMs }) {
-    increment(result === 'hit' ? 'hits' : 'misses', note.bar, note.hand);
+    incrementCount(result === 'hit' ? 'hits' : 'misses', note.bar, note.hand);
     if (result !== 'hit') missReasons[result] += 1;
     if (offsetMs === null) return;
     timing.count += 1;
@@ -40,7 +40,7 @@ export function createScorecard(barCount) {
   return {
     addJudgement,
     /** Counts an extra against `bar`, and against `hand` unless that is `null`. */
-    addExtra: (bar, hand) => increment('extras', bar, hand),
+    addExtra: (bar, hand) => incrementCount('extras', bar, hand),
     getBarAccuracy: (bar) => computeAccuracy(barTallies[bar - 1]),
     getScoredCount: () => total.hits + total.misses,
     /** Returns the score fields of a PracticeTake. `timingBiasMs` is negative for a player who rushes. */

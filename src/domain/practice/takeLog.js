@@ -55,7 +55,7 @@ export function createTakeLog(lesson, requiredHands) {
     addPlayedBar(bar, hands) {
       if (coversHands(lesson, hands, requiredHands)) unplayedBars.delete(bar);
     },
-    /** Returns the accuracy of a loop pass, and forgets the pass. */
+    /** Returns the accuracy of a loop pass, and deletes its tally. */
     closePass(passIndex) {
       const tally = passTallies.get(passIndex) ?? createTally();
       passTallies.delete(passIndex);

@@ -1,7 +1,7 @@
 import { createTimedMatcher } from './timedMatcher';
 
 /** `notes` are `[pitch, startMs, isScored]`, and `presses` `[pitch, positionMs]`. */
-function match(notes, presses) {
+function matchPresses(notes, presses) {
   const results = [];
   const extras = [];
   const matcher = createTimedMatcher({
@@ -18,7 +18,7 @@ function match(notes, presses) {
 
 test('matches a press to one note at most: the nearest', () => {
   expect(
-    match(
+    matchPresses(
       [
         [60, 0],
         [60, 100],
@@ -30,7 +30,7 @@ test('matches a press to one note at most: the nearest', () => {
 
 test('counts a second press of a note as an extra', () => {
   expect(
-    match(
+    matchPresses(
       [[60, 0]],
       [
         [60, 0],
@@ -42,7 +42,7 @@ test('counts a second press of a note as an extra', () => {
 
 test('lets a note that was first played too early still be hit', () => {
   expect(
-    match(
+    matchPresses(
       [[60, 0]],
       [
         [60, -300],
@@ -52,9 +52,9 @@ test('lets a note that was first played too early still be hit', () => {
   ).toEqual({ results: ['hit'], extras: ['early'] });
 });
 
-test('blames a wrong key on the nearest note of a chord', () => {
+test('attributes a wrong key to the nearest note of a chord', () => {
   expect(
-    match(
+    matchPresses(
       [
         [48, 0],
         [64, 0],
@@ -65,5 +65,5 @@ test('blames a wrong key on the nearest note of a chord', () => {
 });
 
 test('neither scores an unscored note nor counts it as an extra', () => {
-  expect(match([[48, 0, false]], [[48, 200]])).toEqual({ results: [], extras: [] });
+  expect(matchPresses([[48, 0, false]], [[48, 200]])).toEqual({ results: [], extras: [] });
 });

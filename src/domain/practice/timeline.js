@@ -36,7 +36,7 @@ export function createTimeline(lesson, loop = null) {
   }
 
   /**
-   * Returns the index at which the written `bar` is played, or 0 if it never is. A repeated bar is sought
+   * Returns the index at which the written `bar` is played, or 0 if it never is. A repeated bar is searched for
    * from `fromBarIndex` in the direction in which it is written, so that a seek stays in the same repeat.
    */
   function findWrittenBar(bar, fromBarIndex = 0) {

@@ -13,13 +13,13 @@ export function createTransport({ positionMs, rate }) {
 
   const getPosition = (timeMs) => getMotionPosition(state, timeMs);
 
-  function update(patch) {
+  function updateState(patch) {
     state = { ...state, ...patch };
   }
 
   function updateAt(timeMs, patch) {
     const anchorTimeMs = state.anchorTimeMs === null ? null : timeMs;
-    update({ anchorPositionMs: getPosition(timeMs), anchorTimeMs, ...patch });
+    updateState({ anchorPositionMs: getPosition(timeMs), anchorTimeMs, ...patch });
   }
 
   return {
@@ -29,8 +29,8 @@ export function createTransport({ positionMs, rate }) {
     /** Returns the clock time at which a running transport passes `targetMs`, ignoring the limit. */
     getTime: (targetMs) => state.anchorTimeMs + (targetMs - state.anchorPositionMs) / state.rate,
     /** Runs so that the position is `anchorPositionMs` at `anchorTimeMs`. */
-    runFrom: (anchorPositionMs, anchorTimeMs) => update({ anchorPositionMs, anchorTimeMs }),
-    stopAt: (anchorPositionMs) => update({ anchorPositionMs, anchorTimeMs: null }),
+    runFrom: (anchorPositionMs, anchorTimeMs) => updateState({ anchorPositionMs, anchorTimeMs }),
+    stopAt: (anchorPositionMs) => updateState({ anchorPositionMs, anchorTimeMs: null }),
     setRate: (nextRate, timeMs) => updateAt(timeMs, { rate: nextRate }),
     setLimit(limitMs, timeMs) {
       if (limitMs !== state.limitMs) updateAt(timeMs, { limitMs });

@@ -72,7 +72,7 @@ export function createWaitMatcher({ onJudgement, onExtra, onChordEnd }) {
   return {
     pressKey,
     addNote: (note) => (note.isScored ? pending.push(note) : unscoredNotes.add(note)),
-    /** Forgets unscored notes before `positionMs`. A scored note never expires. */
+    /** Discards unscored notes before `positionMs`. A scored note never expires. */
     expireNotes: unscoredNotes.discardBefore,
     /** Counts the rest of the awaited chord as missed. */
     skipChord: (timeMs) => listAwaitedNotes().forEach((note) => judgeNote(note, 'missed', timeMs)),

@@ -15,10 +15,10 @@ const MICROPHONE_DELIVERY_DELAY_MS = 300;
 export function createInputs({ settings, clock, hardwareKeys, microphoneInput, midiDevices }) {
   const events = createEmitter();
   const computerKeyboard = createComputerKeyboard({ hardwareKeys, emit });
-  const store = createStore(describeInput());
+  const store = createStore(getInputState());
   const holders = new Set();
 
-  function describeInput() {
+  function getInputState() {
     const { defaultInput } = settings.store.getState();
     const microphone = microphoneInput.store.getState();
     const { connectedDevice, connectingDeviceId } = midiDevices.store.getState();
@@ -95,7 +95,7 @@ export function createInputs({ settings, clock, hardwareKeys, microphoneInput, m
   }
 
   for (const source of [settings, microphoneInput, midiDevices, computerKeyboard]) {
-    source.store.subscribe(() => store.setState(describeInput()));
+    source.store.subscribe(() => store.setState(getInputState()));
   }
   settings.store.subscribe(updateSources);
   microphoneInput.subscribe((event) => emit({ ...event, input: 'mic' }));

@@ -9,7 +9,7 @@ import { createMidiDevices } from './createMidiDevices';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const settle = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+const advanceTimers = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 async function startInputs(settingsPatch, { isMicrophoneGranted = true } = {}) {
   const { settings, adapters } = await createCoreFixture();
@@ -29,7 +29,7 @@ async function startInputs(settingsPatch, { isMicrophoneGranted = true } = {}) {
   await settings.update(settingsPatch);
   await midiDevices.load();
   const release = inputs.acquire();
-  await settle();
+  await advanceTimers();
   return { ...devices, inputs, midiDevices, microphoneInput, events, release };
 }
 
@@ -64,7 +64,7 @@ describe('MIDI', () => {
   async function startWithUsbKeyboard(settingsPatch) {
     const fixture = await startInputs({ defaultInput: 'midi', ...settingsPatch });
     fixture.usbMidi.attach('Stage piano');
-    await settle();
+    await advanceTimers();
     return fixture;
   }
 
@@ -98,7 +98,7 @@ describe('MIDI', () => {
   test('a keyboard that the user disconnected stays disconnected', async () => {
     const { midiDevices, inputs } = await startWithUsbKeyboard();
     midiDevices.disconnect();
-    await settle(10000);
+    await advanceTimers(10000);
     expect(inputs.store.getState().status).toBe('disconnected');
   });
 
@@ -108,7 +108,7 @@ describe('MIDI', () => {
       lastMidiDeviceId: 'bluetooth:AA:BB',
     });
     bluetoothMidi.attach('AA:BB');
-    await settle(3000);
+    await advanceTimers(3000);
     expect(inputs.store.getState().status).toBe('ready');
   });
 });
@@ -128,14 +128,14 @@ describe('microphone', () => {
     const { inputs, microphone, appState } = await startDenied();
     microphone.setGranted(true);
     appState.setActive(true);
-    await settle();
+    await advanceTimers();
     expect(inputs.store.getState()).toMatchObject({ activeInput: 'mic', status: 'ready' });
   });
 
   test('it stops when the last screen releases it', async () => {
     const { microphoneInput, release } = await startInputs({ defaultInput: 'mic' });
     release();
-    await settle();
+    await advanceTimers();
     expect(microphoneInput.store.getState().status).toBe('off');
   });
 

@@ -20,10 +20,10 @@ export function createMidiDevices({ usbMidi, bluetoothMidi, settings, clock }) {
   function closeConnection() {
     attemptCount += 1;
     connection?.close();
-    forgetConnection();
+    clearConnection();
   }
 
-  function forgetConnection() {
+  function clearConnection() {
     connection = null;
     store.setState({ connectedDevice: null, connectingDeviceId: null });
   }
@@ -40,7 +40,7 @@ export function createMidiDevices({ usbMidi, bluetoothMidi, settings, clock }) {
       transport: transports[device.transport],
       clock,
       onEvent: events.emit,
-      onLost: () => isCurrent() && forgetConnection(),
+      onLost: () => isCurrent() && clearConnection(),
     }).catch(() => null);
 
     if (!isCurrent()) {

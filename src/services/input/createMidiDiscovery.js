@@ -2,7 +2,7 @@ import { createStore } from '../../utils/createStore';
 
 const SCAN_DURATION_MS = 10000;
 
-export function describeDevice(transport, { address, name }) {
+function describeDevice(transport, { address, name }) {
   return { id: `${transport}:${address}`, transport, address, name };
 }
 

@@ -9,6 +9,8 @@ test('a late buffer does not shift the time of its sound', () => {
 test('the clock recovers from dropped buffers', () => {
   const sampleClock = createSampleClock(16000);
   sampleClock.addBuffer(1600, 100);
-  const spans = Array.from({ length: 30 }, (_, i) => sampleClock.addBuffer(1600, 1200 + 100 * i));
+  const spans = Array.from({ length: 30 }, (_, index) =>
+    sampleClock.addBuffer(1600, 1200 + 100 * index)
+  );
   expect(spans.pop().endMs).toBeCloseTo(4100);
 });

@@ -1,3 +1,4 @@
+import { MAX_PITCH, MIN_PITCH } from '../../domain/music/pitch';
 import { createStore } from '../../utils/createStore';
 
 /** A microphone note shows as held for this long, because its release is not always heard. */
@@ -20,6 +21,8 @@ export function createKeyMonitor({ inputs, sound }) {
   const listOtherPitches = (pitch) => store.getState().heldPitches.filter((held) => held !== pitch);
 
   function pressKey({ pitch, velocity, shouldSound, input }) {
+    // A controller's octave buttons reach pitches that have no sample and no key.
+    if (pitch < MIN_PITCH || pitch > MAX_PITCH) return;
     stopNote(pitch);
     if (shouldSound) releaseByPitch.set(pitch, sound.startNote(pitch, velocity));
     store.setState({ heldPitches: [...listOtherPitches(pitch), pitch] });

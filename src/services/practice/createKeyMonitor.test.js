@@ -40,6 +40,13 @@ test('shows a key of an instrument with its own sound, without sounding it', () 
   expect(soundingPitches).toEqual([]);
 });
 
+test('ignores a pitch beyond the piano', () => {
+  const { emit, monitor, soundingPitches } = connectMonitor();
+  [12, 120].forEach((pitch) => emit({ type: 'noteOn', pitch }));
+  expect(monitor.store.getState().heldPitches).toEqual([]);
+  expect(soundingPitches).toEqual([]);
+});
+
 test('silences every note on disconnecting', () => {
   const { emit, disconnect, soundingPitches } = connectMonitor();
   emit({ type: 'sustain', isDown: true });

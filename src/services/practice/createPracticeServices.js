@@ -1,12 +1,12 @@
 import { createSound } from '../sound/createSound';
 import { createPracticeOptions } from './createPracticeOptions';
+import { createTakeCheckpoint } from './createTakeCheckpoint';
 
 export function createPracticeServices(dependencies) {
-  const { keepAwake, orientation } = dependencies;
   return {
-    keepAwake,
-    orientation,
+    keepAwake: dependencies.keepAwake,
     sound: createSound(dependencies),
     practiceOptions: createPracticeOptions(dependencies),
+    takeCheckpoint: createTakeCheckpoint(dependencies),
   };
 }

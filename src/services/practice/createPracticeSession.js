@@ -13,11 +13,11 @@ const RUN_OPTION_NAMES = ['hands', 'waitMode', 'loop'];
 
 /**
  * The state of the Practice screen, outside React. `store` holds `status` (`'ready'`, `'playing'`,
- * `'paused'` or `'ended'`), `isListening`, `options`, `raisedPassIndex` (the loop pass that
- * the speed trainer last sped up), the fields of `getRunView` and the recorder's
- * feedback. It changes on notes and bars, never on frames.
+ * `'paused'` or `'ended'`), `isListening`, `options`, `raisedPassIndex` (the loop pass that the
+ * speed trainer last sped up), the fields of `getRunView` and the recorder's feedback. It changes
+ * on notes and bars, never on frames.
  *
- * `onTakeEnd(score)` fires once: with the take's score fields, or `null` if no note was scored.
+ * `onTakeEnd(score)` fires once, with the result of `getScore`.
  */
 export function createPracticeSession(
   { lesson, options: initialOptions, startBar = 1, requiredHands, onTakeEnd },
@@ -86,7 +86,7 @@ export function createPracticeSession(
     };
   }
 
-  function publish() {
+  function publishState() {
     const previousState = store.getState();
     const state = readState(previousState);
     if (Object.keys(state).some((field) => state[field] !== previousState[field])) {
@@ -109,7 +109,7 @@ export function createPracticeSession(
     run.advance(timeMs);
     runSound.playDueCues(run, timeMs);
     recorder.timer.update(timeMs);
-    if (!run.isFinished()) publish();
+    if (!run.isFinished()) publishState();
     else if (isListening()) stopListening();
     else endTake();
   }
@@ -143,7 +143,7 @@ export function createPracticeSession(
     if (isListening()) stopListening();
     if (status !== 'playing') return;
     stopTicking('paused');
-    publish();
+    publishState();
   }
 
   /** Replaces the run with one from `origin` (`{bar, barIndex?}`), after `applyChange`. Playing continues if it was. */
@@ -154,7 +154,7 @@ export function createPracticeSession(
     applyChange?.();
     run = openRun(origin);
     if (wasPlaying) play();
-    else publish();
+    else publishState();
   }
 
   const getCurrentBar = () => run.getCurrentBar(clock.now());
@@ -174,7 +174,7 @@ export function createPracticeSession(
     applyPatch();
     run.setTempo(options.tempoPct, clock.now());
     if (status === 'playing') startSound();
-    publish();
+    publishState();
   }
 
   /** Moves to the start of `bar`. A bar outside the loop clears the loop. */
@@ -239,13 +239,18 @@ export function createPracticeSession(
     if (!isListening()) reopenRun(getCurrentBar());
   }
 
+  /** Returns the take's score fields so far, or `null` if no note was scored. */
+  function getScore() {
+    const resumeBar = run.isFinished() ? null : getCurrentBar().bar;
+    return recorder.hasScoredNotes() ? { ...recorder.summarise(), resumeBar } : null;
+  }
+
   function endTake() {
     if (status === 'ended') return;
     if (isListening()) stopListening();
     stopTicking('ended');
-    publish();
-    const resumeBar = run.isFinished() ? null : getCurrentBar().bar;
-    onTakeEnd(recorder.hasScoredNotes() ? { ...recorder.summarise(), resumeBar } : null);
+    publishState();
+    onTakeEnd(getScore());
   }
 
   return {
@@ -259,6 +264,7 @@ export function createPracticeSession(
     pressKey,
     skipChord,
     updateInstrument,
+    getScore,
     endTake,
     listExpectedNotes: () => listExpectedNotes(run, clock.now()),
   };

@@ -4,12 +4,12 @@ const REPORT_INTERVAL_MS = 5000;
 /** Measures a take's running time, and reports the part within 60 s of a played note as practised. */
 export function createPracticeTimer({ practiceTime }) {
   let previousTimeMs = null;
-  let idleTimeMs = 0;
+  let idleDeadlineMs = 0;
   let unreportedMs = 0;
   let runningMs = 0;
   let reportedMs = 0;
 
-  function report() {
+  function reportPractisedTime() {
     if (unreportedMs > 0) practiceTime.addSeconds(unreportedMs / 1000);
     reportedMs += unreportedMs;
     unreportedMs = 0;
@@ -18,22 +18,22 @@ export function createPracticeTimer({ practiceTime }) {
   function update(timeMs) {
     if (previousTimeMs === null) return;
     runningMs += timeMs - previousTimeMs;
-    unreportedMs += Math.max(0, Math.min(timeMs, idleTimeMs) - previousTimeMs);
+    unreportedMs += Math.max(0, Math.min(timeMs, idleDeadlineMs) - previousTimeMs);
     previousTimeMs = timeMs;
-    if (unreportedMs >= REPORT_INTERVAL_MS || timeMs >= idleTimeMs) report();
+    if (unreportedMs >= REPORT_INTERVAL_MS || timeMs >= idleDeadlineMs) reportPractisedTime();
   }
 
   /** Starts the timer if it is stopped, and restarts the idle timeout. */
   function registerActivity(timeMs) {
     update(timeMs);
     previousTimeMs = timeMs;
-    idleTimeMs = timeMs + IDLE_TIMEOUT_MS;
+    idleDeadlineMs = timeMs + IDLE_TIMEOUT_MS;
   }
 
   function stop(timeMs) {
     update(timeMs);
     previousTimeMs = null;
-    report();
+    reportPractisedTime();
   }
 
   const summarise = () => ({

@@ -22,7 +22,7 @@ export function createRunSound({ lesson, sound }) {
 
   function playDueCues(run, timeMs) {
     if (!run.waitMode) return;
-    const { clicks, notes } = run.takeDueCues(timeMs);
+    const { clicks, notes } = run.dequeueDueCues(timeMs);
     const { rate } = run.transport.getState();
     if (options.hasMetronome && clicks.length > 0) {
       sound.playCue(createClickCue(clicks[clicks.length - 1], timeMs));

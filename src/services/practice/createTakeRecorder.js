@@ -14,17 +14,17 @@ export function createTakeRecorder({ lesson, requiredHands, clock, haptics, prac
   let markCount = 0;
   let startedAt = null;
 
-  const update = (patch) => {
+  const updateFeedback = (patch) => {
     feedback = { ...feedback, ...patch };
   };
   const listOtherMarks = (pitch) => feedback.marks.filter((mark) => mark.pitch !== pitch);
 
   function addMark(pitch, result, hand) {
-    // Marks take turns in a few slots, so that the screen updates a view instead of mounting one.
+    // Marks reuse a ring of slots, so that the screen updates a view instead of mounting one.
     const slotIndex = markCount % MAX_MARK_COUNT;
     const otherMarks = listOtherMarks(pitch).filter((mark) => mark.slotIndex !== slotIndex);
     markCount += 1;
-    update({ marks: [...otherMarks, { slotIndex, pitch, result, hand }] });
+    updateFeedback({ marks: [...otherMarks, { slotIndex, pitch, result, hand }] });
   }
 
   function addJudgement(judgement, conditions) {
@@ -32,13 +32,13 @@ export function createTakeRecorder({ lesson, requiredHands, clock, haptics, prac
     log.addJudgement(judgement, conditions);
     // An early, late or wrong press was marked when it happened.
     if (result === 'hit' || result === 'missed') addMark(note.pitch, result, note.hand);
-    update({ wrongKeyCount: 0 });
+    updateFeedback({ wrongKeyCount: 0 });
   }
 
   function addExtra(extra, playedBar) {
     log.addExtra(extra, playedBar);
     addMark(extra.pitch, extra.reason, null);
-    update({ wrongKeyCount: feedback.wrongKeyCount + 1 });
+    updateFeedback({ wrongKeyCount: feedback.wrongKeyCount + 1 });
     if (extra.reason === 'wrongKey') haptics.play('error');
   }
 
@@ -46,7 +46,7 @@ export function createTakeRecorder({ lesson, requiredHands, clock, haptics, prac
     log.addPlayedBar(bar, hands);
     const perBarAccuracy = feedback.perBarAccuracy.slice();
     perBarAccuracy[bar - 1] = log.getBarAccuracy(bar);
-    update({ perBarAccuracy });
+    updateFeedback({ perBarAccuracy });
   }
 
   function registerActivity() {
@@ -63,10 +63,10 @@ export function createTakeRecorder({ lesson, requiredHands, clock, haptics, prac
     closePass: log.closePass,
     getFeedback: () => feedback,
     hasScoredNotes: log.hasScoredNotes,
-    clearMark: (pitch) => update({ marks: listOtherMarks(pitch) }),
+    clearMark: (pitch) => updateFeedback({ marks: listOtherMarks(pitch) }),
     startRun() {
       log.resetPasses();
-      update({ marks: [], wrongKeyCount: 0 });
+      updateFeedback({ marks: [], wrongKeyCount: 0 });
     },
     summarise: () => ({ ...log.summarise(), ...timer.summarise(), startedAt }),
   };

@@ -1,7 +1,5 @@
 import { KEYBOARD_RANGES } from '../../domain/practice/keyboardLayout';
-import { MAX_MICROPHONE_CHORD_SIZE } from '../../domain/practice/noteRoles';
-
-const OTHER_HANDS = { L: 'R', R: 'L', both: 'none' };
+import { getOtherHand, MAX_MICROPHONE_CHORD_SIZE } from '../../domain/practice/noteRoles';
 
 /** Returns what a run needs to know of the player's instrument, from the inputs' and settings' state. */
 export function getInstrument({ activeInput, deliveryDelayMs }, { keyboardSize }) {
@@ -19,5 +17,5 @@ export function isSameInstrument(a, b) {
 
 /** Returns the hands that the app plays. The microphone would hear them, so there it plays none. */
 export function getAccompanimentHands(hands, { activeInput }, { accompaniment }) {
-  return accompaniment && activeInput !== 'mic' ? OTHER_HANDS[hands] : 'none';
+  return accompaniment && activeInput !== 'mic' ? getOtherHand(hands) : 'none';
 }

@@ -113,7 +113,7 @@ test('moves the awaited notes with a seek', () => {
   expect(getDuePitches()).toEqual([67]);
 });
 
-test('moves the awaited notes to a new loop, and round it', () => {
+test('moves the awaited notes to a new loop, and repeats them', () => {
   const { session, pressKey, getDuePitches } = startWaiting(MELODY);
   session.setOptions({ loop: [2, 2] });
   [67, 69, 71, 72].forEach((pitch) => pressKey(pitch));

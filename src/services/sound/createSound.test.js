@@ -101,7 +101,7 @@ test('frees every player and timer when a track stops', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('says so when a chunk cannot be written', async () => {
+test('shows an error when a chunk cannot be written', async () => {
   const { sound, audioOutput, toasts } = createTestSound();
   audioOutput.createWavPlayer = () => Promise.reject(new Error('No space left on device'));
   sound.playClicks(createClicks(10, 500));

@@ -22,7 +22,7 @@ const RELEASE_MARGIN_MS = 500;
  * Plays `track` (`{endTimeMs, listCues}`) and returns a function that stops it.
  *
  * expo-audio cannot schedule a start, so cues are mixed ahead into short WAV chunks, in which timing is
- * exact. A chunk holds the whole sound of each cue that starts in it, so chunks overlap and have no seam.
+ * exact. A chunk holds the whole sound of each cue that starts in it, so chunks overlap and have no audible boundary.
  * Each starts by the clock, so errors do not accumulate.
  */
 export function playTrack(track, { audioOutput, clock, loadSamples, playCue, onError }) {
@@ -32,7 +32,7 @@ export function playTrack(track, { audioOutput, clock, loadSamples, playCue, onE
   const players = new Set();
   const releaseFunctions = [];
 
-  function schedule(timeMs, callback) {
+  function scheduleCallback(timeMs, callback) {
     const timeout = setTimeout(() => {
       timeouts.delete(timeout);
       callback();
@@ -50,12 +50,12 @@ export function playTrack(track, { audioOutput, clock, loadSamples, playCue, onE
       return;
     }
     players.add(player);
-    await new Promise((resolve) => schedule(startTimeMs, resolve));
+    await new Promise((resolve) => scheduleCallback(startTimeMs, resolve));
     const latenessMs = clock.now() - startTimeMs;
     if (latenessMs > LATE_START_TOLERANCE_MS) await player.seek(latenessMs / 1000);
     if (signal.aborted) return;
     player.play({ rate: 1, volume: 1 });
-    schedule(startTimeMs + chunk.durationMs + RELEASE_MARGIN_MS, () => {
+    scheduleCallback(startTimeMs + chunk.durationMs + RELEASE_MARGIN_MS, () => {
       players.delete(player);
       player.release();
     });
@@ -65,7 +65,7 @@ export function playTrack(track, { audioOutput, clock, loadSamples, playCue, onE
     if (signal.aborted || fromTimeMs >= track.endTimeMs) return;
     const cues = track.listCues(fromTimeMs, fromTimeMs + durationMs);
     const playNext = () => playChunksFrom(fromTimeMs + durationMs, CHUNK_MS);
-    if (cues.length === 0) schedule(fromTimeMs, playNext);
+    if (cues.length === 0) scheduleCallback(fromTimeMs, playNext);
     else playChunk(cues, fromTimeMs).then(playNext, (error) => signal.aborted || onError(error));
   }
 
@@ -74,7 +74,8 @@ export function playTrack(track, { audioOutput, clock, loadSamples, playCue, onE
     startTimeMs - OVERDUE_TOLERANCE_MS,
     startTimeMs + DIRECT_WINDOW_MS
   );
-  for (const cue of directCues) schedule(cue.timeMs, () => releaseFunctions.push(playCue(cue)));
+  for (const cue of directCues)
+    scheduleCallback(cue.timeMs, () => releaseFunctions.push(playCue(cue)));
   playChunksFrom(startTimeMs + DIRECT_WINDOW_MS, FIRST_CHUNK_MS);
 
   return function stopTrack() {

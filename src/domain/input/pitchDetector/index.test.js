@@ -2,11 +2,11 @@ import { renderPianoSamples, SAMPLE_RATE } from '../../../../scripts/pianoAudio'
 import { scoreRecording } from '../../../../scripts/scoreRecording';
 import { createPitchDetector } from '.';
 
-const playChord = (pitches, onsetSec, durationSec = 0.45) =>
+const createChord = (pitches, onsetSec, durationSec = 0.45) =>
   pitches.map((pitch) => ({ pitch, onsetSec, durationSec }));
 
-const playMelody = (pitches, intervalSec = 0.35, durationSec = 0.3) =>
-  pitches.flatMap((pitch, index) => playChord([pitch], 0.3 + index * intervalSec, durationSec));
+const createMelody = (pitches, intervalSec = 0.35, durationSec = 0.3) =>
+  pitches.flatMap((pitch, index) => createChord([pitch], 0.3 + index * intervalSec, durationSec));
 
 function detectNoteOns(samples, expectedPitches = [], sampleRate = SAMPLE_RATE) {
   const detector = createPitchDetector({ sampleRate });
@@ -48,19 +48,19 @@ describe('createPitchDetector', () => {
   const melody = [43, 48, 55, 60, 62, 67, 72, 79, 88];
 
   it('hears a melody across the keyboard with nothing expected', () => {
-    expect(detectPitches(renderPianoSamples(playMelody(melody)))).toEqual(melody);
+    expect(detectPitches(renderPianoSamples(createMelody(melody)))).toEqual(melody);
   });
 
   it('hears every key of an expected four-note chord', () => {
     const chord = [48, 60, 64, 67];
 
-    const pitches = detectPitches(renderPianoSamples(playChord(chord, 0.3)), chord);
+    const pitches = detectPitches(renderPianoSamples(createChord(chord, 0.3)), chord);
 
     expect(pitches.sort()).toEqual(chord);
   });
 
   it('hears C and E again when C-E-A follows C-E-G', () => {
-    const notes = [...playChord([60, 64, 67], 0.3, 0.6), ...playChord([60, 64, 69], 0.9)];
+    const notes = [...createChord([60, 64, 67], 0.3, 0.6), ...createChord([60, 64, 69], 0.9)];
 
     const noteOns = detectNoteOns(renderPianoSamples(notes), [60, 64, 67, 69]);
 
@@ -71,14 +71,14 @@ describe('createPitchDetector', () => {
   it('hears each of six quick repeats of one key', () => {
     const repeats = Array(6).fill(64);
 
-    expect(detectPitches(renderPianoSamples(playMelody(repeats, 0.16, 0.1)), [64])).toEqual(
+    expect(detectPitches(renderPianoSamples(createMelody(repeats, 0.16, 0.1)), [64])).toEqual(
       repeats
     );
   });
 
   it('hears each key of an arpeggio under the pedal once', () => {
     const arpeggio = [48, 55, 64, 67, 72];
-    const notes = playMelody(arpeggio, 0.3, 2);
+    const notes = createMelody(arpeggio, 0.3, 2);
 
     expect(scoreRecording(renderPianoSamples(notes), SAMPLE_RATE, notes)).toEqual({
       noteResults: Array(5).fill('hit'),
@@ -89,15 +89,17 @@ describe('createPitchDetector', () => {
   it('does not hear an awaited key again while it sounds under other notes', () => {
     const pitches = [64, 67, 57, 71];
 
-    expect(detectPitches(renderPianoSamples(playMelody(pitches, 0.3, 2)), [64])).toEqual(pitches);
+    expect(detectPitches(renderPianoSamples(createMelody(pitches, 0.3, 2)), [64])).toEqual(pitches);
   });
 
   it("does not take a decaying note's partials for the awaited keys", () => {
-    expect(detectPitches(renderPianoSamples(playChord([48], 0.3, 3)), [60, 67, 72])).toEqual([48]);
+    expect(detectPitches(renderPianoSamples(createChord([48], 0.3, 3)), [60, 67, 72])).toEqual([
+      48,
+    ]);
   });
 
   it.each([59, 61, 62, 72])('reports key %i, and not the expected middle C', (pitch) => {
-    expect(detectPitches(renderPianoSamples(playChord([pitch], 0.3)), [60])).toEqual([pitch]);
+    expect(detectPitches(renderPianoSamples(createChord([pitch], 0.3)), [60])).toEqual([pitch]);
   });
 
   it.each([
@@ -110,14 +112,16 @@ describe('createPitchDetector', () => {
   });
 
   it('hears notes that fall on the click', () => {
-    const samples = renderPianoSamples(playMelody([60, 62, 64], 0.5), [0.3, 0.8, 1.3]);
+    const samples = renderPianoSamples(createMelody([60, 62, 64], 0.5), [0.3, 0.8, 1.3]);
 
     expect(detectPitches(samples, [60, 62, 64])).toEqual([60, 62, 64]);
   });
 
   it('hears a quiet piano over room noise', () => {
-    const piano = renderPianoSamples(playMelody([60, 64, 67]));
-    const samples = createNoise(piano.length, 0.0002).map((noise, i) => noise + piano[i] / 50);
+    const piano = renderPianoSamples(createMelody([60, 64, 67]));
+    const samples = createNoise(piano.length, 0.0002).map(
+      (noise, index) => noise + piano[index] / 50
+    );
 
     expect(detectPitches(samples)).toEqual([60, 64, 67]);
   });
@@ -126,7 +130,7 @@ describe('createPitchDetector', () => {
   const getDetunedRate = (cents) => SAMPLE_RATE * 2 ** (cents / 1200);
 
   it.each([-40, 40])('follows a piano that is %i cents off', (cents) => {
-    const samples = renderPianoSamples(playMelody([60, 62, 64, 65, 67]));
+    const samples = renderPianoSamples(createMelody([60, 62, 64, 65, 67]));
 
     expect(detectPitches(samples, [], getDetunedRate(cents))).toEqual([60, 62, 64, 65, 67]);
   });
@@ -135,7 +139,7 @@ describe('createPitchDetector', () => {
     const pitches = [60, 64, 67, 60, 64, 67];
 
     const heard = detectPitches(
-      renderPianoSamples(playMelody(pitches)),
+      renderPianoSamples(createMelody(pitches)),
       pitches,
       getDetunedRate(cents)
     );
@@ -144,13 +148,13 @@ describe('createPitchDetector', () => {
   });
 
   it('times an onset to within 15 ms', () => {
-    const [noteOn] = detectNoteOns(renderPianoSamples(playChord([60], 0.437)));
+    const [noteOn] = detectNoteOns(renderPianoSamples(createChord([60], 0.437)));
 
     expect(Math.abs(noteOn.timeSec - 0.437)).toBeLessThan(0.015);
   });
 
   it('gives the same events for any buffer length', () => {
-    const samples = renderPianoSamples(playMelody([60, 64]));
+    const samples = renderPianoSamples(createMelody([60, 64]));
     const detector = createPitchDetector({ sampleRate: SAMPLE_RATE });
     const events = [];
 
@@ -164,7 +168,7 @@ describe('createPitchDetector', () => {
   it('reports a note-off soon after the key is released', () => {
     const detector = createPitchDetector({ sampleRate: SAMPLE_RATE });
 
-    const events = detector.pushSamples(renderPianoSamples(playChord([60], 0.3, 0.4)));
+    const events = detector.pushSamples(renderPianoSamples(createChord([60], 0.3, 0.4)));
 
     expect(events).toMatchObject([
       { type: 'noteOn', pitch: 60 },
@@ -175,7 +179,7 @@ describe('createPitchDetector', () => {
   it('raises the level during a note and lowers it in silence', () => {
     const detector = createPitchDetector({ sampleRate: SAMPLE_RATE });
 
-    detector.pushSamples(renderPianoSamples(playChord([60], 0)).subarray(0, SAMPLE_RATE / 5));
+    detector.pushSamples(renderPianoSamples(createChord([60], 0)).subarray(0, SAMPLE_RATE / 5));
     expect(detector.getLevel()).toBeGreaterThan(0.5);
 
     detector.pushSamples(new Float32Array(SAMPLE_RATE));

@@ -4,7 +4,7 @@ const PARTIAL_OFFSETS = [0, 12, 19, 24];
 const RELEASE_DROP_DB = 18;
 const MAX_SOUNDING_FRAME_COUNT = 200;
 
-/** Tracks struck keys until their strongest partial has faded. A microphone cannot see a key rise. */
+/** Tracks struck keys until their strongest partial has faded. A key release has no onset to detect. */
 export function createSoundingKeys() {
   const soundsByKey = new Map();
 

@@ -33,7 +33,7 @@ export function createTuningEstimator() {
     }
   }
 
-  /** A piano 50 cents sharp sounds like one 50 cents flat, a key higher. The lesson settles it. */
+  /** A piano 50 cents sharp sounds like one 50 cents flat, a key higher. The expected pitches resolve the ambiguity. */
   function addHeardPitch(pitch, expectedPitches) {
     const direction = Math.sign(tuningCents);
     if (Math.abs(tuningCents) < AMBIGUOUS_CENTS || expectedPitches.has(pitch)) {

@@ -4,7 +4,7 @@ import { radii } from '../../constants/tokens';
 import { useThemedStyles } from '../../contexts/PaletteContext';
 
 /** The card that a score is drawn on. `children` is a function of the measured `{width, height}`. */
-export default function ScorePaper({ style, children, ...viewProps }) {
+export default function ScoreCard({ style, children, ...viewProps }) {
   const styles = useThemedStyles(createStyles);
   const [size, setSize] = useState(null);
 
@@ -15,7 +15,7 @@ export default function ScorePaper({ style, children, ...viewProps }) {
   }
 
   return (
-    <View style={[styles.paper, style]} onLayout={handleLayout} {...viewProps}>
+    <View style={[styles.card, style]} onLayout={handleLayout} {...viewProps}>
       {size && children(size)}
     </View>
   );
@@ -23,7 +23,7 @@ export default function ScorePaper({ style, children, ...viewProps }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    paper: {
+    card: {
       overflow: 'hidden',
       borderRadius: radii.card,
       backgroundColor: colors.scoreBackground,

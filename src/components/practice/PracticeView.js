@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../contexts/PaletteContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useBarPicker } from '../../hooks/useBarPicker';
 import { useLayout } from '../../hooks/useLayout';
 import { usePracticeSession } from '../../hooks/usePracticeSession';
 import BarPanel from './BarPanel';
+import { BAR_STRIP_HEIGHT } from './BarStrip';
 import InputSheet from './InputSheet';
 import OptionsSheet from './OptionsSheet';
 import PracticeControls from './PracticeControls';
@@ -18,12 +20,12 @@ const MIN_SIDE_MARGIN = 12;
 const SHEET_NAMES = ['input', 'options'];
 
 function getDensity(width, fontScale) {
-  if (width >= 880 * fontScale) return 'roomy';
+  if (width >= 880 * fontScale) return 'wide';
   return width >= 700 * fontScale ? 'regular' : 'compact';
 }
 
 /** The Practice screen once its lesson has loaded. */
-export default function PracticeRoom({ song, arrangement, rememberedOptions, request }) {
+export default function PracticeView({ song, arrangement, rememberedOptions, request }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width: windowWidth, fontScale, isLandscape, isPhone } = useLayout();
@@ -36,6 +38,9 @@ export default function PracticeRoom({ song, arrangement, rememberedOptions, req
   const width = windowWidth - 2 * sideMargin;
   const density = getDensity(width, fontScale);
   const handleClose = () => setPanelName(null);
+  const handleBarsPress = () => handlePanelToggle('seek');
+
+  useBackButton(panelName ? handleClose : session.endTake);
 
   function handlePanelToggle(name) {
     if (SHEET_NAMES.includes(name)) session.pause();
@@ -54,7 +59,7 @@ export default function PracticeRoom({ song, arrangement, rememberedOptions, req
   return (
     <LinearGradient
       colors={colors.stageGradient}
-      style={[styles.room, { paddingBottom: insets.bottom }]}
+      style={[styles.view, { paddingBottom: insets.bottom }]}
     >
       <View
         style={[
@@ -66,7 +71,7 @@ export default function PracticeRoom({ song, arrangement, rememberedOptions, req
           session={session}
           song={song}
           isStacked={isPhone && !isLandscape}
-          onBarsPress={() => handlePanelToggle('seek')}
+          onBarsPress={handleBarsPress}
           controls={
             <PracticeControls
               session={session}
@@ -85,6 +90,7 @@ export default function PracticeRoom({ song, arrangement, rememberedOptions, req
         arrangement={arrangement}
         width={width}
         panel={renderPanel()}
+        onBarsPress={handleBarsPress}
         onBarPress={barPicker.handleBarPress}
       />
       <InputSheet visible={panelName === 'input'} onClose={handleClose} />
@@ -99,6 +105,11 @@ export default function PracticeRoom({ song, arrangement, rememberedOptions, req
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, alignItems: 'center' },
-  header: { alignSelf: 'stretch' },
+  view: { flex: 1, alignItems: 'center' },
+  // The stage draws the bar strip on the header's background.
+  header: {
+    alignSelf: 'stretch',
+    paddingBottom: BAR_STRIP_HEIGHT,
+    marginBottom: -BAR_STRIP_HEIGHT,
+  },
 });
