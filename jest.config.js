@@ -2,7 +2,8 @@
 process.env.TZ = 'Europe/London';
 
 const LOGIC_DIRECTORIES = 'src/domain,src/services,src/content,src/utils,dev,scripts,modules,bench';
-const UI_DIRECTORIES = 'src/components,src/screens,src/hooks,src/adapters,e2e/acceptance';
+const UI_DIRECTORIES =
+  'src/components,src/screens,src/hooks,src/navigation,src/adapters,e2e/acceptance';
 
 // These packages publish only ES modules or untranspiled React Native source.
 const TRANSPILED_PACKAGES = [

@@ -1,12 +1,9 @@
 export function createMemoryOrientation() {
-  let lock = null;
+  let lock = 'none';
 
   return {
-    async lockLandscape() {
-      lock = 'landscape';
-    },
-    async lockPortrait() {
-      lock = 'portrait';
+    async setLock(nextLock) {
+      lock = nextLock;
     },
     getLock: () => lock,
   };

@@ -1,6 +1,12 @@
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 
+const LOCKS = {
+  portrait: OrientationLock.PORTRAIT_UP,
+  landscape: OrientationLock.LANDSCAPE,
+  none: OrientationLock.DEFAULT,
+};
+
 export const orientation = {
-  lockLandscape: () => lockAsync(OrientationLock.LANDSCAPE),
-  lockPortrait: () => lockAsync(OrientationLock.PORTRAIT_UP),
+  /** @param {'portrait'|'landscape'|'none'} lock */
+  setLock: (lock) => lockAsync(LOCKS[lock]),
 };

@@ -1,12 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import MedalCelebration from '../components/achievements/MedalCelebration';
 import { useTheme } from '../contexts/PaletteContext';
 import { useServices } from '../contexts/ServicesContext';
-import { useLayout } from '../hooks/useLayout';
 import { useStore } from '../hooks/useStore';
 import AboutScreen from '../screens/AboutScreen';
 import AchievementsScreen from '../screens/AchievementsScreen';
@@ -22,6 +21,7 @@ import SignInScreen from '../screens/SignInScreen';
 import SongDetailScreen from '../screens/SongDetailScreen';
 import TakeResultScreen from '../screens/TakeResultScreen';
 import TabNavigator from './TabNavigator';
+import { useOrientationLock } from './useOrientationLock';
 
 const Stack = createStackNavigator();
 
@@ -31,16 +31,12 @@ function createNavigationTheme({ colors, isDark }) {
 }
 
 export default function RootNavigator({ navigationRef }) {
-  const { settings, orientation } = useServices();
+  const { settings } = useServices();
   const hasOnboarded = useStore(settings.store, (state) => state.hasOnboarded);
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
   const [routeName, setRouteName] = useState(null);
-  const { isPhone } = useLayout();
-
-  useEffect(() => {
-    if (isPhone) orientation.lockPortrait();
-  }, [isPhone, orientation]);
+  useOrientationLock(routeName);
 
   const screenOptions = {
     headerShown: false,

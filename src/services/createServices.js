@@ -47,13 +47,13 @@ export function createServices(adapters, { deleteLocalData }) {
   const remote = createRemoteServices(dependencies);
   const ownedServices = {
     ...core,
-    ...createPracticeServices(dependencies),
     ...createProgressServices(dependencies),
+    ...createPracticeServices(dependencies),
     ...remote,
     pdfExporter: createPdfExporter(dependencies),
     importer: createImporter({ ...dependencies, uploads: remote.uploads }),
   };
-  const { appState, clock, filePicker, systemSettings, TimePicker } = adapters;
+  const { appState, clock, filePicker, orientation, systemSettings, TimePicker } = adapters;
 
   return {
     services: {
@@ -61,6 +61,7 @@ export function createServices(adapters, { deleteLocalData }) {
       appState,
       clock,
       filePicker,
+      orientation,
       systemSettings,
       TimePicker,
       deleteLocalData,
