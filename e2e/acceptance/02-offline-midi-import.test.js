@@ -5,7 +5,7 @@ import { createWaltzFile } from '../fixtures/songFiles';
 async function readNoteCount(levelName) {
   await press(levelName, 'radio');
   const description = await screen.findByText(/ · \d+ notes$/);
-  return Number(/(\d+) notes$/.exec(description.props.children)[1]);
+  return Number(/(\d+)\snotes$/.exec(description.props.children)[1]);
 }
 
 test('check 2: a MIDI file imported offline gets three levels, each with more notes', async () => {

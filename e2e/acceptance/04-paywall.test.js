@@ -16,7 +16,7 @@ async function attemptFourthImport() {
   return { ...app, findFourthSong };
 }
 
-test('a fourth import opens the Paywall, and proceeds after a purchase', async () => {
+test('check 4: a fourth import opens the Paywall, and proceeds after a purchase', async () => {
   const { findFourthSong } = await attemptFourthImport();
   expect(findFourthSong()).toBeUndefined();
 

@@ -5,7 +5,7 @@ import { createMelodyFile } from '../fixtures/songFiles';
 
 const [C4, D4, E4, G4] = [60, 62, 64, 67];
 
-test('wait mode holds at C4 through a D4, which is an extra, and advances on C4', async () => {
+test('check 5: wait mode holds at C4 through a D4, which is an extra, and advances on C4', async () => {
   const { advanceClock } = await openPractice(createMelodyFile([C4, E4, G4, E4, C4, E4, G4, C4]));
   expect(screen.getByRole('switch', { name: 'Wait mode' })).toBeChecked();
   await press('Play');

@@ -7,7 +7,7 @@ import { createWaltzFile } from '../fixtures/songFiles';
 const BAR_DURATION_MS = 2500;
 const MARGIN_MS = 10;
 
-test('A = bar 3 and B = bar 4 at 60% repeats only those bars, at 60% of the bpm', async () => {
+test('check 6: A = bar 3 and B = bar 4 at 60% repeats only those bars, at 60% of the bpm', async () => {
   const { advanceClock } = await openPractice(createWaltzFile());
   await press('Wait mode', 'switch');
   await press('Loop');

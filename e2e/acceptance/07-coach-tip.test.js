@@ -12,7 +12,7 @@ const MISSED_LEFT_BEATS = [4, 5, 6, 7];
 
 const createNotes = (pitches) => pitches.map((pitch, startBeat) => ({ pitch, startBeat }));
 
-test('right hand 90% and left hand 60% suggests the left hand and a loop of the weakest bars', async () => {
+test('check 7: right hand 90% and left hand 60% suggests the left hand and a loop of the weakest bars', async () => {
   const file = createMidiFile({
     name: 'Two voices.mid',
     rightHand: createNotes(RIGHT_PITCHES),

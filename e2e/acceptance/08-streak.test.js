@@ -7,7 +7,7 @@ const C4 = 60;
 const SECONDS_PER_NOTE = 50;
 const GOAL_NOTE_COUNT = (15 * 60) / SECONDS_PER_NOTE;
 
-test('15 minutes of practice meet the goal and take a streak of 2 to 3', async () => {
+test('check 8: 15 minutes of practice meet the goal and take a streak of 2 to 3', async () => {
   const { adapters, services } = await renderApp();
   for (const day of [10, 11]) {
     adapters.clock.setDate(new Date(2027, 0, day, 18));

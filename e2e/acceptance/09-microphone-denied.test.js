@@ -4,7 +4,7 @@ import { listHintedKeys, openPractice, playKey } from '../../dev/testing/practic
 import { press } from '../../dev/testing/renderApp';
 import { createMelodyFile } from '../fixtures/songFiles';
 
-test('a denied microphone shows a banner and switches to the on-screen keyboard', async () => {
+test('check 9: a denied microphone shows a banner and switches to the on-screen keyboard', async () => {
   const adapters = createMemoryAdapters();
   adapters.microphone.setGranted(false);
   await openPractice(

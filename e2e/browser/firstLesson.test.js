@@ -28,7 +28,7 @@ test('an imported file is played through in wait mode to its result', async () =
   await waitForText('Play in time, with wait mode off');
   await press('Done');
   await getControl('Practise').waitFor();
-  await getControl('Loop bar 8, 100%').waitFor();
+  await getControl('Loop bars 7–8, 100% and 100%').waitFor();
   assert.deepEqual(preview.pageErrors, []);
 });
 

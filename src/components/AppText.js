@@ -3,6 +3,8 @@ import { MAX_FONT_SCALE, typography } from '../constants/tokens';
 import { useTheme } from '../contexts/PaletteContext';
 
 const MUTED_VARIANTS = ['secondary', 'label'];
+// Large styles grow less, as the systems' own do.
+const MAX_SCALES_BY_VARIANT = { display: 1.15, title: 1.15, heading: 1.3, section: 1.35 };
 
 /** `variant` names a typography token, and `color` a colour token. */
 export default function AppText({ variant = 'body', color, align, tabular, style, ...textProps }) {
@@ -11,7 +13,7 @@ export default function AppText({ variant = 'body', color, align, tabular, style
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[colorName], textAlign: align },

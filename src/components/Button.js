@@ -22,7 +22,6 @@ export default function Button({
   isIconFilled,
   isCompact,
   isBusy,
-  disabled,
   style,
   ...props
 }) {
@@ -33,8 +32,7 @@ export default function Button({
   return (
     <Touchable
       label={label}
-      aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      isBusy={isBusy}
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
       {...props}
     >

@@ -1,30 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../contexts/PaletteContext';
 
-const STEPS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+const MAX_DIFFICULTY = 10;
+// One vertical stroke for each difficulty, each taller than the last.
+const STROKES = Array.from(
+  { length: MAX_DIFFICULTY },
+  (_, strokeIndex) => `M${2 + 6 * strokeIndex} 13v-${2 + strokeIndex}`
+);
 
 export default function DifficultyMeter({ difficulty }) {
   const { colors } = useTheme();
 
   return (
-    <View role="img" aria-label={`Difficulty ${difficulty} of 10`} style={styles.meter}>
-      {STEPS.map((step) => (
-        <View
-          key={step}
-          style={[
-            styles.step,
-            {
-              height: 5 + step,
-              backgroundColor: step <= difficulty ? colors.accentFill : colors.track,
-            },
-          ]}
-        />
-      ))}
+    <View role="img" aria-label={`Difficulty ${difficulty} of ${MAX_DIFFICULTY}`}>
+      <Svg width={58} height={15} strokeWidth={4} strokeLinecap="round">
+        <Path d={STROKES.join('')} stroke={colors.track} />
+        <Path d={STROKES.slice(0, difficulty).join('')} stroke={colors.accentStroke} />
+      </Svg>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-  step: { width: 4, borderRadius: 2 },
-});

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radii, sizes } from '../constants/tokens';
 import { useTheme, useThemedStyles } from '../contexts/PaletteContext';
 import Touchable from './Touchable';
@@ -19,7 +19,11 @@ export default function IconButton({
 
   return (
     <Touchable style={[styles.button, styles[variant], style]} {...props}>
-      <Icon size={21} color={color} fill={isIconFilled ? color : 'none'} />
+      {props.isBusy ? (
+        <ActivityIndicator color={color} />
+      ) : (
+        <Icon size={21} color={color} fill={isIconFilled ? color : 'none'} />
+      )}
     </Touchable>
   );
 }

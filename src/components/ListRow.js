@@ -1,24 +1,49 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../constants/tokens';
 import { useTheme } from '../contexts/PaletteContext';
 import AppText from './AppText';
 import IconDisc from './IconDisc';
 import Touchable from './Touchable';
 
-/** A row of a ListSection. With `onPress` it is a control, and shows a chevron unless `trailing`. */
-export default function ListRow({ icon, title, detail, tone = 'accent', trailing, ...props }) {
+// A wide trailing control moves to its own line before the text gets narrower than this.
+const MIN_TEXT_WIDTH = 84;
+
+/**
+ * A row of a ListSection, which starts with `icon` or `leading`. With `onPress` it is a control, and
+ * shows a chevron unless `trailing`.
+ */
+export default function ListRow({
+  icon,
+  leading,
+  title,
+  titleLineCount,
+  detail,
+  tone = 'accent',
+  trailing,
+  ...props
+}) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const indicator = props.isBusy ? (
+    <ActivityIndicator color={colors.accentText} />
+  ) : (
+    <ChevronRight size={20} color={colors.textMuted} />
+  );
   const content = (
     <>
-      {icon && <IconDisc icon={icon} tone={tone} size={36} />}
-      <View style={styles.text}>
-        <AppText variant="strong" color={tone === 'danger' ? 'danger' : 'text'}>
+      {leading ?? (icon && <IconDisc icon={icon} tone={tone} size={36} />)}
+      <View style={[styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
+        <AppText
+          variant="strong"
+          color={tone === 'danger' ? 'danger' : 'text'}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </AppText>
         {detail ? <AppText variant="secondary">{detail}</AppText> : null}
       </View>
-      {trailing ?? (props.onPress && <ChevronRight size={20} color={colors.textMuted} />)}
+      {trailing ?? (props.onPress && indicator)}
     </>
   );
 
@@ -42,6 +67,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  // A wide trailing control moves to its own line before the text gets narrower than this.
-  text: { flex: 1, minWidth: 120, gap: 1 },
+  text: { flex: 1, gap: 1 },
 });

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { sizes, spacing } from '../constants/tokens';
 import { useTheme } from '../contexts/PaletteContext';
 import { useLayout } from '../hooks/useLayout';
+import { useOverflow } from './useOverflow';
 import { useScreenInsets } from './useScreenInsets';
 
 /**
@@ -16,12 +17,14 @@ export default function Screen({
   isWide,
   isCentredOnTablet,
   isScrollable = true,
+  scrollRef,
   contentStyle,
   children,
 }) {
   const { colors } = useTheme();
   const insets = useScreenInsets(isTab);
   const isCentred = useLayout().isTablet && isCentredOnTablet;
+  const [hasOverflow, overflowProps] = useOverflow();
   const column = [
     styles.column,
     { maxWidth: isWide ? sizes.wideContentWidth : sizes.contentWidth },
@@ -38,7 +41,9 @@ export default function Screen({
       {header && <View style={[column, styles.header]}>{header}</View>}
       {isScrollable ? (
         <ScrollView
-          style={styles.scroll}
+          ref={scrollRef}
+          {...overflowProps}
+          style={styles.fill}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             column,
@@ -54,6 +59,9 @@ export default function Screen({
         <View style={[column, styles.fill, contentStyle]}>{children}</View>
       )}
       {footer && (
+        <View style={[styles.divider, hasOverflow && { backgroundColor: colors.border }]} />
+      )}
+      {footer && (
         <View style={[styles.column, styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>
           {footer}
         </View>
@@ -64,7 +72,7 @@ export default function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scroll: { flex: 1 },
+  divider: { height: 1 },
   column: { width: '100%', alignSelf: 'center' },
   header: { paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.sm },
   body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.page, paddingTop: spacing.sm },

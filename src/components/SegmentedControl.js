@@ -4,8 +4,6 @@ import { useThemedStyles } from '../contexts/PaletteContext';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-const INSET = spacing.xs;
-
 /**
  * `options` are `{value, title, label?, color?}`, where `color` names a colour token. A control that
  * shares a row sets `isFitted`, because Yoga lets growing segments fill the whole row.
@@ -23,10 +21,10 @@ export default function SegmentedControl({ label, options, value, onChange, isFi
             role="radio"
             label={option.label ?? option.title}
             aria-checked={isSelected}
-            hitSlop={{ top: INSET, bottom: INSET }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isFitted && styles.fitted, isSelected && styles.selected]}
+            style={[styles.segment, isFitted && styles.fitted]}
           >
+            {isSelected && <View style={styles.selection} />}
             <AppText
               variant="secondaryStrong"
               color={isSelected ? 'background' : (option.color ?? 'textMuted')}
@@ -45,20 +43,23 @@ const createStyles = (colors) =>
   StyleSheet.create({
     group: {
       flexDirection: 'row',
-      padding: INSET,
       borderRadius: radii.pill,
       backgroundColor: colors.surfaceElevated,
     },
     segment: {
       flexGrow: 1,
       flexShrink: 1,
-      minWidth: 44,
-      minHeight: sizes.touchTarget - 2 * INSET,
-      paddingHorizontal: 10,
+      minWidth: sizes.touchTarget,
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: 12,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: radii.pill,
     },
     fitted: { flexGrow: 0 },
-    selected: { backgroundColor: colors.text },
+    selection: {
+      position: 'absolute',
+      inset: spacing.xs,
+      borderRadius: radii.pill,
+      backgroundColor: colors.text,
+    },
   });

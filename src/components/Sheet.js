@@ -6,6 +6,7 @@ import { useThemedStyles } from '../contexts/PaletteContext';
 import { useLayout } from '../hooks/useLayout';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { useOverflow } from './useOverflow';
 
 /** A modal panel: at the bottom of an upright phone, and centred elsewhere. `footer` is a row. */
 export default function Sheet({ visible, title, onClose, footer, children }) {
@@ -13,6 +14,7 @@ export default function Sheet({ visible, title, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
   const { isTablet, isLandscape } = useLayout();
   const isCentred = isTablet || isLandscape;
+  const [hasOverflow, overflowProps] = useOverflow();
 
   return (
     <Modal
@@ -41,10 +43,14 @@ export default function Sheet({ visible, title, onClose, footer, children }) {
             </AppText>
             <IconButton icon={X} label="Close" variant="plain" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView
+            {...overflowProps}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={[styles.footer, hasOverflow && styles.divided]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -83,5 +89,8 @@ const createStyles = (colors) =>
       gap: 12,
       paddingHorizontal: spacing.page,
       paddingTop: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.transparent,
     },
+    divided: { borderTopColor: colors.border },
   });

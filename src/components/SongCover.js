@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import Music from 'lucide-react-native/icons/music';
 import { StyleSheet } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { radii } from '../constants/tokens';
 import { useTheme } from '../contexts/PaletteContext';
 
 const MIN_PITCH_SPAN = 5;
+const BASS_PATH = 'M9.5 49.5h17M33.5 46.5h17';
 
 function pickGradient(gradients, songId) {
   const hash = [...songId].reduce(
@@ -15,15 +16,18 @@ function pickGradient(gradients, songId) {
   return gradients[hash % gradients.length];
 }
 
-/** Positions `pitches` from left to right in a 60 by 60 box. */
-function layOutMelody(pitches) {
+/** Returns a path with one stroke for each of `pitches`, left to right in a 60 by 60 box. */
+function buildMelodyPath(pitches) {
   const highestPitch = Math.max(...pitches);
   const lowestPitch = Math.min(...pitches);
   const pitchSpan = Math.max(MIN_PITCH_SPAN, highestPitch - lowestPitch);
-  return pitches.map((pitch, noteIndex) => ({
-    x: 7 + noteIndex * 7.8,
-    y: 21 - (20 * (pitch - (highestPitch + lowestPitch) / 2)) / pitchSpan,
-  }));
+  const middlePitch = (highestPitch + lowestPitch) / 2;
+  return pitches
+    .map((pitch, noteIndex) => {
+      const y = 23.5 - (20 * (pitch - middlePitch)) / pitchSpan;
+      return `M${9.5 + noteIndex * 7.8} ${y}h1.8`;
+    })
+    .join('');
 }
 
 /** A cover drawn from the song's first notes. */
@@ -38,12 +42,9 @@ export default function SongCover({ song, size = 58 }) {
       style={[styles.cover, { width: size, height: size }]}
     >
       {song.coverPitches ? (
-        <Svg width={size} height={size} viewBox="0 0 60 60" fill={colors.onHero}>
-          {layOutMelody(song.coverPitches).map(({ x, y }) => (
-            <Rect key={x} x={x} y={y} width={6.6} height={5} rx={2} fill={colors.onHero} />
-          ))}
-          <Rect x={7} y={47} width={22} height={5} rx={2} fill={colors.onHero} opacity={0.45} />
-          <Rect x={31} y={44} width={22} height={5} rx={2} fill={colors.onHero} opacity={0.45} />
+        <Svg width={size} height={size} viewBox="0 0 60 60" strokeWidth={5} strokeLinecap="round">
+          <Path d={buildMelodyPath(song.coverPitches)} stroke={colors.onHero} />
+          <Path d={BASS_PATH} stroke={colors.onHero} opacity={0.45} />
         </Svg>
       ) : (
         <Music size={size * 0.42} color={colors.onHero} />

@@ -40,7 +40,7 @@ export default function ToastHost() {
     <View
       style={[
         styles.host,
-        !toast.action && styles.untouchable,
+        !toast.action && styles.passThrough,
         { top: insets.top + HEADER_HEIGHT },
       ]}
     >
@@ -60,17 +60,19 @@ const createStyles = (colors) =>
   StyleSheet.create({
     host: {
       position: 'absolute',
-      left: spacing.page,
-      right: spacing.page,
+      left: spacing.sm,
+      right: spacing.sm,
       alignItems: 'center',
       pointerEvents: 'box-none',
     },
-    untouchable: { pointerEvents: 'none' },
+    passThrough: { pointerEvents: 'none' },
     toast: {
       width: '100%',
       maxWidth: 460,
       borderRadius: radii.card,
-      backgroundColor: colors.surfaceElevated,
+      borderWidth: 1,
+      borderColor: colors.track,
+      backgroundColor: colors.card,
       boxShadow: `0 8px 24px ${colors.shadow}`,
     },
   });

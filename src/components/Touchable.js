@@ -1,8 +1,19 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 
-/** The base of every control: a role, a label, a pressed look and a haptic tap. */
-export default function Touchable({ label, role = 'button', onPress, disabled, style, ...props }) {
+/**
+ * The base of every control: a role, a label, a pressed look and a haptic tap. `isBusy` disables it
+ * without dimming it.
+ */
+export default function Touchable({
+  label,
+  role = 'button',
+  onPress,
+  disabled,
+  isBusy,
+  style,
+  ...props
+}) {
   const { haptics } = useServices();
 
   function handlePress(event) {
@@ -14,7 +25,8 @@ export default function Touchable({ label, role = 'button', onPress, disabled, s
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}

@@ -35,14 +35,17 @@ const IMPORT_ERRORS = {
     message: 'Try a file with a piano part, a solo piano recording, or a clearer page of music.',
   },
   interrupted: {
+    isTransient: true,
     title: 'The import was interrupted',
     message: 'Your file is still here, so you can try again.',
   },
   not_saved: {
+    isTransient: true,
     title: 'We couldn’t save this song',
     message: 'Your device may be full. Free up some space and try again.',
   },
   quota_exceeded: {
+    isTransient: true,
     title: 'Your upload storage is full',
     message: 'Delete a recording, PDF or photo that you no longer need, then try again.',
   },
@@ -52,7 +55,15 @@ const IMPORT_ERRORS = {
   },
 };
 
-/** Returns `{title, message}` for `errorCode`. */
-export function getImportError(errorCode) {
-  return IMPORT_ERRORS[errorCode] ?? IMPORT_ERRORS.unreadable;
+const PHOTO_ADVICE =
+  'Photograph printed music flat, in even light, with the whole page in the frame.';
+const PHOTO_ERRORS = {
+  unreadable: { title: 'We couldn’t read this photo', message: PHOTO_ADVICE },
+  no_notes: { ...IMPORT_ERRORS.no_notes, message: PHOTO_ADVICE },
+};
+
+/** Returns `{title, message, isTransient?}`. After a transient error the same file can succeed. */
+export function getImportError(errorCode, sourceType) {
+  const photoError = sourceType === 'image' ? PHOTO_ERRORS[errorCode] : undefined;
+  return photoError ?? IMPORT_ERRORS[errorCode] ?? IMPORT_ERRORS.unreadable;
 }

@@ -1,4 +1,4 @@
-export const LEVELS = ['easy', 'medium', 'pro'];
+export { LEVELS } from '../domain/arrangement/levels/buildLevels';
 
 export const LEVEL_NAMES = { easy: 'Easy', medium: 'Medium', pro: 'Pro' };
 

@@ -1,10 +1,10 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 import { darkColors, lightColors } from '../constants/tokens';
 
 const THEMES = {
-  dark: { isDark: true, colors: darkColors },
-  light: { isDark: false, colors: lightColors },
+  dark: { isDark: true, colors: darkColors, stylesByFactory: new WeakMap() },
+  light: { isDark: false, colors: lightColors, stylesByFactory: new WeakMap() },
 };
 
 const PaletteContext = createContext(null);
@@ -22,8 +22,12 @@ export function useTheme() {
   return theme;
 }
 
-/** `createStyles` is a module-level `(colors) => StyleSheet.create({...})`. */
+function getThemedStyles({ colors, stylesByFactory }, createStyles) {
+  if (!stylesByFactory.has(createStyles)) stylesByFactory.set(createStyles, createStyles(colors));
+  return stylesByFactory.get(createStyles);
+}
+
+/** `createStyles` is a module-level `(colors) => StyleSheet.create({...})`. It runs once a theme. */
 export function useThemedStyles(createStyles) {
-  const { colors } = useTheme();
-  return useMemo(() => createStyles(colors), [createStyles, colors]);
+  return getThemedStyles(useTheme(), createStyles);
 }

@@ -1,21 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import moment from 'moment';
-import { useEffect, useReducer } from 'react';
+import { useCallback, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 
-const REFRESH_INTERVAL_MS = 30000;
+const POLL_INTERVAL_MS = 30000;
 
-/** The current time as a moment. A focused screen renders again as time passes, as at midnight. */
+const formatHour = (clock) => moment(clock.getDate()).format('YYYY-MM-DD HH Z');
+
+/** The current time as a moment. A focused screen renders again when the local hour changes. */
 export function useLocalTime() {
   const { clock } = useServices();
-  const isFocused = useIsFocused();
-  const [, refresh] = useReducer((renderCount) => renderCount + 1, 0);
+  const [, setHour] = useState(() => formatHour(clock));
 
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    const intervalId = setInterval(refresh, REFRESH_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      const updateHour = () => setHour(formatHour(clock));
+      updateHour();
+      const intervalId = setInterval(updateHour, POLL_INTERVAL_MS);
+      return () => clearInterval(intervalId);
+    }, [clock])
+  );
 
   return moment(clock.getDate());
 }

@@ -8,10 +8,10 @@ import StreakCalendar from '../components/achievements/StreakCalendar';
 import StreakStats from '../components/achievements/StreakStats';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
-import SectionHeading from '../components/home/SectionHeading';
 import Panes from '../components/Panes';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
+import SectionHeading from '../components/SectionHeading';
 import { spacing } from '../constants/tokens';
 import { usePractisedSongs } from '../hooks/usePractisedSongs';
 
@@ -43,7 +43,8 @@ export default function AchievementsScreen({ navigation }) {
         data={practisedSongs}
         keyExtractor={({ song }) => song.id}
         renderItem={renderSong}
-        initialNumToRender={3}
+        initialNumToRender={2}
+        windowSize={5}
         contentContainerStyle={[styles.list, { paddingBottom: spacing.lg + insets.bottom }]}
         ListHeaderComponent={
           <View style={styles.overview}>

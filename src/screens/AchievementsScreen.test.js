@@ -42,6 +42,17 @@ describe('Achievements', () => {
     expect(await screen.findByText(/bars 3–4/)).toBeOnTheScreen();
   });
 
+  it('reads the takes again after a failure', async () => {
+    const { services, navigate } = await renderApp();
+    await act(() => services.takes.saveTake(createTake({ songId: 'classic-fur-elise' })));
+    jest.spyOn(services.takes, 'listTakes').mockRejectedValueOnce(new Error('I/O error'));
+    await navigate('Achievements');
+
+    await press('Try again');
+
+    expect(await screen.findByText('84.8%')).toBeOnTheScreen();
+  });
+
   it('charts the accuracy of the last practised song', async () => {
     const { services, navigate } = await renderApp();
     for (const accuracy of [61, 74.4]) {

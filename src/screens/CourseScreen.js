@@ -3,21 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import Banner from '../components/Banner';
 import SessionCard from '../components/course/SessionCard';
 import UnitSection from '../components/course/UnitSection';
-import SectionHeading from '../components/home/SectionHeading';
+import WeekStrip from '../components/home/WeekStrip';
 import Panes from '../components/Panes';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
+import SectionHeading from '../components/SectionHeading';
 import { spacing } from '../constants/tokens';
 import { useCourse } from '../hooks/useCourse';
 import { useLayout } from '../hooks/useLayout';
 
 export default function CourseScreen() {
-  const { units, currentLesson } = useCourse();
+  const { units, lessons, currentLesson } = useCourse();
   const { isTablet } = useLayout();
   const currentUnitNumber = currentLesson?.unit ?? 1;
   const earlierUnits = units.filter((unit) => unit.number < currentUnitNumber);
-  const comingUnits = units.filter((unit) => unit.number >= currentUnitNumber);
-  const firstPaidUnit = comingUnits.find((unit) => unit.needsSubscription);
+  const upcomingUnits = units.filter((unit) => unit.number >= currentUnitNumber);
+  const completedCount = lessons.filter((lesson) => lesson.completed).length;
+  const firstPaidUnit = upcomingUnits.find((unit) => unit.needsSubscription);
 
   const renderUnit = (unit) => (
     <UnitSection
@@ -36,7 +38,16 @@ export default function CourseScreen() {
   );
 
   return (
-    <Screen isTab isWide header={<ScreenHeader title="Course" />}>
+    <Screen
+      isTab
+      isWide
+      header={
+        <ScreenHeader
+          overline={`${completedCount} of ${lessons.length} lessons done`}
+          title="Course"
+        />
+      }
+    >
       {!currentLesson && (
         <Banner
           icon={Trophy}
@@ -48,10 +59,11 @@ export default function CourseScreen() {
       <Panes>
         <View style={styles.units}>
           <SessionCard />
+          {isTablet && <WeekStrip />}
           {isTablet && earlierSection}
         </View>
         <View style={styles.units}>
-          {comingUnits.map(renderUnit)}
+          {upcomingUnits.map(renderUnit)}
           {!isTablet && earlierSection}
         </View>
       </Panes>

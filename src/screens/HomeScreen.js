@@ -4,6 +4,7 @@ import SessionCard from '../components/course/SessionCard';
 import HomeHeader from '../components/home/HomeHeader';
 import RecentMedals from '../components/home/RecentMedals';
 import ResumeCard from '../components/home/ResumeCard';
+import SuggestedClassics from '../components/home/SuggestedClassics';
 import TodayCard from '../components/home/TodayCard';
 import WeekStrip from '../components/home/WeekStrip';
 import Panes from '../components/Panes';
@@ -28,6 +29,7 @@ export default function HomeScreen() {
           {isTablet && <StreakCalendar />}
         </View>
       </Panes>
+      {isTablet && <SuggestedClassics />}
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import DiscardDraftGuard from '../components/import/DiscardDraftGuard';
+import FreeLimitNotice from '../components/import/FreeLimitNotice';
+import ImportFailure from '../components/import/ImportFailure';
 import ImportStatus from '../components/import/ImportStatus';
 import LevelsPreview from '../components/import/LevelsPreview';
 import PickedFileList from '../components/import/PickedFileList';
@@ -29,14 +31,21 @@ export default function ImportScreen({ navigation }) {
   const [songId, setSongId] = useState(null);
   const song = useSong(songId);
   const titleError = getTitleError(draft.title);
+  const scrollRef = useRef(null);
   const isReady = song?.status === 'ready';
 
   useEffect(() => {
     if (isReady && isFocused) navigation.replace('SongDetail', { songId });
   }, [isReady, isFocused, navigation, songId]);
 
+  // Errors show at the top, which a long list of pages can have scrolled out of view.
+  useEffect(() => {
+    if (draft.errorCode) scrollRef.current?.scrollTo({ y: 0 });
+  }, [draft.errorCode]);
+
   async function handleStart() {
     setHasSubmitted(true);
+    if (titleError) scrollRef.current.scrollTo({ y: 0 });
     if (titleError || isStarting) return;
     setIsStarting(true);
     try {
@@ -52,23 +61,24 @@ export default function ImportScreen({ navigation }) {
   }
 
   const header = <ScreenHeader title="Import a song" onBack={navigation.goBack} />;
+  const handleRemove = () => songs.remove(songId).catch(toasts.showSaveError);
 
+  if (song?.status === 'failed') {
+    return (
+      <Screen header={header}>
+        <ImportFailure song={song} onChooseFile={handleRemove} />
+      </Screen>
+    );
+  }
   if (song) {
-    const hasFailed = song.status === 'failed';
     return (
       <Screen header={header}>
         <ImportStatus song={song}>
-          {!hasFailed && (
-            <Button
-              title="Go to Library"
-              onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
-            />
-          )}
           <Button
-            title={hasFailed ? 'Choose another file' : 'Cancel import'}
-            variant="secondary"
-            onPress={() => songs.remove(songId).catch(toasts.showSaveError)}
+            title="Go to Library"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
           />
+          <Button title="Cancel import" variant="secondary" onPress={handleRemove} />
         </ImportStatus>
       </Screen>
     );
@@ -81,7 +91,7 @@ export default function ImportScreen({ navigation }) {
   const settingsAction = { label: 'Settings', onPress: systemSettings.open };
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen isWide={!hasFiles} header={header} footer={footer} scrollRef={scrollRef}>
       {draft.errorCode && (
         <Banner
           icon={CircleAlert}
@@ -106,7 +116,10 @@ export default function ImportScreen({ navigation }) {
           <DiscardDraftGuard isEnabled={draft.hasUserInput && !isStarting} />
         </>
       ) : (
-        <SourceChooser onPick={draft.pickFiles} />
+        <>
+          <FreeLimitNotice />
+          <SourceChooser onPick={draft.pickFiles} />
+        </>
       )}
     </Screen>
   );

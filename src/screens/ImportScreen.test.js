@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTab, press, renderApp } from '../../dev/testing/renderApp';
 import { createWaltzFile } from '../../e2e/fixtures/songFiles';
+import { addSongSummaries } from '../../e2e/fixtures/songSummaries';
 
 const WALTZ = createWaltzFile();
 const TRUNCATED_FILE = { name: 'Cut short.mid', bytes: WALTZ.bytes.slice(0, 200) };
@@ -62,6 +63,29 @@ test.each([
   await pickFile(file);
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(await adapters.files.listPaths()).toEqual([]);
+});
+
+test('a 51st page is refused before the upload', async () => {
+  const { adapters, navigate } = await renderApp();
+  await navigate('Import');
+  adapters.filePicker.setNextFiles(...Array.from({ length: 51 }, (_, byte) => createPhoto(byte)));
+  await press('Choose photos');
+  expect(screen.getByText('This piece is too long')).toBeOnTheScreen();
+});
+
+test('a free user at the limit is told before choosing a file', async () => {
+  const { services, navigate } = await renderApp();
+  await act(() => addSongSummaries(services.songs, 3));
+  await navigate('Import');
+  expect(screen.getByText('All 3 free songs are in use')).toBeOnTheScreen();
+});
+
+test('a photo without notes gets advice on photographing', async () => {
+  const { adapters, pickFile } = await renderApp();
+  adapters.fakeServer.files.setOutcome({ errorCode: 'no_notes' });
+  await pickFile(createPhoto(1));
+  await press('Create lesson');
+  expect(await screen.findByText(/^Photograph printed music flat/)).toBeOnTheScreen();
 });
 
 test('a truncated file shows the reason and a retry option', async () => {

@@ -11,6 +11,8 @@ import { useServices } from '../contexts/ServicesContext';
 import { GOAL_MINUTES } from '../domain/progress/dailyGoal';
 import { useStore } from '../hooks/useStore';
 
+const PHRASES_BY_EXPERIENCE = { none: 'middleC', some: 'leftHand', confident: 'bothHands' };
+
 export default function OnboardingScreen() {
   const { settings, inputs, course } = useServices();
   const input = useStore(settings.store, (state) => state.defaultInput);
@@ -20,6 +22,7 @@ export default function OnboardingScreen() {
 
   const steps = [
     {
+      phrase: 'bothHands',
       title: 'How will you play?',
       message: 'You can change this at any time in Settings.',
       children: (
@@ -32,11 +35,13 @@ export default function OnboardingScreen() {
       ),
     },
     input !== 'onscreen' && {
+      phrase: 'middleC',
       title: 'Let’s hear your piano',
       message: 'Not near it right now? Continue, and set it up later.',
       children: <InputCheck input={input} />,
     },
     {
+      phrase: PHRASES_BY_EXPERIENCE[experience],
       title: 'Have you played before?',
       message: 'We’ll start you in the right place. Earlier lessons stay open.',
       children: (

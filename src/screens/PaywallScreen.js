@@ -60,6 +60,9 @@ export default function PaywallScreen({ navigation, route }) {
               onPress={() => runAction('purchase', () => entitlement.purchase(selectedProduct.id))}
             />
           )}
+          {status === 'ready' && !selectedProduct && (
+            <Button title="Carry on for free" onPress={() => navigation.goBack()} />
+          )}
           <Button
             title="Restore purchases"
             variant="text"

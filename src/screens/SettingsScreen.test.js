@@ -54,7 +54,7 @@ describe('Settings', () => {
     await press('Daily reminder', 'switch');
 
     await press('Delete my data');
-    await press('Delete everything');
+    await press('Delete data');
 
     expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
     expect(adapters.notifications.getScheduled()).toEqual([]);

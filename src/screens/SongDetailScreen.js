@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import AdjustSheet from '../components/adjust/AdjustSheet';
 import Button from '../components/Button';
 import IconButton from '../components/IconButton';
+import ImportFailure from '../components/import/ImportFailure';
 import ImportStatus from '../components/import/ImportStatus';
 import DeleteSongDialog from '../components/library/DeleteSongDialog';
 import ListRow from '../components/ListRow';
@@ -27,14 +28,13 @@ import { useServices } from '../contexts/ServicesContext';
 import { useLayout } from '../hooks/useLayout';
 import { useSong } from '../hooks/useSong';
 import { useStore } from '../hooks/useStore';
-
-const MIN_WIDTH_FOR_EXPORT_TITLE = 375;
+import { formatBarName } from '../utils/formatBars';
 
 export default function SongDetailScreen({ navigation, route }) {
   const { songId } = route.params;
   const { takes } = useServices();
   const song = useSong(songId);
-  const { isLandscape, width, fontScale } = useLayout();
+  const { isLandscape, isNarrow } = useLayout();
   const isFocused = useIsFocused();
   const history = useStore(takes.store, (state) => state.summaries[songId]);
   const level = route.params.level ?? history?.lastLevel ?? 'easy';
@@ -56,6 +56,7 @@ export default function SongDetailScreen({ navigation, route }) {
   if (!song) return <Screen />;
 
   const isReady = song.status === 'ready';
+  const hasFailed = song.status === 'failed';
   const resumeBar = history?.lastLevel === level && history.resumeBar;
   const handleCloseDialog = () => setOpenDialog(null);
   const openPractice = (params) => navigation.navigate('Practice', { songId, level, ...params });
@@ -77,7 +78,6 @@ export default function SongDetailScreen({ navigation, route }) {
       )}
     </ScreenHeader>
   );
-  const isNarrow = width < MIN_WIDTH_FOR_EXPORT_TITLE * fontScale;
   const footer = isReady && (
     <>
       <ExportPdfButton
@@ -99,7 +99,7 @@ export default function SongDetailScreen({ navigation, route }) {
   return (
     <Screen isWide header={header} footer={footer}>
       <SongHeading song={song} />
-      {isReady ? (
+      {isReady && (
         <Panes isStacked={!isLandscape}>
           <LevelOverview
             song={song}
@@ -117,7 +117,7 @@ export default function SongDetailScreen({ navigation, route }) {
               <ListSection>
                 <ListRow
                   icon={History}
-                  title={`Resume at bar ${history.resumeDisplayNumber}`}
+                  title={`Resume at ${formatBarName(history.resumeDisplayNumber)}`}
                   onPress={() => openPractice({ startBar: resumeBar })}
                 />
               </ListSection>
@@ -125,16 +125,14 @@ export default function SongDetailScreen({ navigation, route }) {
             <BarHistory
               songId={songId}
               level={level}
-              onBarPress={(bar) => openPractice({ loop: [bar, bar] })}
+              onLoopPress={(loop) => openPractice({ loop })}
             />
           </View>
         </Panes>
-      ) : (
-        <ImportStatus song={song} />
       )}
-      {openDialog === 'adjust' && (
-        <AdjustSheet songId={songId} visible onClose={handleCloseDialog} />
-      )}
+      {hasFailed && <ImportFailure song={song} onChooseFile={() => navigation.replace('Import')} />}
+      {!isReady && !hasFailed && <ImportStatus song={song} />}
+      {openDialog === 'adjust' && <AdjustSheet songId={songId} onClose={handleCloseDialog} />}
       {openDialog === 'rename' && <RenameSheet song={song} onClose={handleCloseDialog} />}
       {openDialog === 'delete' && <DeleteSongDialog song={song} onClose={handleCloseDialog} />}
     </Screen>
@@ -142,7 +140,7 @@ export default function SongDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
   iconAction: { width: 54, height: 54 },
   pane: { gap: spacing.md },
 });

@@ -41,6 +41,17 @@ test('a level whose file is damaged says so', async () => {
   expect(await screen.findByText('We couldn’t open this level')).toBeOnTheScreen();
 });
 
+test('a repair restores a damaged level', async () => {
+  const { adapters, importFile } = await renderApp();
+  const songId = await importFile(createWaltzFile());
+  await adapters.files.writeText(`songs/${songId}/revision-1/pro.json`, '{');
+  await press('Pro', 'radio');
+
+  await press('Repair');
+
+  expect(await screen.findByRole('button', { name: 'Open the full score' })).toBeOnTheScreen();
+});
+
 test('the selected level follows a take at another level', async () => {
   const { importFile, services } = await renderApp();
   const songId = await importFile(createWaltzFile());
@@ -51,13 +62,13 @@ test('the selected level follows a take at another level', async () => {
   expect(screen.getByRole('radio', { name: 'Pro' })).toBeChecked();
 });
 
-test('a bar can be looped before the first take', async () => {
+test('bars can be looped before the first take', async () => {
   const { importFile } = await renderApp();
   await importFile(createWaltzFile());
 
-  await press(/^Loop bar 3/);
+  await press(/^Loop bars 3–4/);
 
-  expect(await screen.findByLabelText('Loop: bar 3')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Loop: bars 3–4')).toBeOnTheScreen();
 });
 
 test('a one-hand take leaves a note on what a best needs', async () => {

@@ -1,5 +1,7 @@
 import { createStore } from '../utils/createStore';
 
+export const SAVE_ERROR_MESSAGE = 'We couldn’t save that. Free up some space and try again.';
+
 /** Holds the one toast on screen. */
 export function createToasts() {
   const store = createStore({ toast: null });
@@ -16,7 +18,6 @@ export function createToasts() {
     store,
     show,
     dismiss: () => store.setState({ toast: null }),
-    showSaveError: () =>
-      show('We couldn’t save that. Free up some space and try again.', { tone: 'danger' }),
+    showSaveError: () => show(SAVE_ERROR_MESSAGE, { tone: 'danger' }),
   };
 }

@@ -1,8 +1,10 @@
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Polyline, Text } from 'react-native-svg';
 import { fonts } from '../../constants/tokens';
 import { useTheme } from '../../contexts/PaletteContext';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { formatWholeAccuracy } from '../../utils/format';
 
 const HEIGHT = 132;
 const INSET = { top: 10, right: 10, bottom: 10, left: 38 };
@@ -13,14 +15,14 @@ const getY = (accuracy) => INSET.top + (1 - accuracy / 100) * (HEIGHT - INSET.to
 /** The accuracy of `takes`, oldest first. A hollow point is a take of part of the piece. */
 export default function AccuracyChart({ takes }) {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [{ width }, handleLayout] = useMeasuredSize({ width: 0 });
   const plotWidth = width - INSET.left - INSET.right;
   const points = takes.map((take, takeIndex) => ({
     x: INSET.left + plotWidth * (takes.length > 1 ? takeIndex / (takes.length - 1) : 0.5),
     y: getY(take.accuracy),
     isComplete: take.isComplete,
   }));
-  const percentages = takes.map((take) => `${Math.round(take.accuracy)}%`).join(', ');
+  const percentages = takes.map((take) => formatWholeAccuracy(take.accuracy)).join(', ');
 
   return (
     <View
@@ -28,7 +30,7 @@ export default function AccuracyChart({ takes }) {
       role="img"
       aria-label={`Accuracy, oldest take first: ${percentages}`}
       style={{ height: HEIGHT }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={handleLayout}
     >
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>

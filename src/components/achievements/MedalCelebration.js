@@ -21,10 +21,6 @@ const DISC_OVERLAP = 20;
 
 const listTitles = (kinds) => kinds.map((kind) => MEDAL_DETAILS[kind].title).join(', ');
 
-function dismissMedals(medals) {
-  medals.store.getState().uncelebratedKinds.forEach(medals.markCelebrated);
-}
-
 /**
  * Announces the new medals in one card, over any screen. `isPaused` dismisses the card, and holds
  * back the medals that are earned meanwhile.
@@ -40,14 +36,14 @@ export default function MedalCelebration({ isPaused }) {
   const announcement = `${heading}: ${listTitles(kinds)}`;
 
   useEffect(() => {
-    if (isPaused) dismissMedals(medals);
+    if (isPaused) medals.markCelebrated();
   }, [isPaused, medals]);
 
   useEffect(() => {
     if (!isVisible) return undefined;
     haptics.play('success');
     AccessibilityInfo.announceForAccessibility(announcement);
-    const timeoutId = setTimeout(() => dismissMedals(medals), DISPLAY_DURATION_MS);
+    const timeoutId = setTimeout(medals.markCelebrated, DISPLAY_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [isVisible, announcement, medals, haptics]);
 
@@ -56,7 +52,7 @@ export default function MedalCelebration({ isPaused }) {
   return (
     <View style={[styles.overlay, { bottom: insets.bottom + FOOTER_HEIGHT }]}>
       <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)} style={styles.frame}>
-        <Touchable label={`${announcement}. Dismiss`} onPress={() => dismissMedals(medals)}>
+        <Touchable label={`${announcement}. Dismiss`} onPress={medals.markCelebrated}>
           <Card style={styles.card}>
             <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)} style={styles.discs}>
               {kinds.map((kind) => (

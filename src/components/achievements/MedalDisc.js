@@ -14,7 +14,10 @@ export default function MedalDisc({ kind, isEarned, size }) {
   if (!isEarned) {
     return (
       <View style={[frame, styles.locked]}>
-        <Lock size={size * 0.38} color={colors.textMuted} />
+        <Icon size={size * 0.42} color={colors.textMuted} />
+        <View style={[styles.disc, styles.lock]}>
+          <Lock size={11} strokeWidth={2.75} color={colors.background} />
+        </View>
       </View>
     );
   }
@@ -36,5 +39,13 @@ const createStyles = (colors) =>
   StyleSheet.create({
     disc: { borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
     locked: { backgroundColor: colors.surfaceElevated },
+    lock: {
+      position: 'absolute',
+      right: -2,
+      bottom: -2,
+      width: 21,
+      height: 21,
+      backgroundColor: colors.textMuted,
+    },
     rim: { width: '100%', height: '100%', borderWidth: 3, borderColor: colors.onHeroTrack },
   });

@@ -4,6 +4,7 @@ import { spacing } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
 import { listMedals, STREAK_MEDAL_DAYS } from '../../domain/progress/medals';
 import { useDailyProgress } from '../../hooks/useDailyProgress';
+import { useLayout } from '../../hooks/useLayout';
 import { useStore } from '../../hooks/useStore';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -20,6 +21,7 @@ function describeMedal({ kind, earnedAt }, streakLength) {
 export default function MedalGrid() {
   const earnedAtByKind = useStore(useServices().medals.store, (state) => state.earnedAtByKind);
   const { streakLength } = useDailyProgress();
+  const { isNarrow } = useLayout();
 
   return (
     <Card style={styles.grid}>
@@ -31,7 +33,7 @@ export default function MedalGrid() {
             key={medal.kind}
             accessible
             aria-label={`${title}. ${medal.earnedAt ? 'Earned ' : 'Locked. '}${description}`}
-            style={styles.medal}
+            style={[styles.medal, { width: isNarrow ? '50%' : '33.33%' }]}
           >
             <MedalDisc kind={medal.kind} isEarned={Boolean(medal.earnedAt)} size={60} />
             <AppText variant="secondaryStrong" align="center" style={styles.title}>
@@ -54,7 +56,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  medal: { width: '33.33%', alignItems: 'center', paddingHorizontal: spacing.xs },
+  medal: { alignItems: 'center', paddingHorizontal: spacing.xs },
   title: { marginTop: spacing.sm },
   description: { fontSize: 12, lineHeight: 16 },
 });

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/PaletteContext';
-import { formatCount, joinDetails } from '../../utils/format';
+import { formatCount, formatWholeAccuracy, joinDetails } from '../../utils/format';
 import AppText from '../AppText';
 import Card from '../Card';
 import SongCover from '../SongCover';
@@ -15,7 +15,8 @@ export default function SongHistoryCard({ song, summary, isExpanded, onToggle })
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const details = joinDetails([
     formatCount(summary.takeCount, 'take'),
-    `last ${Math.round(summary.lastAccuracy)}% on ${moment(summary.lastPractisedAt).format('D MMM')}`,
+    `last ${formatWholeAccuracy(summary.lastAccuracy)}`,
+    moment(summary.lastPractisedAt).format('D MMM'),
   ]);
 
   return (

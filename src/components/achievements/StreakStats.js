@@ -22,10 +22,16 @@ export default function StreakStats() {
     <View style={styles.row}>
       {stats.map(({ title, value, color }) => (
         <Card key={title} accessible aria-label={`${title}: ${value}`} style={styles.stat}>
-          <AppText variant="heading" color={color} align="center" tabular>
+          <AppText
+            variant="heading"
+            color={color}
+            align="center"
+            tabular
+            maxFontSizeMultiplier={1.1}
+          >
             {value}
           </AppText>
-          <AppText variant="secondary" align="center">
+          <AppText variant="secondary" align="center" maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
         </Card>
@@ -36,5 +42,5 @@ export default function StreakStats() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  stat: { flex: 1, justifyContent: 'center', paddingVertical: 12, paddingHorizontal: spacing.xs },
+  stat: { flex: 1, paddingVertical: 12, paddingHorizontal: spacing.xs },
 });

@@ -36,6 +36,6 @@ export default function AdjustPanels({ song, parts, adjustments, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  // The height of the tallest panel, so that the tabs do not move under the finger.
+  // The height of the tallest panel, so that the tabs stay in position when the panel changes.
   panel: { minHeight: 322, gap: spacing.md },
 });

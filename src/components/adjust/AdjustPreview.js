@@ -6,6 +6,9 @@ import { formatTempo } from '../../utils/formatTempo';
 import AppText from '../AppText';
 import PianoRoll from './PianoRoll';
 
+// Keeps the caption on one line, so that a rebuild does not move the controls below it.
+const CAPTION_FONT_SCALE = 1.2;
+
 /** Shows the effect of the adjustments on the opening bars. */
 export default function AdjustPreview({ lesson, isRebuilding }) {
   const styles = useThemedStyles(createStyles);
@@ -17,15 +20,29 @@ export default function AdjustPreview({ lesson, isRebuilding }) {
         <PianoRoll lesson={lesson} />
       </View>
       <View style={styles.caption}>
-        <AppText variant="secondary" tabular aria-live="polite" style={styles.summary}>
+        <AppText
+          variant="secondary"
+          tabular
+          aria-live="polite"
+          maxFontSizeMultiplier={CAPTION_FONT_SCALE}
+          style={styles.summary}
+        >
           {isRebuilding
             ? 'Rebuilding the levels…'
             : joinDetails([timeSig, formatTempo({ bpm, timeSig }), formatCount(bars, 'bar')])}
         </AppText>
-        <AppText variant="secondaryStrong" color="leftHand">
+        <AppText
+          variant="secondaryStrong"
+          color="leftHand"
+          maxFontSizeMultiplier={CAPTION_FONT_SCALE}
+        >
           Left
         </AppText>
-        <AppText variant="secondaryStrong" color="rightHand">
+        <AppText
+          variant="secondaryStrong"
+          color="rightHand"
+          maxFontSizeMultiplier={CAPTION_FONT_SCALE}
+        >
           Right
         </AppText>
       </View>

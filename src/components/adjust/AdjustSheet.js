@@ -14,16 +14,16 @@ import Sheet from '../Sheet';
 import AdjustPanels from './AdjustPanels';
 import AdjustPreview from './AdjustPreview';
 
-/** Puts right what the import guessed wrongly. Every change rebuilds the levels at once. */
-export default function AdjustSheet({ songId, visible, onClose }) {
+/** Overrides what the import inferred. Every change rebuilds the levels. Mounted while it is open. */
+export default function AdjustSheet({ songId, onClose }) {
   const { songs } = useServices();
   const editor = useMemo(() => createAdjustmentEditor({ songs, songId }), [songs, songId]);
   const { status, parts, adjustments, history } = useStore(editor.store);
   const { lesson, error: lessonError } = useLesson(songId, 'pro');
 
   useEffect(() => {
-    if (visible) editor.load();
-  }, [editor, visible]);
+    editor.load();
+  }, [editor]);
 
   function renderBody() {
     if (status === 'loadFailed' || lessonError) {
@@ -32,7 +32,8 @@ export default function AdjustSheet({ songId, visible, onClose }) {
           icon={TriangleAlert}
           tone="danger"
           title="We couldn’t open this song"
-          message="Close this and try again. If it keeps happening, import the file again."
+          message="If it keeps happening, import the file again."
+          action={{ label: 'Try again', onPress: editor.load }}
         />
       );
     }
@@ -62,7 +63,7 @@ export default function AdjustSheet({ songId, visible, onClose }) {
 
   return (
     <Sheet
-      visible={visible}
+      visible
       title="Adjust"
       onClose={onClose}
       footer={
@@ -76,7 +77,6 @@ export default function AdjustSheet({ songId, visible, onClose }) {
           <Button
             title="Reset"
             label="Reset all adjustments"
-
             variant="secondary"
             isCompact
             disabled={Object.keys(adjustments).length === 0}
@@ -92,6 +92,6 @@ export default function AdjustSheet({ songId, visible, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  loading: { minHeight: 550 },
+  loading: { minHeight: 562 },
   done: { flex: 1 },
 });

@@ -7,17 +7,22 @@ import { radii, spacing } from '../../constants/tokens';
 import { useTheme, useThemedStyles } from '../../contexts/PaletteContext';
 import { isLessonOpen, PASS_ACCURACY } from '../../domain/progress/course';
 import { useSong } from '../../hooks/useSong';
-import { joinDetails } from '../../utils/format';
+import { formatWholeAccuracy, joinDetails } from '../../utils/format';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
 const MARKER_SIZE = 44;
 const STATES = {
-  completed: { icon: Check, fill: 'accentFill', ink: 'onAccent', label: 'Completed' },
-  current: { icon: Play, fill: 'heroFill', ink: 'onHero', label: 'Up next' },
-  open: { icon: Play, fill: 'surfaceElevated', ink: 'accentText', label: 'Open' },
-  locked: { icon: Lock, fill: 'surfaceElevated', ink: 'textMuted', label: 'Locked' },
-  paid: { icon: Crown, fill: 'surfaceElevated', ink: 'textMuted', label: 'Needs Fermata Plus' },
+  completed: { icon: Check, fill: 'accentFill', foreground: 'onAccent', label: 'Completed' },
+  current: { icon: Play, fill: 'heroFill', foreground: 'onHero', label: 'Up next' },
+  open: { icon: Play, fill: 'surfaceElevated', foreground: 'accentText', label: 'Open' },
+  locked: { icon: Lock, fill: 'surfaceElevated', foreground: 'textMuted', label: 'Locked' },
+  paid: {
+    icon: Crown,
+    fill: 'surfaceElevated',
+    foreground: 'textMuted',
+    label: 'Needs Fermata Plus',
+  },
 };
 
 function getStateName(lesson, isCurrent) {
@@ -27,16 +32,16 @@ function getStateName(lesson, isCurrent) {
   return isCurrent ? 'current' : 'open';
 }
 
-/** One stop on a unit's path. */
+/** A lesson, with its state marker on the line that connects the unit's lessons. */
 export default function LessonRow({ lesson, isCurrent, isFirst, isLast, onPress }) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const piece = useSong(lesson.songId);
   const stateName = getStateName(lesson, isCurrent);
-  const { icon: Icon, fill, ink, label } = STATES[stateName];
+  const { icon: Icon, fill, foreground, label } = STATES[stateName];
   const details = joinDetails([
     piece.title,
-    lesson.bestAccuracy !== null && `Best ${Math.floor(lesson.bestAccuracy)}%`,
+    lesson.bestAccuracy !== null && `Best ${formatWholeAccuracy(lesson.bestAccuracy)}`,
     stateName === 'current' && `reach ${PASS_ACCURACY}% to finish`,
   ]);
   const isOpen = isLessonOpen(lesson);
@@ -48,20 +53,20 @@ export default function LessonRow({ lesson, isCurrent, isFirst, isLast, onPress 
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.path}>
-        <View style={[styles.line, isOpen && styles.walked, isFirst && styles.hidden]} />
+      <View style={styles.markerColumn}>
+        <View style={[styles.line, isOpen && styles.completedLine, isFirst && styles.hidden]} />
         <View style={[styles.marker, { backgroundColor: colors[fill] }]}>
           <Icon
             size={18}
             strokeWidth={Icon === Check ? 3 : 2}
-            color={colors[ink]}
-            fill={Icon === Play ? colors[ink] : 'none'}
+            color={colors[foreground]}
+            fill={Icon === Play ? colors[foreground] : 'none'}
           />
         </View>
         <View
           style={[
             styles.line,
-            (lesson.completed || lesson.isSkipped) && styles.walked,
+            (lesson.completed || lesson.isSkipped) && styles.completedLine,
             isLast && styles.hidden,
           ]}
         />
@@ -79,9 +84,9 @@ export default function LessonRow({ lesson, isCurrent, isFirst, isLast, onPress 
 const createStyles = (colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: 12 },
-    path: { width: MARKER_SIZE, alignItems: 'center' },
+    markerColumn: { width: MARKER_SIZE, alignItems: 'center' },
     line: { flex: 1, width: 2, backgroundColor: colors.track },
-    walked: { backgroundColor: colors.accentFill },
+    completedLine: { backgroundColor: colors.accentFill },
     hidden: { opacity: 0 },
     marker: {
       width: MARKER_SIZE,

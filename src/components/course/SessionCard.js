@@ -7,6 +7,7 @@ import { getRemainingMinutes, GOAL_SEC } from '../../domain/progress/dailyGoal';
 import { getStepSeconds, planSession } from '../../domain/progress/sessionPlan';
 import { useCourse } from '../../hooks/useCourse';
 import { useDailyProgress } from '../../hooks/useDailyProgress';
+import { useLayout } from '../../hooks/useLayout';
 import { useStore } from '../../hooks/useStore';
 import { formatCount } from '../../utils/format';
 import AppText from '../AppText';
@@ -28,6 +29,7 @@ function describeGoal(today, streakLength) {
 /** Today's timer, and the warm-up, lesson and review that fill it. */
 export default function SessionCard() {
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const { today, streakLength } = useDailyProgress();
   const session = useStore(useServices().course.store, (state) => state.session);
   const steps = planSession(useCourse(), getStepSeconds(session, today.date));
@@ -36,9 +38,11 @@ export default function SessionCard() {
   return (
     <ListSection>
       <View style={styles.header}>
-        <ProgressRing progress={today.practisedSec / GOAL_SEC} size={50} strokeWidth={6}>
-          <Icon size={19} color={colors.accentText} />
-        </ProgressRing>
+        {!isNarrow && (
+          <ProgressRing progress={today.practisedSec / GOAL_SEC} size={50} strokeWidth={6}>
+            <Icon size={19} color={colors.accentText} />
+          </ProgressRing>
+        )}
         <View style={styles.text}>
           <AppText variant="strong" role="heading">
             Today’s session

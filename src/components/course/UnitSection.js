@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/tokens';
 import { useTheme, useThemedStyles } from '../../contexts/PaletteContext';
+import { useLayout } from '../../hooks/useLayout';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { useRequireSubscription } from '../../hooks/useRequireSubscription';
 import AppText from '../AppText';
@@ -17,6 +18,7 @@ import LessonRow from './LessonRow';
 export default function UnitSection({ unit, currentLesson, offersSubscription }) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const { isNarrow } = useLayout();
   const openLesson = useOpenLesson();
   const requireSubscription = useRequireSubscription();
   const [isToggled, setIsToggled] = useState(false);
@@ -25,7 +27,7 @@ export default function UnitSection({ unit, currentLesson, offersSubscription })
   const progressText = `${unit.completedCount} of ${unit.lessons.length} done`;
 
   return (
-    <View style={!isExpanded && styles.collapsed}>
+    <View style={isExpanded ? styles.expanded : styles.collapsed}>
       <Touchable
         label={`Unit ${unit.number}: ${unit.title}. ${progressText}`}
         aria-expanded={isExpanded}
@@ -40,7 +42,7 @@ export default function UnitSection({ unit, currentLesson, offersSubscription })
           <Badge title="Plus" tone="accent" />
         ) : (
           <AppText variant="secondary" color={unit.completed ? 'success' : 'textMuted'} tabular>
-            {progressText}
+            {isNarrow ? `${unit.completedCount}/${unit.lessons.length}` : progressText}
           </AppText>
         )}
         <Chevron size={20} color={colors.textMuted} />
@@ -54,7 +56,7 @@ export default function UnitSection({ unit, currentLesson, offersSubscription })
         <Button
           title="Unlock full course"
           variant="outline"
-          icon={Crown}
+          icon={isNarrow ? undefined : Crown}
           isCompact
           onPress={() => requireSubscription('course')}
           style={styles.gate}
@@ -77,6 +79,7 @@ export default function UnitSection({ unit, currentLesson, offersSubscription })
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    expanded: { marginBottom: spacing.sm },
     collapsed: {
       paddingHorizontal: spacing.md,
       borderWidth: 1,

@@ -8,7 +8,7 @@ import { MEDAL_DETAILS } from '../achievements/medalDetails';
 import MedalDisc from '../achievements/MedalDisc';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
-import SectionHeading from './SectionHeading';
+import SectionHeading from '../SectionHeading';
 
 const VISIBLE_MEDAL_COUNT = 4;
 

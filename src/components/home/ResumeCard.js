@@ -6,11 +6,12 @@ import { radii } from '../../constants/tokens';
 import { useTheme, useThemedStyles } from '../../contexts/PaletteContext';
 import { useResumeTarget } from '../../hooks/usePractisedSongs';
 import { joinDetails } from '../../utils/format';
+import { formatBarName } from '../../utils/formatBars';
 import AppText from '../AppText';
 import Card from '../Card';
 import ProgressBar from '../ProgressBar';
 import SongCover from '../SongCover';
-import SectionHeading from './SectionHeading';
+import SectionHeading from '../SectionHeading';
 
 /** The song to return to. Before any is played, the easiest classic. */
 export default function ResumeCard() {
@@ -21,7 +22,8 @@ export default function ResumeCard() {
   if (!song) return null;
 
   const startBar = options.startBar ?? 1;
-  const resumeText = startBar > 1 ? `Resume at bar ${displayNumber}` : 'Play from the start';
+  const resumeText =
+    startBar > 1 ? `Resume at ${formatBarName(displayNumber)}` : 'Play from the start';
   const actionText = hasHistory ? resumeText : song.composer;
 
   return (
@@ -37,7 +39,7 @@ export default function ResumeCard() {
           <AppText variant="strong" numberOfLines={2}>
             {song.title}
           </AppText>
-          <AppText variant="secondary">
+          <AppText variant="secondary" numberOfLines={2}>
             {joinDetails([
               song.collection === 'course' ? 'Lesson' : LEVEL_NAMES[options.level],
               actionText,

@@ -11,16 +11,14 @@ import { useLayout } from '../../hooks/useLayout';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { useSong } from '../../hooks/useSong';
 import { useStore } from '../../hooks/useStore';
-import { preventLineBreaks } from '../../utils/preventLineBreaks';
+import { joinDetails } from '../../utils/format';
 import AppText from '../AppText';
 import Button from '../Button';
 import HeroCard from '../HeroCard';
 import GoalRing from './GoalRing';
 
-const NARROW_WIDTH = 360;
-
 function formatLessonOrder({ order, unit }, units) {
-  return preventLineBreaks(`Lesson ${order} of ${units[unit - 1].lessons.length}`);
+  return `Lesson ${order} of ${units[unit - 1].lessons.length}`;
 }
 
 /** The hero card: the current lesson, the offer of the full course, or the finished course. */
@@ -30,7 +28,7 @@ export default function TodayCard() {
   const piece = useSong(lesson?.songId);
   const pieceHistory = useStore(useServices().takes.store, (state) => state.summaries[piece?.id]);
   const openLesson = useOpenLesson();
-  const { width } = useLayout();
+  const { isNarrow } = useLayout();
 
   function renderAction() {
     if (!lesson) {
@@ -38,7 +36,13 @@ export default function TodayCard() {
       return <Button title="Choose a classic" icon={Library} onPress={handleBrowse} />;
     }
     if (lesson.needsSubscription) {
-      return <Button title="Unlock full course" icon={Crown} onPress={() => openLesson(lesson)} />;
+      return (
+        <Button
+          title="Unlock full course"
+          icon={isNarrow ? undefined : Crown}
+          onPress={() => openLesson(lesson)}
+        />
+      );
     }
     if (!pieceHistory) {
       return (
@@ -61,11 +65,11 @@ export default function TodayCard() {
           </AppText>
           <AppText variant="secondary" color="onHeroMuted">
             {lesson
-              ? `${piece.title} · ${formatLessonOrder(lesson, units)}`
+              ? joinDetails([piece.title, formatLessonOrder(lesson, units)])
               : 'Keep your streak going with a piece you love.'}
           </AppText>
         </View>
-        <GoalRing size={width < NARROW_WIDTH ? 84 : 96} />
+        <GoalRing size={isNarrow ? 84 : 96} />
       </View>
       {renderAction()}
     </HeroCard>

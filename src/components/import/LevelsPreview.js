@@ -1,11 +1,11 @@
-import Crown from 'lucide-react-native/icons/crown';
 import Music from 'lucide-react-native/icons/music';
 import Sprout from 'lucide-react-native/icons/sprout';
+import Star from 'lucide-react-native/icons/star';
 import { LEVEL_DESCRIPTIONS, LEVEL_NAMES, LEVELS } from '../../constants/levels';
 import ListRow from '../ListRow';
 import ListSection from '../ListSection';
 
-const ICONS = { easy: Sprout, medium: Music, pro: Crown };
+const ICONS = { easy: Sprout, medium: Music, pro: Star };
 
 export default function LevelsPreview() {
   return (

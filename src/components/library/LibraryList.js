@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
 import { useLayout } from '../../hooks/useLayout';
@@ -11,15 +12,28 @@ import ImportIllustration from './ImportIllustration';
 import SongRow from './SongRow';
 import SwipeableSongRow from './SwipeableSongRow';
 
+const MIN_ROW_HEIGHT = 74;
+// The title, the search field and the tab bar.
+const MIN_CHROME_HEIGHT = 200;
+
 function splitIntoRows(songs, columnCount) {
   return Array.from({ length: Math.ceil(songs.length / columnCount) }, (_, rowIndex) =>
     songs.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
   );
 }
 
-/** "Your songs" above "Classics". A search hides the sections that have no match. */
-export default function LibraryList({ songs, query, allowance, onOpen, onDelete, onImport }) {
-  const columnCount = useLayout().isTablet ? 2 : 1;
+/** "Your songs" above "Classics". Without `showsEmptyState`, a section with no song is hidden. */
+export default memo(function LibraryList({
+  songs,
+  query,
+  allowance,
+  showsEmptyState,
+  onOpen,
+  onDelete,
+  onImport,
+}) {
+  const { isTablet, height } = useLayout();
+  const columnCount = isTablet ? 2 : 1;
   const insets = useScreenInsets(true);
   const sections = [
     { key: 'import', title: 'Your songs', detail: allowance },
@@ -29,7 +43,7 @@ export default function LibraryList({ songs, query, allowance, onOpen, onDelete,
       const sectionSongs = songs.filter((song) => song.source === section.key);
       return { ...section, data: splitIntoRows(sectionSongs, columnCount) };
     })
-    .filter((section) => section.data.length > 0 || (section.key === 'import' && !query));
+    .filter((section) => section.data.length > 0 || (section.key === 'import' && showsEmptyState));
 
   function renderRow({ item: rowSongs }) {
     return (
@@ -83,7 +97,9 @@ export default function LibraryList({ songs, query, allowance, onOpen, onDelete,
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      initialNumToRender={16}
+      initialNumToRender={Math.ceil((height - MIN_CHROME_HEIGHT) / MIN_ROW_HEIGHT) + 1}
+      maxToRenderPerBatch={4}
+      windowSize={4}
       contentContainerStyle={{ paddingBottom: spacing.lg + insets.bottom }}
       ListEmptyComponent={
         <EmptyState
@@ -97,13 +113,14 @@ export default function LibraryList({ songs, query, allowance, onOpen, onDelete,
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   sectionHeader: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.page,
     paddingTop: spacing.md,

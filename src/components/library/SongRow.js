@@ -1,11 +1,13 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getImportError, SOURCE_TYPE_NAMES } from '../../constants/importMessages';
 import { LEVELS } from '../../constants/levels';
 import { spacing } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
 import { useImportProgress } from '../../hooks/useImportProgress';
+import { useLayout } from '../../hooks/useLayout';
 import { useStore } from '../../hooks/useStore';
-import { formatCount, joinDetails } from '../../utils/format';
+import { formatCount, formatWholeAccuracy, joinDetails } from '../../utils/format';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import DifficultyMeter from '../DifficultyMeter';
@@ -29,18 +31,26 @@ function describeReadySong(song, bestByLevel) {
     song.source === 'builtin'
       ? [song.composer]
       : [SOURCE_TYPE_NAMES[song.sourceType], formatCount(song.bars, 'bar')];
-  return joinDetails([...origin, best && `Best ${Math.floor(best.accuracy)}%`]);
+  return joinDetails([...origin, best && `Best ${formatWholeAccuracy(best.accuracy)}`]);
 }
 
-export default function SongRow({ song, onPress, ...touchableProps }) {
+/** On a narrow screen the badge or meter goes below the text, which then has the row's width. */
+export default memo(function SongRow({ song, onPress, ...touchableProps }) {
   const { takes } = useServices();
+  const { isNarrow } = useLayout();
   const bestByLevel = useStore(takes.store, (state) => state.summaries[song.id]?.best);
   const { progress, stage } = useImportProgress(song);
   const isPending = song.status === 'uploading' || song.status === 'processing';
 
   let detail = stage;
   if (song.status === 'ready') detail = describeReadySong(song, bestByLevel);
-  if (song.status === 'failed') detail = getImportError(song.errorCode).title;
+  if (song.status === 'failed') detail = getImportError(song.errorCode, song.sourceType).title;
+  const indicator =
+    song.source === 'builtin' ? (
+      <DifficultyMeter difficulty={song.levels.pro.difficulty} />
+    ) : (
+      <Badge {...STATUS_BADGES[song.status]} />
+    );
 
   return (
     <Touchable
@@ -59,15 +69,12 @@ export default function SongRow({ song, onPress, ...touchableProps }) {
           {detail}
         </AppText>
         {isPending && <ProgressBar progress={progress} label={stage} style={styles.progress} />}
+        {isNarrow && <View style={styles.indicatorBelow}>{indicator}</View>}
       </View>
-      {song.source === 'builtin' ? (
-        <DifficultyMeter difficulty={song.levels.pro.difficulty} />
-      ) : (
-        <Badge {...STATUS_BADGES[song.status]} />
-      )}
+      {!isNarrow && indicator}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
@@ -78,5 +85,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1, gap: 2 },
-  progress: { marginTop: spacing.xs },
+  progress: { marginVertical: spacing.xs },
+  indicatorBelow: { alignSelf: 'flex-start', marginTop: 2 },
 });

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useRef } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radii, spacing } from '../../constants/tokens';
@@ -11,10 +11,13 @@ import SongRow from './SongRow';
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 /** An imported song's row. A swipe to the left reveals Delete. */
-export default function SwipeableSongRow({ song, onPress, onDelete }) {
+export default memo(function SwipeableSongRow({ song, onPress, onDelete }) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const isOpenRef = useRef(false);
+  const [isOpen, setIsOpen] = useState(false);
+  // Stable, so that the render at the start of a drag does not rebuild the gesture.
+  const handleDragStart = useCallback(() => setIsOpen(true), []);
+  const handleClose = useCallback(() => setIsOpen(false), []);
 
   function renderDeleteAction(progress, translation, swipeable) {
     function handleDelete() {
@@ -23,10 +26,14 @@ export default function SwipeableSongRow({ song, onPress, onDelete }) {
     }
     return (
       <Touchable label={`Delete ${song.title}`} onPress={handleDelete} style={styles.action}>
-        <Trash size={20} color={colors.danger} />
-        <AppText variant="caption" color="danger">
-          Delete
-        </AppText>
+        {isOpen && (
+          <>
+            <Trash size={20} color={colors.danger} />
+            <AppText variant="caption" color="danger">
+              Delete
+            </AppText>
+          </>
+        )}
       </Touchable>
     );
   }
@@ -35,19 +42,19 @@ export default function SwipeableSongRow({ song, onPress, onDelete }) {
     <Swipeable
       overshootRight={false}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => (isOpenRef.current = true)}
-      onSwipeableClose={() => (isOpenRef.current = false)}
+      onSwipeableOpenStartDrag={handleDragStart}
+      onSwipeableClose={handleClose}
       childrenContainerStyle={styles.row}
     >
       <SongRow
         song={song}
-        onPress={() => !isOpenRef.current && onPress(song)}
+        onPress={() => !isOpen && onPress(song)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onDelete(song)}
       />
     </Swipeable>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import OptionCard from './OptionCard';
+import OptionCard from '../OptionCard';
 
 /** `options` are `{value, icon, title, detail}`. */
 export default function OptionGroup({ label, options, value, onChange }) {

@@ -3,15 +3,21 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
+import { useLayout } from '../../hooks/useLayout';
 import AppText from '../AppText';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import ProgressBar from '../ProgressBar';
 import Screen from '../Screen';
+import IllustrationCard from './IllustrationCard';
 
-/** The frame of an onboarding step: progress, a question, `children` and one action. */
+/**
+ * The frame of an onboarding step: progress, a question, `children` and one action. A tall
+ * screen also illustrates `phrase`.
+ */
 export default function QuestionStep({
   progress,
+  phrase,
   title,
   message,
   actionTitle = 'Continue',
@@ -20,6 +26,7 @@ export default function QuestionStep({
   children,
 }) {
   const isFocused = useIsFocused();
+  const { isTall, isTablet } = useLayout();
 
   useEffect(() => {
     if (Platform.OS !== 'android' || !isFocused) return undefined;
@@ -41,6 +48,7 @@ export default function QuestionStep({
       }
       footer={<Button title={actionTitle} onPress={onContinue} style={styles.fill} />}
     >
+      {isTall && phrase && <IllustrationCard phrase={phrase} height={isTablet ? 110 : 140} />}
       <View style={styles.question}>
         <AppText variant="title" color="accentText" role="heading">
           {title}

@@ -7,7 +7,7 @@ import AppText from '../AppText';
 import Button from '../Button';
 import FermataMark from '../FermataMark';
 import Screen from '../Screen';
-import WelcomeIllustration from './WelcomeIllustration';
+import IllustrationCard from './IllustrationCard';
 
 export default function WelcomeStep({ onContinue }) {
   const navigation = useNavigation();
@@ -40,10 +40,10 @@ export default function WelcomeStep({ onContinue }) {
           Fermata
         </AppText>
       </View>
-      <WelcomeIllustration />
+      <IllustrationCard height={230} />
       <View style={styles.text}>
         <AppText variant="title" align="center" role="heading">
-          Piano lessons that wait for you
+          Piano lessons that wait&nbsp;for&nbsp;you
         </AppText>
         <AppText color="textMuted" align="center">
           Start from your very first note, or turn your own music into a lesson.

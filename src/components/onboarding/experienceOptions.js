@@ -3,7 +3,12 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Sprout from 'lucide-react-native/icons/sprout';
 
 export const EXPERIENCE_OPTIONS = [
-  { value: 'none', icon: Sprout, title: 'I’ve never played', detail: 'Start by finding middle C' },
+  {
+    value: 'none',
+    icon: Sprout,
+    title: 'I’ve never played',
+    detail: 'Start by finding middle\u00a0C',
+  },
   {
     value: 'some',
     icon: Footprints,

@@ -8,16 +8,17 @@ import { useLayout } from '../../hooks/useLayout';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import LoadingState from '../LoadingState';
-import OptionCard from '../onboarding/OptionCard';
+import OptionCard from '../OptionCard';
 import { describeBillingResult, formatPrice } from './billingMessages';
 
 const PLAN_NAMES = { year: 'Yearly', month: 'Monthly' };
 
 /** The products to choose from, or why there are none. */
 export default function PlanPicker({ status, products, selectedProduct, onSelect, onRetry }) {
-  // Side by side, no plan is below the fold of a small phone.
+  // Side by side, no plan is outside the viewport of a small phone.
   const isRow = useLayout().fontScale <= 1.2;
-  if (status === 'loading') return <LoadingState message="Getting prices…" />;
+  if (status === 'loading')
+    return <LoadingState message="Getting prices…" style={styles.loading} />;
   if (status === 'failed') {
     return (
       <Banner
@@ -59,6 +60,7 @@ export default function PlanPicker({ status, products, selectedProduct, onSelect
 }
 
 const styles = StyleSheet.create({
+  loading: { flexGrow: 0 },
   picker: { gap: 12 },
   row: { flexDirection: 'row', gap: spacing.sm },
   plan: { flex: 1, gap: spacing.xs, padding: 12 },

@@ -52,7 +52,7 @@ export default function DataSection() {
         visible={isConfirming}
         title="Delete your data?"
         message={describeDeletion(isSignedIn)}
-        confirmTitle="Delete everything"
+        confirmTitle="Delete data"
         isBusy={isDeleting}
         onConfirm={handleConfirm}
         onCancel={() => setIsConfirming(false)}

@@ -39,7 +39,7 @@ export default function SubscriptionSection() {
         icon={RotateCcw}
         title="Restore purchases"
         detail={isRestoring ? 'Asking the store…' : undefined}
-        disabled={isRestoring}
+        isBusy={isRestoring}
         onPress={handleRestore}
       />
     </ListSection>

@@ -7,17 +7,16 @@ import Screen from '../Screen';
 import ScreenHeader from '../ScreenHeader';
 
 const FORM_WIDTH = 440;
-// On a shorter screen, the icon would push the field under the keyboard.
-const MIN_HEIGHT_FOR_ICON = 760;
 
 /** The layout of both sign-in steps. The action follows its field, so a keyboard hides neither. */
 export default function SignInPage({ icon, title, description, onBack, children }) {
-  const { height, isTablet } = useLayout();
+  const { isTall, isTablet } = useLayout();
 
   return (
     <Screen header={<ScreenHeader title="Sign in" onBack={onBack} />} contentStyle={styles.form}>
       <View style={[styles.introduction, isTablet && styles.tabletIntroduction]}>
-        {height >= MIN_HEIGHT_FOR_ICON && <IconDisc icon={icon} size={72} />}
+        {/* On a shorter screen, the icon would push the field under the keyboard. */}
+        {isTall && <IconDisc icon={icon} size={72} />}
         <AppText variant="heading" align="center" role="heading" style={styles.title}>
           {title}
         </AppText>

@@ -1,30 +1,20 @@
-import FileX from 'lucide-react-native/icons/file-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
 import { useLesson } from '../../hooks/useLesson';
 import Banner from '../Banner';
-import Card from '../Card';
-import LoadingState from '../LoadingState';
 import ScorePreview from '../notation/ScorePreview';
 import ListenButton from '../practice/ListenButton';
+import DamagedLevel from './DamagedLevel';
+import ScorePlaceholder from './ScorePlaceholder';
 
 const MIN_RELIABLE_CONFIDENCE = 0.6;
 
-/** The score preview of one level, with a warning where recognition was unsure. */
+/** The score preview of one level, with a warning where recognition had a low confidence. */
 export default function LevelOverview({ song, level, onOpenScore }) {
   const { lesson, error } = useLesson(song.id, level);
 
-  if (error) {
-    return (
-      <Banner
-        icon={FileX}
-        tone="danger"
-        title="We couldn’t open this level"
-        message="Its saved notes are damaged. Try another level, or import the song again."
-      />
-    );
-  }
+  if (error) return <DamagedLevel song={song} />;
 
   return (
     <View style={styles.overview}>
@@ -41,9 +31,7 @@ export default function LevelOverview({ song, level, onOpenScore }) {
           <ListenButton {...lesson} />
         </ScorePreview>
       ) : (
-        <Card style={styles.loading}>
-          <LoadingState message="Opening the score…" />
-        </Card>
+        <ScorePlaceholder />
       )}
     </View>
   );
@@ -51,5 +39,4 @@ export default function LevelOverview({ song, level, onOpenScore }) {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md },
-  loading: { height: 250 },
 });

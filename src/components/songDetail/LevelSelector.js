@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { LEVEL_DESCRIPTIONS, LEVEL_NAMES, LEVELS } from '../../constants/levels';
 import { spacing } from '../../constants/tokens';
-import { formatCount, joinDetails } from '../../utils/format';
+import { formatCount, formatWholeAccuracy, joinDetails } from '../../utils/format';
 import AppText from '../AppText';
 import Card from '../Card';
 import DifficultyMeter from '../DifficultyMeter';
+
+// Any larger, and the three cards would not share a row on a phone.
+const CARD_FONT_SCALE = 1.2;
 
 function describeLevel(levels, level) {
   const { noteCount } = levels[level];
@@ -39,13 +42,21 @@ export default function LevelSelector({ levels, bestByLevel = {}, value, onChang
             onPress={() => onChange(level)}
             style={styles.card}
           >
-            <AppText variant="strong">{LEVEL_NAMES[level]}</AppText>
+            <AppText variant="strong" maxFontSizeMultiplier={CARD_FONT_SCALE}>
+              {LEVEL_NAMES[level]}
+            </AppText>
             <DifficultyMeter difficulty={levels[level].difficulty} />
             <View>
-              <AppText variant="secondary">Difficulty {levels[level].difficulty}</AppText>
-              <AppText variant="secondary" color={bestByLevel[level] ? 'text' : 'textMuted'}>
+              <AppText variant="secondary" maxFontSizeMultiplier={CARD_FONT_SCALE}>
+                Difficulty {levels[level].difficulty}
+              </AppText>
+              <AppText
+                variant="secondary"
+                color={bestByLevel[level] ? 'text' : 'textMuted'}
+                maxFontSizeMultiplier={CARD_FONT_SCALE}
+              >
                 {bestByLevel[level]
-                  ? `Best ${Math.floor(bestByLevel[level].accuracy)}%`
+                  ? `Best ${formatWholeAccuracy(bestByLevel[level].accuracy)}`
                   : 'No best yet'}
               </AppText>
             </View>
@@ -62,6 +73,6 @@ export default function LevelSelector({ levels, bestByLevel = {}, value, onChang
 
 const styles = StyleSheet.create({
   selector: { gap: spacing.sm + 2 },
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  card: { flexGrow: 1, gap: 6, paddingVertical: 12, paddingLeft: 10, paddingRight: 2 },
+  cards: { flexDirection: 'row', gap: spacing.sm },
+  card: { flex: 1, gap: 6, paddingVertical: 12, paddingLeft: 10, paddingRight: 2 },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
+import { SAVE_ERROR_MESSAGE } from '../../services/createToasts';
 import { getTitleError } from '../../services/songs/songFormat';
 import Button from '../Button';
 import TitleField from '../import/TitleField';
@@ -16,9 +17,7 @@ export default function RenameSheet({ song, onClose }) {
     const titleError = getTitleError(title);
     setError(titleError);
     if (titleError) return;
-    songs
-      .rename(song.id, title)
-      .then(onClose, () => setError('We couldn’t save that. Free up some space and try again.'));
+    songs.rename(song.id, title).then(onClose, () => setError(SAVE_ERROR_MESSAGE));
   }
 
   return (

@@ -1,22 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { SOURCE_TYPE_NAMES } from '../../constants/importMessages';
 import { spacing } from '../../constants/tokens';
+import { useLayout } from '../../hooks/useLayout';
 import { formatCount, joinDetails } from '../../utils/format';
 import { formatTempo } from '../../utils/formatTempo';
-import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import AppText from '../AppText';
 import SongCover from '../SongCover';
 
 function describeSong({ status, sourceType, keySig, timeSig, bpm, bars }) {
   if (status !== 'ready') return SOURCE_TYPE_NAMES[sourceType];
-  const details = [keySig, timeSig, formatTempo({ bpm, timeSig }), formatCount(bars, 'bar')];
-  return joinDetails(details.map(preventLineBreaks));
+  return joinDetails([keySig, timeSig, formatTempo({ bpm, timeSig }), formatCount(bars, 'bar')]);
 }
 
 export default function SongHeading({ song }) {
+  const { isNarrow } = useLayout();
+
   return (
     <View style={styles.heading}>
-      <SongCover song={song} size={80} />
+      <SongCover song={song} size={isNarrow ? 64 : 80} />
       <View style={styles.text}>
         <AppText variant="heading" role="heading" numberOfLines={3}>
           {song.title}

@@ -8,9 +8,14 @@ export function listPractisedSongs(songs, summariesBySongId) {
     .sort((left, right) => (left.summary.lastPractisedAt < right.summary.lastPractisedAt ? 1 : -1));
 }
 
+/** Returns the classics without a take, in the catalogue's order, which is easiest first. */
+export function listUnplayedClassics(songs, summariesBySongId) {
+  return songs.filter((song) => song.collection === 'classics' && !summariesBySongId[song.id]);
+}
+
 /**
  * Returns the last practised song and the Practice route's `options` that resume it. Warm-ups and
- * lessons that are no longer open are passed over. Without a history, offers the first classic.
+ * lessons that are no longer open are skipped. Without a history, offers the first classic.
  */
 export function findResumeTarget(practisedSongs, songs, course) {
   for (const { song, summary } of practisedSongs) {

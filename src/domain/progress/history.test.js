@@ -1,4 +1,4 @@
-import { findResumeTarget, listPractisedSongs } from './history';
+import { findResumeTarget, listPractisedSongs, listUnplayedClassics } from './history';
 
 const createSong = (id, collection) => ({ id, collection, status: 'ready', bars: 20 });
 const SONGS = [
@@ -16,6 +16,11 @@ const createSummary = (day, resumeBar = null) => ({
 const findTarget = (summaries) =>
   findResumeTarget(listPractisedSongs(SONGS, summaries), SONGS, EMPTY_COURSE);
 
+test('a classic is unplayed until it has a take', () => {
+  expect(listUnplayedClassics(SONGS, {}).map(({ id }) => id)).toEqual(['classic']);
+  expect(listUnplayedClassics(SONGS, { classic: createSummary(10) })).toEqual([]);
+});
+
 describe('findResumeTarget', () => {
   it('resumes the last practised song at its bar and level', () => {
     const { options } = findTarget({ import: createSummary(10), classic: createSummary(11, 17) });
@@ -23,7 +28,7 @@ describe('findResumeTarget', () => {
     expect(options).toEqual({ songId: 'classic', level: 'medium', startBar: 17 });
   });
 
-  it('passes over a warm-up', () => {
+  it('skips a warm-up', () => {
     const { song } = findTarget({ import: createSummary(10), 'warm-up': createSummary(11) });
 
     expect(song.id).toBe('import');

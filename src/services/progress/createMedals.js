@@ -47,10 +47,9 @@ export function createMedals({ records, toasts, clock, songs, takes, practiceTim
     practiceTime.store.subscribe(({ streak }) => awardMedals(getStreakMedals(streak)));
   }
 
-  function markCelebrated(kind) {
-    return record.update(({ uncelebratedKinds }) => ({
-      uncelebratedKinds: uncelebratedKinds.filter((other) => other !== kind),
-    }));
+  async function markCelebrated() {
+    if (record.store.getState().uncelebratedKinds.length === 0) return;
+    await record.update({ uncelebratedKinds: [] });
   }
 
   return { store: record.store, load, markCelebrated };

@@ -8,7 +8,7 @@ describe('medals', () => {
     const { takes, medals, adapters } = await launchProgressServices();
     await takes.saveTake(createPieceTake(LESSONS[0], { accuracy: 50 }));
     const { earnedAtByKind } = medals.store.getState();
-    await medals.markCelebrated('first_take');
+    await medals.markCelebrated();
     adapters.clock.advance(60000);
 
     const relaunched = await launchProgressServices(adapters);

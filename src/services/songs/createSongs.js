@@ -4,6 +4,7 @@ import { createEmitter } from '../../utils/createEmitter';
 import { createStore } from '../../utils/createStore';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { runInSlices } from '../runInSlices';
+import { createLevelReader } from './createLevelReader';
 import { createSongFiles } from './createSongFiles';
 import { createSongIndex } from './createSongIndex';
 
@@ -16,12 +17,12 @@ const NO_EDITS = { adjustments: {}, corrections: [] };
 export function createSongs({ records, files, clock, createId, catalogue }) {
   const index = createSongIndex({ records, builtinSongs: catalogue.builtinSongs });
   const songFiles = createSongFiles({ files });
+  const readLevel = createLevelReader({ songFiles, catalogue, clock });
   const progressStore = createStore({});
   const removals = createEmitter();
   const renames = createEmitter();
   const enqueue = createTaskQueue();
   let interruptedDeletions = [];
-  let builtinCache = null;
 
   /** Queues `change(song)`. Resolves to `undefined` if the song has been deleted by then. */
   function changeSong(songId, change) {
@@ -76,12 +77,19 @@ export function createSongs({ records, files, clock, createId, catalogue }) {
     });
   }
 
+  async function buildRevision(song, edits) {
+    const source = await songFiles.readSource(song.id);
+    return saveRevision(song, await runInSlices(buildLesson(source, edits), { clock }), edits);
+  }
+
   /** Rebuilds the levels from the source with `edits`: the whole `{adjustments, corrections}`. */
   function applyEdits(songId, edits) {
-    return changeSong(songId, async (song) => {
-      const source = await songFiles.readSource(songId);
-      return saveRevision(song, await runInSlices(buildLesson(source, edits), { clock }), edits);
-    });
+    return changeSong(songId, (song) => buildRevision(song, edits));
+  }
+
+  /** Replaces damaged levels, from the source and the stored edits. */
+  function rebuildLevels(songId) {
+    return changeSong(songId, async (song) => buildRevision(song, await songFiles.readEdits(song)));
   }
 
   function updateSong(songId, patch) {
@@ -104,28 +112,13 @@ export function createSongs({ records, files, clock, createId, catalogue }) {
     if (song) await purgeSong(song);
   }
 
-  async function readLevel(song, level) {
-    if (song.source === 'import') {
-      return Promise.all([songFiles.readBars(song), songFiles.readArrangement(song, level)]);
-    }
-    if (builtinCache?.songId !== song.id) {
-      const steps = buildLesson(catalogue.getBuiltinSource(song.id));
-      builtinCache = { songId: song.id, lesson: await runInSlices(steps, { clock }) };
-    }
-    const { song: bars, arrangements } = builtinCache.lesson;
-    return [bars, arrangements.find((arrangement) => arrangement.level === level)];
-  }
-
   /** Resolves to the whole song, with its bars, and its arrangement at `level`. */
   function loadLesson(songId, level) {
     return enqueue(async () => {
       const song = index.getSong(songId);
       if (song?.status !== 'ready') throw new Error(`Song ${songId} is not ready`);
-      const [bars, arrangement] = await readLevel(song, level);
-      return {
-        song: { lowConfidenceBars: [], ...bars, ...song },
-        arrangement: { ...arrangement, id: `${songId}:${level}`, songId },
-      };
+      const { bars, arrangement } = await readLevel(song, level);
+      return { song: { ...bars, ...song }, arrangement };
     });
   }
 
@@ -146,6 +139,7 @@ export function createSongs({ records, files, clock, createId, catalogue }) {
     updateSong,
     completeSong,
     applyEdits,
+    rebuildLevels,
     rename,
     remove,
     loadLesson,

@@ -26,6 +26,24 @@ test('a rename survives a restart', async () => {
   expect((await createCoreFixture(adapters)).songs.getSong(song.id).title).toBe('<b>Ours</b>');
 });
 
+test('a rename keeps the loaded arrangement', async () => {
+  const { songs, song } = await createFixtureWithSong();
+  const { arrangement } = await songs.loadLesson(song.id, 'pro');
+  await songs.rename(song.id, 'Ours');
+
+  const lesson = await songs.loadLesson(song.id, 'pro');
+
+  expect(lesson.song.title).toBe('Ours');
+  expect(lesson.arrangement).toBe(arrangement);
+});
+
+test('rebuilt levels keep the stored edits', async () => {
+  const { songs, song } = await createFixtureWithSong();
+  await songs.applyEdits(song.id, TRANSPOSITION);
+  await songs.rebuildLevels(song.id);
+  expect(songs.getSong(song.id).keySig).toBe('D major');
+});
+
 test('edits rebuild the levels', async () => {
   const { songs, song } = await createFixtureWithSong();
   await songs.applyEdits(song.id, TRANSPOSITION);

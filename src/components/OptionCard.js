@@ -1,10 +1,10 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../contexts/PaletteContext';
-import AppText from '../AppText';
-import Card from '../Card';
-import IconDisc from '../IconDisc';
+import { useTheme } from '../contexts/PaletteContext';
+import AppText from './AppText';
+import Card from './Card';
+import IconDisc from './IconDisc';
 
 /** One choice of a radio group. */
 export default function OptionCard({ icon, title, detail, isSelected, onPress, style }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../constants/tokens';
-import AppText from '../AppText';
-import Touchable from '../Touchable';
+import { sizes, spacing } from '../constants/tokens';
+import AppText from './AppText';
+import Touchable from './Touchable';
 
 /** A section's title, with an optional link: `action` is `{title, label, onPress}`. */
 export default function SectionHeading({ title, action }) {
