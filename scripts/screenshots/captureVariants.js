@@ -12,8 +12,13 @@ export const VARIANTS = {
   'large-text': { width: 360, height: 740, colorScheme: 'light', fontScale: 1.5 },
 };
 
-/** Captures the page's current state at each variant's size and theme. */
-export async function captureVariants(page, variantNames, { pathPrefix, isLandscape }) {
+async function scrollToText(page, text) {
+  const locator = page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  await locator.evaluate((element) => element.scrollIntoView());
+}
+
+/** Captures the page's current state at each variant's size and theme, scrolled to any `topText`. */
+export async function captureVariants(page, variantNames, { pathPrefix, isLandscape, topText }) {
   for (const variantName of variantNames) {
     const { width, height, colorScheme, fontScale, isTablet } = VARIANTS[variantName];
     const isRotated = isLandscape && !isTablet;
@@ -23,6 +28,7 @@ export async function captureVariants(page, variantNames, { pathPrefix, isLandsc
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_DURATION_MS);
     if (fontScale) await page.evaluate(enlargeText, fontScale);
+    if (topText) await scrollToText(page, topText);
     await page.screenshot({ path: `${pathPrefix}.${variantName}.png` });
   }
 }

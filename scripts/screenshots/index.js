@@ -9,7 +9,7 @@ import { checkControls } from './checkControls';
 
 const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
 
-/** Each file in scenes/ exports `scenes`: `{name: {run(preview), isLandscape?, previewOptions?}}`. */
+/** A file in scenes/ exports `scenes`: `{name: {run, isLandscape?, previewOptions?, topText?}}`. */
 function loadScenes(namePrefixes) {
   return readdirSync(SCENES_DIRECTORY)
     .flatMap((fileName) => Object.entries(require(path.join(SCENES_DIRECTORY, fileName)).scenes))

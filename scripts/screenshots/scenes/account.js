@@ -1,4 +1,6 @@
-const EMAIL = 'learner@example.com';
+import { stallMethod } from '../support/injectFaults';
+
+const EMAIL = 'learner.with.a.very.long.address@students.example.com';
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*', 'Access-Control-Allow-Headers': '*' };
 // Its payload is {"exp":9999999999}.
 const ACCESS_TOKEN = 'e30.eyJleHAiOjk5OTk5OTk5OTl9.unsigned';
@@ -7,12 +9,16 @@ function stubResponse(page, path, status, json) {
   return page.route(`**${path}`, (route) => route.fulfill({ status, json, headers: CORS_HEADERS }));
 }
 
-async function openCodeStep({ page, navigate, press, waitForText }) {
-  await stubResponse(page, '/auth/request-code', 204);
+async function requestCode({ page, navigate, press }) {
   await navigate('SignIn');
   await page.getByLabel('Email address').fill(EMAIL);
   await press('Email me a code');
-  await waitForText('Check your email');
+}
+
+async function openCodeStep(preview) {
+  await stubResponse(preview.page, '/auth/request-code', 204);
+  await requestCode(preview);
+  await preview.waitForText('Check your email');
 }
 
 async function signIn(preview) {
@@ -23,7 +29,8 @@ async function signIn(preview) {
   await press('Settings', 'tab');
   await openCodeStep(preview);
   await page.getByLabel('Code', { exact: true }).fill('482913');
-  await getControl('Delete account').scrollIntoViewIfNeeded();
+  await getControl('Delete account').waitFor();
+  await page.evaluate(() => globalThis.fermata.services.toasts.dismiss());
 }
 
 export const scenes = {
@@ -31,6 +38,19 @@ export const scenes = {
     async run({ navigate, waitForText }) {
       await navigate('SignIn');
       await waitForText('Take your songs with you');
+    },
+  },
+  'account-sending': {
+    async run(preview) {
+      await stallMethod(preview, 'services.account.requestCode');
+      await requestCode(preview);
+    },
+  },
+  'account-offline': {
+    async run(preview) {
+      await preview.context.setOffline(true);
+      await requestCode(preview);
+      await preview.waitForText('Check your connection');
     },
   },
   'account-incorrect-code': {
@@ -41,7 +61,7 @@ export const scenes = {
       await preview.waitForText('wrong or has expired');
     },
   },
-  'account-signed-in': { run: signIn },
+  'account-signed-in': { run: signIn, topText: 'Account' },
   'account-delete': {
     async run(preview) {
       await signIn(preview);

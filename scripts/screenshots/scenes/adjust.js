@@ -1,4 +1,5 @@
 import { createWaltzFile } from '../../../e2e/fixtures/songFiles';
+import { failMethod, stallMethod } from '../support/injectFaults';
 
 /** Opens the Adjust sheet on an imported waltz, and presses each `[name, role]` control. */
 function createScene(controls) {
@@ -13,7 +14,23 @@ function createScene(controls) {
   };
 }
 
+/** Opens the Adjust sheet with a fault in a method of `songs`, and presses each control. */
+function createFaultScene(injectFault, methodName, controls = []) {
+  return {
+    async run(preview) {
+      await preview.importFile(createWaltzFile());
+      await injectFault(preview, `services.songs.${methodName}`);
+      await preview.press('Adjust');
+      for (const [name, role] of controls) await preview.press(name, role);
+    },
+  };
+}
+
 export const scenes = {
+  'adjust-loading': createFaultScene(stallMethod, 'loadSource'),
+  'adjust-load-failed': createFaultScene(failMethod, 'loadSource'),
+  'adjust-rebuilding': createFaultScene(stallMethod, 'applyEdits', [['Left hand', 'switch']]),
+  'adjust-save-failed': createFaultScene(failMethod, 'applyEdits', [['Left hand', 'switch']]),
   'adjust-parts': createScene([]),
   'adjust-hands': createScene([
     ['Hands', 'radio'],
