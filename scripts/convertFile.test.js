@@ -33,7 +33,7 @@ it('reads plain XML that is named .mxl', async () => {
   expect(arrangements[2].notes).toMatchObject([{ pitch: 60 }]);
 });
 
-it('refuses an unaccepted extension whatever the content', async () => {
+it('rejects an unaccepted extension whatever the content', async () => {
   const result = await convertContent('air.docx', createMidiFile([createLine([60])]));
   expect(result.errorCode).toBe('unsupported');
 });

@@ -1,10 +1,6 @@
-import { getOctave } from '../../src/domain/music/pitch';
+import { getDiatonicIndex } from '../../src/domain/music/pitch';
 
-const STEPS = 'CDEFGAB';
-
-function getStaffStep({ pitch, spelling }) {
-  return 7 * getOctave(pitch, spelling) + STEPS.indexOf(spelling.step);
-}
+const getStaffStep = ({ pitch, spelling }) => getDiatonicIndex(pitch, spelling);
 
 /**
  * Fingers every note as a method book is read: a printed finger sets a five-finger position, and

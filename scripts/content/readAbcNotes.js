@@ -1,8 +1,7 @@
 import { getKeyAlter } from '../../src/domain/music/key';
-import { getPitch } from '../../src/domain/music/pitch';
+import { getPitch, STEPS } from '../../src/domain/music/pitch';
 import { TICKS_PER_BEAT } from './readAbcBars';
 
-const STEPS = 'CDEFGAB';
 const MIDDLE_OCTAVE = 4;
 const ALTERS = { dblflat: -2, flat: -1, natural: 0, sharp: 1, dblsharp: 2 };
 
@@ -41,7 +40,7 @@ export function readAbcNotes(voiceBars, scoreBars) {
       const graceNotes = element.gracenotes?.map((head) =>
         resolvePitch(head, keyFifths, barAlters)
       );
-      const heads = [...element.pitches].sort((a, b) => a.pitch - b.pitch);
+      const heads = [...element.pitches].sort((left, right) => left.pitch - right.pitch);
 
       heads.forEach((head, headIndex) => {
         const resolvedPitch = resolvePitch(head, keyFifths, barAlters);

@@ -12,36 +12,36 @@ const SCORE = createScore({
   left: 'G3:4 B3',
   notes: parseVoice('D6:8', { partId: 'flute' }),
 });
-const adjust = (adjustments) => arrange(SCORE, { adjustments });
+const arrangeAdjusted = (adjustments) => arrange(SCORE, { adjustments });
 
 describe('buildLesson', () => {
   test('arranges the default parts unless others are chosen', () => {
-    expect(formatHand(adjust({}).pro, 'R')).toBe('G4 F♯4 G4 B4 D5');
-    expect(formatHand(adjust({ partIds: ['flute'] }).pro, 'R')).toBe('D6');
+    expect(formatHand(arrangeAdjusted({}).pro, 'R')).toBe('G4 F♯4 G4 B4 D5');
+    expect(formatHand(arrangeAdjusted({ partIds: ['flute'] }).pro, 'R')).toBe('D6');
   });
 
   test('swaps the hands', () => {
-    expect(formatHand(adjust({ swapHands: true }).pro, 'R')).toBe('G3 B3');
+    expect(formatHand(arrangeAdjusted({ swapHands: true }).pro, 'R')).toBe('G3 B3');
   });
 
   test('gives the right hand every note from the split upwards', () => {
-    expect(formatHand(adjust({ splitPitch: 67 }).pro, 'L')).toBe('G3 F♯4 B3');
+    expect(formatHand(arrangeAdjusted({ splitPitch: 67 }).pro, 'L')).toBe('G3 F♯4 B3');
   });
 
   test('bars the notes in a new meter with a pickup', () => {
-    const { song, pro } = adjust({ timeSig: '3/4', pickupBeats: 1 });
+    const { song, pro } = arrangeAdjusted({ timeSig: '3/4', pickupBeats: 1 });
     expect(song.timeSig).toBe('3/4');
     expect(formatHand(pro, 'R', (note) => note.bar)).toBe('1 2 2 2 3');
   });
 
   test('doubles the note values with the tempo', () => {
-    const { song, pro } = adjust({ tempoFactor: 2 });
+    const { song, pro } = arrangeAdjusted({ tempoFactor: 2 });
     expect(song.bpm).toBe(200);
     expect(formatHand(pro, 'R', (note) => note.durationBeats)).toBe('2 2 2 2 8');
   });
 
   test('respells the notes and the key when it transposes', () => {
-    const { song, pro } = adjust({ transposeSemitones: 1 });
+    const { song, pro } = arrangeAdjusted({ transposeSemitones: 1 });
     expect(song).toMatchObject({ keySig: 'A♭ major', barTable: [{ keyFifths: -4 }, {}] });
     expect(formatHand(pro, 'R')).toBe('A♭4 G4 A♭4 C5 E♭5');
   });

@@ -68,11 +68,20 @@ test('fails with no_notes for a source without notes', () => {
   );
 });
 
-test('summarises the levels and the first six melody pitches', () => {
+describe('a summary', () => {
   const summary = summariseLesson(runSteps(buildLesson(WALTZ)));
-  expect(summary.coverPitches).toEqual([76, 74, 72, 71, 69, 71]);
-  expect(summary.levels.pro.noteCount).toBe(WALTZ.notes.length);
-  expect(summary).not.toHaveProperty('barTable');
+
+  test('has the first six melody pitches', () => {
+    expect(summary.coverPitches).toEqual([76, 74, 72, 71, 69, 71]);
+  });
+
+  test('counts the notes of each level', () => {
+    expect(summary.levels.pro.noteCount).toBe(WALTZ.notes.length);
+  });
+
+  test('leaves out the bars', () => {
+    expect(summary).not.toHaveProperty('barTable');
+  });
 });
 
 describe('for any score', () => {
@@ -181,11 +190,21 @@ describe('for any score', () => {
     });
   });
 
-  test('progress only rises, and the source is left unchanged', () => {
+  const listProgress = (score) => [
+    ...buildLesson(score, { adjustments: { transposeSemitones: 1 } }),
+  ];
+
+  test('progress never falls', () => {
+    checkScores((_, score) => {
+      const values = [0, ...listProgress(score), 1];
+      expect(values.every((value, index) => !index || value > values[index - 1] - 1e-9)).toBe(true);
+    });
+  });
+
+  test('the source is left unchanged', () => {
     checkScores((_, score) => {
       const sourceJson = JSON.stringify(score);
-      const values = [0, ...buildLesson(score, { adjustments: { transposeSemitones: 1 } }), 1];
-      expect(values.every((value, index) => !index || value > values[index - 1] - 1e-9)).toBe(true);
+      listProgress(score);
       expect(JSON.stringify(score)).toBe(sourceJson);
     });
   });

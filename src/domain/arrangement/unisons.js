@@ -9,8 +9,7 @@ function isPreferred(note, otherNote) {
 
 /**
  * Keeps one note of each unison, since a key is pressed once: a melody part's, else the longest,
- * else the right hand's.
- * `notes` is sorted by `compareNotes`.
+ * else the right hand's. `notes` is sorted by `compareNotes`.
  */
 export function mergeUnisons(notes) {
   const merged = [];

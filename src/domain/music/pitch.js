@@ -5,6 +5,8 @@ export const MIDDLE_C = 60;
 /** Semitones above C of each natural step. */
 export const STEP_SEMITONES = { C: 0, D: 2, E: 4, F: 5, G: 7, A: 9, B: 11 };
 
+export const STEPS = 'CDEFGAB';
+
 const SHARP_STEPS = 'CCDDEFFGGAAB';
 const BLACK_PITCH_CLASSES = [1, 3, 6, 8, 10];
 const ACCIDENTAL_SIGNS = ['♭♭', '♭', '', '♯', '♯♯'];
@@ -37,6 +39,11 @@ function spellWithSharps(pitch) {
 /** Returns the written octave, which depends on `spelling`: pitch 60 is C4 or B♯3. */
 export function getOctave(pitch, spelling = spellWithSharps(pitch)) {
   return Math.floor((pitch - spelling.alter) / 12) - 1;
+}
+
+/** Returns the staff line or space of a written note: 7 × octave + step, so 28 for C4. */
+export function getDiatonicIndex(pitch, spelling) {
+  return 7 * getOctave(pitch, spelling) + STEPS.indexOf(spelling.step);
 }
 
 /** Formats a spelling without an octave, such as 'F♯'. */

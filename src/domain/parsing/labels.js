@@ -13,7 +13,7 @@ export function cleanLabel(text) {
   const label = text
     .replace(/[^ -~\u00a1-\uffff]+/g, ' ')
     .replace(/ +/g, ' ')
-    .replace(/^ |[ ,;:]+$/g, '')
-    .slice(0, MAX_LABEL_LENGTH);
+    .slice(0, MAX_LABEL_LENGTH)
+    .replace(/^ |[ ,;:]+$/g, '');
   return PLACEHOLDER.test(label) || COPYRIGHT_NOTICE.test(label) ? null : label;
 }

@@ -133,10 +133,10 @@ describe('unreadable files', () => {
 });
 
 describe('limits', () => {
-  it('refuses a file over 50 MB', () =>
+  it('rejects a file over 50 MB', () =>
     expectErrorCode(new Uint8Array(MAX_FILE_BYTES + 1), 'too_long'));
 
-  it('refuses an archive that unzips to over 50 MB, whatever size it declares', async () => {
+  it('rejects an archive that unzips to over 50 MB, whatever size it declares', async () => {
     const archive = await createMxl(new Uint8Array(MAX_FILE_BYTES + 1));
     await expectErrorCode(archive, 'too_long');
     const sizeOffset = archive.indexOf(ZIP_CENTRAL_HEADER) + 24;
@@ -144,17 +144,17 @@ describe('limits', () => {
     await expectErrorCode(archive, 'too_long');
   });
 
-  it('refuses a score of over 50,000 notes before parsing a measure', async () => {
+  it('rejects a score of over 50,000 notes before parsing a measure', async () => {
     const xml = createPianoDocument(Array(12501).fill(createNote('C4', 1).repeat(4)));
     const steps = await openFile(new TextEncoder().encode(xml));
     steps.next();
     expect(() => steps.next()).toThrow(expect.objectContaining({ errorCode: 'too_long' }));
   });
 
-  it('refuses a MIDI file of over 50,000 notes', () =>
+  it('rejects a MIDI file of over 50,000 notes', () =>
     expectErrorCode(createMidiFile(Array(251).fill(createLine(Array(200).fill(60)))), 'too_long'));
 
-  it('refuses a bar of absurd length', () =>
+  it('rejects a bar of absurd length', () =>
     expectErrorCode(createPianoDocument([createNote('C4', 1e9)]), 'too_long'));
 });
 

@@ -21,7 +21,6 @@ function listFingers(chords, events, path) {
     for (let noteIndex = 0; noteIndex < chord.length; noteIndex++) {
       const note = chord[noteIndex];
       const keyIndex = notes.length === 1 ? 0 : notes.indexOf(note);
-
       const isFixed = note.finger !== undefined && isFingerFixed(note, chord);
       fingers[fingers.length] = isFixed ? note.finger : (path[index][keyIndex] ?? THUMB);
     }

@@ -44,8 +44,8 @@ export function getEventCosts(events, index, { fingerings, costs }, suggestions,
   extendRange(range, events, index, 1);
   extendRange(range, events, index, -1);
 
-  const belowCosts = model.roomBelowCosts[low - range.low];
-  const aboveCosts = model.roomAboveCosts[range.high - high];
+  const belowCosts = model.freeFingersBelowCosts[low - range.low];
+  const aboveCosts = model.freeFingersAboveCosts[range.high - high];
   const eventCosts = new Array(fingerings.length);
   for (let state = 0; state < fingerings.length; state++) {
     const fingers = fingerings[state];

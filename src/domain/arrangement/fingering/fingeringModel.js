@@ -42,12 +42,12 @@ function tabulatePairs(weights, getCost) {
  * Returns the cost of leaving some fingers free on one side of a key, by the width that the notes
  * around it need on that side and then by the number of free fingers.
  */
-function tabulateRoom(noRoomWeight, idleWeight) {
+function tabulateFreeFingerCosts(shortfallWeight, idleWeight) {
   const handWidth = FINGER_SPACING * (FINGER_COUNT - 1);
   return Array.from({ length: OCTAVE_WIDTH + 1 }, (_, neededWidth) =>
     FINGERS.map((_, freeFingerCount) => {
       const shortfall = Math.min(neededWidth, handWidth) - FINGER_SPACING * freeFingerCount;
-      return shortfall > 0 ? shortfall * noRoomWeight : -shortfall * idleWeight;
+      return shortfall > 0 ? shortfall * shortfallWeight : -shortfall * idleWeight;
     })
   );
 }
@@ -132,8 +132,8 @@ export function createFingeringModel(weights = FINGERING_WEIGHTS) {
   return {
     weights,
     getShapes,
-    roomBelowCosts: tabulateRoom(weights.noRoomBelow, weights.idleBelow),
-    roomAboveCosts: tabulateRoom(weights.noRoomAbove, weights.idleAbove),
+    freeFingersBelowCosts: tabulateFreeFingerCosts(weights.shortfallBelow, weights.idleBelow),
+    freeFingersAboveCosts: tabulateFreeFingerCosts(weights.shortfallAbove, weights.idleAbove),
     getMoveCosts: tabulatePairs(weights, getMoveCost),
     getChordMoveCosts: tabulatePairs(weights, getChordMoveCost),
     getSkipCosts: tabulatePairs(weights, getSkipCost),

@@ -11,8 +11,8 @@ export const FINGERING_WEIGHTS = {
   finger4OnBlack: 0.12,
   finger5OnBlack: 0.86,
   // The fingers that a note leaves for the notes around it.
-  noRoomAbove: 0.15,
-  noRoomBelow: 0.15,
+  shortfallAbove: 0.15,
+  shortfallBelow: 0.15,
   idleAbove: 0.11,
   idleBelow: 0.21,
   // Two fingers, in sequence or together.

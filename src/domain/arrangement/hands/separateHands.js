@@ -1,6 +1,7 @@
+import { groupOnsets } from './groupOnsets';
 import { advanceHand, getCollisionCost, getMotionCost, IDLE_HAND } from './handMotion';
 import { HAND_WEIGHTS } from './handWeights';
-import { groupOnsets, listSplits } from './splitCosts';
+import { listSplits } from './splitCosts';
 
 const BEAM_WIDTH = 8;
 const COST_MARGIN = 12;

@@ -2,14 +2,17 @@
 // note: thirds and sixths name the harmony, and seconds sound like mistakes on their own.
 const RANK_BY_SEMITONES = [0, 0, 0, 9, 9, 5, 6, 7, 8, 8, 4, 0, 3];
 const MIN_OCTAVE_SEC = 0.7;
-// Below this pitch a third is muddy.
+// The low interval limit: below this pitch, the notes of a third are hard to tell apart.
 const LOW_INTERVAL_LIMIT_PITCH = 45;
 
 function rankPartner(note, keptNote) {
   const semitones = Math.abs(note.pitch - keptNote.pitch);
   if (semitones > 12 || (semitones === 12 && keptNote.durationSec < MIN_OCTAVE_SEC)) return 0;
-  const isMuddy = semitones < 7 && Math.min(note.pitch, keptNote.pitch) < LOW_INTERVAL_LIMIT_PITCH;
-  return isMuddy ? Math.min(1, RANK_BY_SEMITONES[semitones]) : RANK_BY_SEMITONES[semitones];
+  const isBelowIntervalLimit =
+    semitones < 7 && Math.min(note.pitch, keptNote.pitch) < LOW_INTERVAL_LIMIT_PITCH;
+  return isBelowIntervalLimit
+    ? Math.min(1, RANK_BY_SEMITONES[semitones])
+    : RANK_BY_SEMITONES[semitones];
 }
 
 /**

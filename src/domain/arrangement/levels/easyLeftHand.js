@@ -10,7 +10,7 @@ import { findRoot, isChordOn, measurePitchClasses } from './harmony';
 const BARS_PER_STEP = 64;
 const LOWEST_ROOT_PITCH = 36; // C2
 const HIGHEST_ROOT_PITCH = 60; // C4
-const HOME_ROOT_PITCH = 50; // D3
+const DEFAULT_ROOT_PITCH = 50; // D3
 const SOURCE_BASS_WEIGHT = 0.7;
 const MELODY_CLEARANCE_SEMITONES = 3;
 const MAX_CLASH_SHARE = 0.2;
@@ -27,7 +27,7 @@ function chooseRootPitch(pitchClass, { previousPitch, bassPitch, lowestMelodyPit
   let bestPitch = LOWEST_ROOT_PITCH + pitchClass;
   const getDistance = (pitch) =>
     Math.abs(pitch - previousPitch) +
-    Math.abs(pitch - HOME_ROOT_PITCH) +
+    Math.abs(pitch - DEFAULT_ROOT_PITCH) +
     SOURCE_BASS_WEIGHT * Math.abs(pitch - bassPitch);
   const highestPitch = Math.min(HIGHEST_ROOT_PITCH, lowestMelodyPitch - MELODY_CLEARANCE_SEMITONES);
   for (let pitch = bestPitch + 12; pitch <= highestPitch; pitch += 12) {
@@ -37,7 +37,7 @@ function chooseRootPitch(pitchClass, { previousPitch, bassPitch, lowestMelodyPit
 }
 
 /** True if the harmony has moved on and a semitone neighbour of `root` now sounds. */
-function clashesWith(shares, root) {
+function hasSemitoneClash(shares, root) {
   if (shares === null) return false;
   const neighbourShare = shares[(root + 1) % 12] + shares[(root + 11) % 12];
   return neighbourShare > Math.max(MAX_CLASH_SHARE, 2 * shares[root]);
@@ -57,7 +57,7 @@ function analyseBar(soundingNotes, bassNote, { startBeat, endBeat, secondaryBeat
     leftShares === null || bassNote.isPitchCorrected || isChordOn(leftShares, bassPitchClass);
   const root = isBassRoot ? bassPitchClass : findRoot(shares, bassPitchClass);
   const laterShares = measurePitchClasses(soundingNotes, harmonyEndBeat, endBeat);
-  return { root, rootEndBeat: clashesWith(laterShares, root) ? harmonyEndBeat : endBeat };
+  return { root, rootEndBeat: hasSemitoneClash(laterShares, root) ? harmonyEndBeat : endBeat };
 }
 
 function createRootNote({ bassNote, spellingNote, pitch, startBeat, endBeat }) {
@@ -79,7 +79,7 @@ function createRootNote({ bassNote, spellingNote, pitch, startBeat, endBeat }) {
   });
 }
 
-/** A lone bass note on the downbeat, in a comfortable register, is already as easy as can be. */
+/** A lone bass note on the downbeat, in a comfortable register, needs no simplification. */
 function isPlainBass(leftNotes, { startBeat }) {
   const { pitch, startBeat: noteStartBeat } = leftNotes[0];
   return (
@@ -98,7 +98,7 @@ export function* buildRoots({ notes, melody, leftBars, barTable }) {
   const noteBars = groupByBar(notes, barTable.length);
   const melodyBars = groupByBar(melody, barTable.length);
   let heldNotes = [];
-  let previousPitch = HOME_ROOT_PITCH;
+  let previousPitch = DEFAULT_ROOT_PITCH;
 
   function buildRoot(leftNotes, barIndex) {
     const positions = getBarPositions(barTable, barIndex);

@@ -7,7 +7,7 @@ const LOWEST_LEAD_IN_PITCH = 69; // A4
 const MAX_CONTINUATION_SEMITONES = 3;
 const MAX_LEAD_IN_SEMITONES = 2;
 
-/** Returns the note that a single note or a bare octave sings, or null for any other chord. */
+/** Returns the note that a single note or a bare octave carries, or null for any other chord. */
 function getLineNote(chord) {
   const topNote = chord[chord.length - 1];
   const isLine =

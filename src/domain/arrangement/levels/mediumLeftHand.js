@@ -72,7 +72,6 @@ function selectChords(
         (isNewChord && (isSyncopated || isOnGrid(startBeat, downbeat, subdivisionBeats)))
       );
     }
-
     if (!isOnPulse && !isSyncopated) return false;
     return bassDetail === 'pulses' || !isBrokenChordNote(chords, index, keptIndex, pulseBeats);
   }

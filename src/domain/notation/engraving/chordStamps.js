@@ -1,4 +1,5 @@
 import { UP } from '../model/orientVoices';
+import { moveStamp } from './moveStamp';
 import {
   Accidental,
   createStave,
@@ -12,6 +13,8 @@ import {
 
 const ACCIDENTAL_CODES = ['bb', 'b', 'n', '#', '##'];
 const TREBLE_MIDDLE_LINE = 34;
+// VexFlow lengthens the stem of a chord that lies further than this from the middle line.
+const MAX_PLAIN_STEM_DISTANCE = 7;
 
 let sharedStave;
 
@@ -98,12 +101,40 @@ function describeShape(event) {
   return `${isBeamed ? 'beamed' : valueBeats} ${stemDirection} ${describeHeads(heads)} ${graces}`;
 }
 
-/**
- * Returns the stamp of the chords and rests that one staff starts in a column, at x = 0: heads,
- * ledger lines, accidentals, grace notes, and the stems and flags of unbeamed notes. A head's tag
- * is `{eventIndex, headIndex}`, and `modifierWidth` is the room needed on the left.
- */
-export function getChordStamp(cell) {
+function recordChords(cell) {
   const cacheKey = `${cell.events.map(describeShape).join('|')} ${cell.xShifts}`;
   return recordStamp(cacheKey, (context, tags) => drawChords(cell, context, tags));
+}
+
+/** True if the event looks the same at any height, apart from its ledger lines. */
+function isMovable({ heads, graceHeads, stemDirection, isBeamed }) {
+  if (graceHeads.length > 0) return false;
+  const tipHead = heads[stemDirection === UP ? heads.length - 1 : 0];
+  return isBeamed || -stemDirection * tipHead.position <= MAX_PLAIN_STEM_DISTANCE;
+}
+
+function lowerEvent({ heads, graceHeads, valueBeats, stemDirection, isBeamed }, stepCount) {
+  const loweredHeads = heads.map(({ position, accidental }) => ({
+    position: position - stepCount,
+    accidental,
+  }));
+  return { heads: loweredHeads, graceHeads, valueBeats, stemDirection, isBeamed };
+}
+
+export function getRestStamp(rest) {
+  return recordChords({ events: [rest], xShifts: [0] });
+}
+
+/**
+ * Returns the stamp of the one or two `chords` that a staff starts in a column, at x = 0: heads,
+ * ledger lines, accidentals, grace notes, and the stems and flags of unbeamed notes. A head's tag
+ * is `{eventIndex, headIndex}`, and `modifierWidth` is the width needed on the left.
+ */
+export function getChordStamp({ chords: events, xShifts }) {
+  if (!events.every(isMovable)) return recordChords({ events, xShifts });
+  // A shape is recorded once, on the middle line, and serves every pitch.
+  const stepCount = events[0].heads[0].position;
+  const loweredEvents = events.map((event) => lowerEvent(event, stepCount));
+  if (!loweredEvents.every(isMovable)) return recordChords({ events, xShifts });
+  return moveStamp(recordChords({ events: loweredEvents, xShifts }), stepCount, events);
 }

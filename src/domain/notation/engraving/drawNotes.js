@@ -1,8 +1,8 @@
 import { DOWN } from '../model/orientVoices';
+import { getChordStamp, getRestPosition, getRestStamp } from './chordStamps';
+import { drawBeam } from './drawBeam';
 import { getPositionY, GLYPHS } from './glyphs';
 import { DOT_SPACING, getHeadWidth } from './measureBar';
-import { getChordStamp, getRestPosition } from './chordStamps';
-import { drawBeam } from './drawBeam';
 import { drawClefChange } from './signatures';
 
 /** Puts each dot in a free space: that of its head, or the one beside its line. */
@@ -26,6 +26,17 @@ function drawDots(drawing, cell, x) {
   }
 }
 
+function drawStamps(drawing, cell, x) {
+  for (const event of cell.events) {
+    if (event.heads.length === 0) drawing.addStamp(getRestStamp(event), x);
+  }
+  if (cell.chords.length === 0) return;
+  drawing.addStamp(getChordStamp(cell), x, ({ eventIndex, headIndex }) => ({
+    role: 'head',
+    noteIds: cell.chords[eventIndex].heads[headIndex].noteIds,
+  }));
+}
+
 function getNoteX(frame, event, columnX) {
   if (!event.isBarRest) return columnX;
   const contentLeft = frame.left + frame.openingWidth;
@@ -38,16 +49,13 @@ function getNoteX(frame, event, columnX) {
  */
 export function drawNotes(drawing, frame, staffIndex) {
   const placementsByEvent = new Map();
-  const placedCells = [];
+  const positionedCells = [];
 
   frame.columns.forEach(({ cells }, columnIndex) => {
     const cell = cells[staffIndex];
     if (!cell) return;
     const x = getNoteX(frame, cell.events[0], frame.columnXs[columnIndex]);
-    drawing.addStamp(getChordStamp(cell), x, ({ eventIndex, headIndex }) => ({
-      role: 'head',
-      noteIds: cell.events[eventIndex].heads[headIndex].noteIds,
-    }));
+    drawStamps(drawing, cell, x);
     if (cell.events.some((event) => event.dotCount > 0)) drawDots(drawing, cell, x);
     if (cell.newClef) drawClefChange(drawing, cell.newClef, x - cell.left);
     const placements = cell.events.map((event, index) => ({
@@ -56,17 +64,14 @@ export function drawNotes(drawing, frame, staffIndex) {
       dotRight: event.dotCount > 0 ? x + cell.dotOffset + event.dotCount * DOT_SPACING : 0,
     }));
     placements.forEach((placement) => placementsByEvent.set(placement.event, placement));
-    placedCells.push({ x, placements });
+    positionedCells.push({ x, placements });
   });
 
   for (const { stemGroups } of frame.model.staves[staffIndex].voices) {
-    for (const group of stemGroups) {
-      if (group.length > 1)
-        drawBeam(
-          drawing,
-          group.map((event) => placementsByEvent.get(event))
-        );
+    for (const group of stemGroups.filter(({ length }) => length > 1)) {
+      const placements = group.map((event) => placementsByEvent.get(event));
+      drawBeam(drawing, placements);
     }
   }
-  return placedCells;
+  return positionedCells;
 }

@@ -14,7 +14,7 @@ import { createSystemSpec } from '../layout/breakSystems';
 import { createNotation } from '../model/createNotation';
 import { engraveLine } from './engraveLine';
 
-function engrave({ song, arrangement }, firstBar = 1, lastBar = song.barTable.length) {
+function engraveBars({ song, arrangement }, firstBar = 1, lastBar = song.barTable.length) {
   const notation = createNotation(song, arrangement.notes);
   return engraveLine(notation, createSystemSpec(notation, firstBar, lastBar), { width: 900 });
 }
@@ -72,30 +72,44 @@ function assertForAnyLesson(check) {
   fc.assert(fc.property(arbitraryLesson, check), { seed: 5, numRuns: 80 });
 }
 
-test('each voice of any music fills its bar, and a staff has two voices at most', () => {
-  assertForAnyLesson(({ song, arrangement }) => {
-    const notation = createNotation(song, arrangement.notes);
-    for (let bar = 1; bar <= notation.barCount; bar++) {
-      const { staves, span } = notation.getBar(bar);
-      for (const { voices } of staves) {
-        expect(voices.length).toBeLessThanOrEqual(2);
-        expect(voices.filter(({ events }) => !fillsBar(events, span))).toEqual([]);
-      }
-    }
+function listStaves({ song, arrangement }) {
+  const notation = createNotation(song, arrangement.notes);
+  return song.barTable.flatMap((_, index) => {
+    const { staves, span } = notation.getBar(index + 1);
+    return staves.map(({ voices }) => ({ voices, span }));
   });
-});
+}
 
-test('every note of any music is drawn, with a finger number that touches nothing', () => {
-  assertForAnyLesson((lesson) => {
-    const line = engrave(lesson);
-    expect(listUndrawnNotes([line], lesson.arrangement.notes)).toEqual([]);
-    expect(countFingerCollisions(line)).toBe(0);
-    expect(line.height).toBeGreaterThan(0);
+describe('in any music', () => {
+  test('each voice fills its bar', () => {
+    assertForAnyLesson((lesson) =>
+      listStaves(lesson).every(({ voices, span }) =>
+        voices.every(({ events }) => fillsBar(events, span))
+      )
+    );
+  });
+
+  test('a staff has two voices at most', () => {
+    assertForAnyLesson((lesson) => listStaves(lesson).every(({ voices }) => voices.length <= 2));
+  });
+
+  test('every note is drawn', () => {
+    assertForAnyLesson((lesson) => {
+      expect(listUndrawnNotes([engraveBars(lesson)], lesson.arrangement.notes)).toEqual([]);
+    });
+  });
+
+  test('no finger number touches other ink', () => {
+    assertForAnyLesson((lesson) => countFingerCollisions(engraveBars(lesson)) === 0);
+  });
+
+  test('a line has a positive height', () => {
+    assertForAnyLesson((lesson) => engraveBars(lesson).height > 0);
   });
 });
 
 test('a system fills its width', () => {
-  expect(engrave(createQuarterNoteLesson(3)).width).toBeCloseTo(900, 0);
+  expect(engraveBars(createQuarterNoteLesson(3)).width).toBeCloseTo(900, 0);
 });
 
 test('notes that start together in both hands are aligned', () => {
@@ -105,31 +119,38 @@ test('notes that start together in both hands are aligned', () => {
     [48, 0, 1, { hand: 'L' }],
     [49, 2, 1, { hand: 'L' }],
   ];
-  const heads = listGlyphs([engrave(createScoreLesson([{}], noteRows))], 'head');
+  const heads = listGlyphs([engraveBars(createScoreLesson([{}], noteRows))], 'head');
   const getX = (noteId) => heads.find(({ noteIds }) => noteIds.includes(noteId)).x;
   expect([getX(0), getX(1)]).toEqual([getX(2), getX(3)]);
 });
 
+test('a note has the ledger lines of its own pitch, whichever pitch was engraved first', () => {
+  const countLedgerLines = (pitch) =>
+    engraveBars(createScoreLesson([{}], [[pitch, 0, 4]])).layers[1].lines.length;
+  expect([71, 81, 84, 60].map(countLedgerLines)).toEqual([0, 1, 2, 1]);
+});
+
 test('a tie over a system break is drawn on both systems', () => {
   const lesson = createScoreLesson([{}, {}], [[67, 0, 8]]);
-  const countCurves = (bar) => engrave(lesson, bar, bar).layers[1].shapes.length;
+  const countCurves = (bar) => engraveBars(lesson, bar, bar).layers[1].shapes.length;
   expect([countCurves(1), countCurves(2)]).toEqual([1, 1]);
 });
 
-test('tempo, endings, jump marks and the bar number are written above the staff', () => {
+test.each([
+  ['tempo', 1, /=100$/],
+  ['volta', 1, /^1\.2\.$/],
+  ['mark', 1, /^FineD\.C\.alFine$/],
+  ['barNumber', 2, /^2$/],
+])('the %s text of a system from bar %i matches %s', (role, firstBar, expectedText) => {
   const bars = [
     { marks: ['fine'] },
     { volta: [1], repeatEnd: true },
     { volta: [2], marks: ['daCapo'] },
   ];
-  const lesson = createScoreLesson(bars, []);
-  expect(readText(engrave(lesson), 'tempo')).toMatch(/=100$/);
-  expect(readText(engrave(lesson), 'volta')).toBe('1.2.');
-  expect(readText(engrave(lesson), 'mark')).toBe('FineD.C.alFine');
-  expect(readText(engrave(lesson, 2, 3), 'barNumber')).toBe('2');
+  expect(readText(engraveBars(createScoreLesson(bars, []), firstBar), role)).toMatch(expectedText);
 });
 
 test('a key change is announced at the end of the system before it', () => {
-  const line = engrave(createScoreLesson([{}, { keyFifths: 3 }], []), 1, 1);
+  const line = engraveBars(createScoreLesson([{}, { keyFifths: 3 }], []), 1, 1);
   expect(line.layers[1].glyphs.filter(({ x }) => x > line.bars[0].right)).toHaveLength(3);
 });

@@ -1,17 +1,17 @@
 import { DOWN, UP } from '../model/orientVoices';
-import { getGlyph, GLYPHS } from './glyphs';
-import { CLEF_CHANGE_WIDTH } from './signatures';
 import { getChordStamp } from './chordStamps';
+import { getGlyph, GLYPHS } from './glyphs';
+import { LEDGER_OVERHANG } from './moveStamp';
+import { CLEF_CHANGE_WIDTH } from './signatures';
 
 export const DOT_SPACING = 6;
 
 const FLAG_WIDTH = 9;
-const LEDGER_OVERHANG = 3;
 const COLUMN_PADDING = 5;
 const BAR_LINE_PADDING = 9;
 const TIE_LENGTH = 13;
 const QUARTER_NOTE_SPACE = 38;
-const TWO_VOICE_ROOMINESS = 1.15;
+const TWO_VOICE_SPACING_FACTOR = 1.15;
 const TIME_RESOLUTION = 1920;
 
 export function getHeadWidth({ valueBeats, heads }) {
@@ -46,7 +46,8 @@ function getVoiceShifts(events) {
 
 /** A cell is what one staff starts in a column, with its extents left and right of the column. */
 function measureCell(events) {
-  const cell = { events, xShifts: getVoiceShifts(events), left: 0, right: 0, dotOffset: 0 };
+  const chords = events.filter((event) => event.heads.length > 0);
+  const cell = { events, chords, xShifts: getVoiceShifts(events), left: 0, right: 0, dotOffset: 0 };
   events.forEach((event, index) => {
     const headRight = cell.xShifts[index] + getHeadWidth(event) + getDisplacedWidth(event, UP);
     const hasUpFlag = event.valueBeats < 1 && event.stemDirection === UP && !event.isBeamed;
@@ -62,7 +63,7 @@ function measureCell(events) {
   const dotCount = Math.max(...events.map((event) => event.dotCount));
   if (dotCount > 0) cell.right = Math.max(cell.right, cell.dotOffset + dotCount * DOT_SPACING - 2);
 
-  const hasModifiers = events.some(
+  const hasModifiers = chords.some(
     ({ heads, graceHeads }) =>
       graceHeads.length > 0 || heads.some((head) => head.accidental !== undefined)
   );
@@ -96,7 +97,7 @@ function listColumns({ staves, span }) {
     }));
 }
 
-/** A column's share of the room of its shortest note, which grows as the root of its length. */
+/** A column's share of the width of its shortest note, which grows as the root of its length. */
 function getIdealGap(gapBeats, shortestBeats) {
   const noteBeats = Number.isFinite(shortestBeats) ? Math.max(shortestBeats, gapBeats) : gapBeats;
   return gapBeats > 0 ? (QUARTER_NOTE_SPACE * gapBeats) / Math.sqrt(noteBeats) : 0;
@@ -111,8 +112,8 @@ const measurements = new WeakMap();
 export function measureBar(barModel) {
   if (measurements.has(barModel)) return measurements.get(barModel);
   const columns = listColumns(barModel);
-  const roominess = barModel.staves.some(({ voices }) => voices.length > 1)
-    ? TWO_VOICE_ROOMINESS
+  const spacingFactor = barModel.staves.some(({ voices }) => voices.length > 1)
+    ? TWO_VOICE_SPACING_FACTOR
     : 1;
   let overhangs = barModel.staves.map(() => 0);
   columns.forEach((column, index) => {
@@ -126,7 +127,7 @@ export function measureBar(barModel) {
     });
     const gapBeats = (next?.start ?? barModel.span.end) - column.start;
     column.minGap = Math.max(COLUMN_PADDING, ...clearances);
-    column.idealGap = getIdealGap(gapBeats, column.shortestBeats) * roominess;
+    column.idealGap = getIdealGap(gapBeats, column.shortestBeats) * spacingFactor;
     overhangs = overhangs.map((overhang) => overhang - column.minGap);
   });
   const firstLeft = Math.max(...columns[0].cells.map((cell) => cell?.left ?? 0));

@@ -43,7 +43,7 @@ export function layOutSignatures({ clefs, hasClef, keyFifths, cancelledFifths, t
     items.push(clefs.map(() => getSignature(timeSig, (stave) => stave.addTimeSignature(timeSig))));
   }
   let width = hasClef ? CLEF_WIDTH : 0;
-  const placedItems = items
+  const positionedItems = items
     .filter(([signature]) => signature.width > 0)
     .map((signatures) => {
       const offset = width + SIGNATURE_PADDING;
@@ -54,7 +54,7 @@ export function layOutSignatures({ clefs, hasClef, keyFifths, cancelledFifths, t
   function draw(drawing, staffIndex, x) {
     const clef = clefs[staffIndex];
     if (hasClef) drawing.addText(GLYPHS[clef], x + SIGNATURE_PADDING, CLEF_LINE_YS[clef]);
-    for (const { offset, signatures } of placedItems) {
+    for (const { offset, signatures } of positionedItems) {
       drawing.addStamp(signatures[staffIndex], x + offset);
     }
   }

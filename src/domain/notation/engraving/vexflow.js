@@ -1,5 +1,6 @@
 import { Element, Stave } from 'vexflow/core';
 import { measureText } from './glyphs';
+import { LEDGER_LINE_THICKNESS } from './moveStamp';
 
 export {
   Accidental,
@@ -11,7 +12,6 @@ export {
 } from 'vexflow/core';
 
 const PIXELS_PER_POINT = 4 / 3;
-const LEDGER_LINE_THICKNESS = 1.5;
 const MAX_STAMP_COUNT = 4000;
 
 function toFontSize(pointSize) {
@@ -100,9 +100,9 @@ export function createStave() {
 const stamps = new Map();
 
 /**
- * Returns a stamp: what VexFlow draws during `draw(context, tags)`,
- * as `{texts, lines, beams}` plus the fields that `draw` returns. `tags` maps an element's id to a
- * tag for its glyph. Music repeats its shapes, so each `cacheKey` is engraved once.
+ * Returns a stamp: what VexFlow draws during `draw(context, tags)`, as `{texts, lines, beams}` plus
+ * the fields that `draw` returns. `tags` maps an element's id to a tag for its glyph. Music repeats
+ * its shapes, so each `cacheKey` is engraved once.
  */
 export function recordStamp(cacheKey, draw) {
   if (!stamps.has(cacheKey)) {

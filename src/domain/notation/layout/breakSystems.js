@@ -41,14 +41,14 @@ export function fitSystems(notation, firstBar, width, systemCount) {
 }
 
 function getSystemCost(notation, spec, line, width) {
-  const looseness = Math.log(width / (1.08 * line.getWidth(1)));
+  const logStretch = Math.log(width / (1.08 * line.getWidth(1)));
   const lastEntry = notation.barTable[spec.bars[spec.bars.length - 1] - 1];
   const nextEntry = notation.barTable[spec.nextBar - 1];
   const endsSection =
     !nextEntry || nextEntry.repeatStart || (lastEntry.repeatEnd && !nextEntry.volta);
-  const strandsUpbeat =
+  const separatesUpbeat =
     nextEntry && lastEntry.repeatStart && lastEntry.durationBeats < nextEntry.durationBeats;
-  return looseness ** 2 + (endsSection ? 0 : 0.03) + (strandsUpbeat ? 0.2 : 0);
+  return logStretch ** 2 + (endsSection ? 0 : 0.03) + (separatesUpbeat ? 0.2 : 0);
 }
 
 /**

@@ -56,11 +56,11 @@ export function createStrip(notation, { width, verticalFrame, getLabel }) {
     return loopWidth <= viewWidth;
   }
 
-  /** Keeps the tiles that were just played, and fills the rest of `reach` in written order. */
-  function listTilesBefore(current, playedTiles, reach) {
+  /** Keeps the tiles that were just played, and fills the rest of `maxDistance` in written order. */
+  function listTilesBefore(current, playedTiles, maxDistance) {
     const tiles = [];
     let next = current;
-    while (next.previousBar && current.left - next.left < reach) {
+    while (next.previousBar && current.left - next.left < maxDistance) {
       const bar = next.previousBar;
       const tile = playedTiles.pop() ?? createTile(bar, getWrittenBar(bar - 1), next.bar);
       next = { ...tile, left: tile.left ?? next.left - tile.line.width };
@@ -98,8 +98,8 @@ export function createStrip(notation, { width, verticalFrame, getLabel }) {
       left += tile.line.width;
       previousBar = bar;
     }
-    const reach = isStill ? viewWidth : viewWidth / 2;
-    const earlierTiles = listTilesBefore(tiles[0], keepsHistory ? playedTiles : [], reach);
+    const maxDistance = isStill ? viewWidth : viewWidth / 2;
+    const earlierTiles = listTilesBefore(tiles[0], keepsHistory ? playedTiles : [], maxDistance);
     return { tiles: [...earlierTiles, ...tiles], currentIndex: earlierTiles.length, isStill };
   }
 

@@ -11,10 +11,10 @@ const PREVIEW_STRETCH = 0.9;
  * `height`. Returns `{line, scale}`.
  */
 export function engraveToFit(notation, spec, { width, height = Infinity, maxScale, ...options }) {
-  const engrave = (scale) =>
+  const engraveAtScale = (scale) =>
     engraveLine(notation, spec, { maxStretch: MAX_STRETCH, ...options, width: width / scale });
-  let line = engrave(maxScale);
-  if (line.height * maxScale > height) line = engrave(height / line.height);
+  let line = engraveAtScale(maxScale);
+  if (line.height * maxScale > height) line = engraveAtScale(height / line.height);
   return { line, scale: Math.min(maxScale, width / line.width, height / line.height) };
 }
 

@@ -14,8 +14,8 @@ const MARGIN_RANGE = { min: 40, max: 74 };
 const GAP_RANGE = { min: 54, max: 88 };
 // The share of bars whose finger numbers must fit. One tall chord should not shrink the piece.
 const FINGERED_SHARE = 0.9;
-// Up to this margin, every bar's finger numbers get their room.
-const MODEST_MARGIN = 60;
+// Up to this margin, every bar's finger numbers fit.
+const MAX_GUARANTEED_MARGIN = 60;
 
 function clamp(value, { min, max }) {
   return Math.min(max, Math.max(min, value));
@@ -81,9 +81,9 @@ function measureHand(part, barCount) {
     innerExtents[bar] = Math.max(innerExtents[bar], isUpper ? downward : upward);
   });
   const fingeredExtent = fingeredExtents.sort()[Math.floor(runs.length * FINGERED_SHARE)] ?? 0;
-  const modestExtent = Math.min(fingeredExtents[runs.length - 1] ?? 0, MODEST_MARGIN);
+  const guaranteedExtent = Math.min(fingeredExtents[runs.length - 1] ?? 0, MAX_GUARANTEED_MARGIN);
   return {
-    margin: clamp(Math.max(noteExtent, fingeredExtent, modestExtent), MARGIN_RANGE),
+    margin: clamp(Math.max(noteExtent, fingeredExtent, guaranteedExtent), MARGIN_RANGE),
     innerExtents,
   };
 }

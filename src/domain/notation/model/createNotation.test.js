@@ -2,7 +2,7 @@ import { createScoreLesson } from '../../../../dev/testing/notationFixtures';
 import { createNotation } from './createNotation';
 import { DOWN, UP } from './orientVoices';
 
-function notate(bars, noteRows, songFields) {
+function notateBars(bars, noteRows, songFields) {
   const { song, arrangement } = createScoreLesson(bars, noteRows, songFields);
   return createNotation(song, arrangement.notes);
 }
@@ -51,17 +51,17 @@ describe('rhythm', () => {
     ['2/4', [2 / 3, 1 / 3, 1], '4/3 8/3 4'],
     ['2/4', [0.2, 0.2, 0.2, 0.2, 0.2, 1], '16/5 16/5 16/5 16/5 16/5 4'],
   ])('in %s, lengths %j are written "%s"', (timeSig, lengths, expected) => {
-    expect(formatVoice(getVoices(notate([{ timeSig }], createRun(lengths)))[0])).toBe(expected);
+    expect(formatVoice(getVoices(notateBars([{ timeSig }], createRun(lengths)))[0])).toBe(expected);
   });
 
   test('a pickup is counted back from its bar line', () => {
-    const notation = notate([{ durationBeats: 1.5 }, {}], createRun([0.5, 0.5, 0.5]));
+    const notation = notateBars([{ durationBeats: 1.5 }, {}], createRun([0.5, 0.5, 0.5]));
     expect(getVoices(notation)[0].stemGroups.map((group) => group.length)).toEqual([3]);
     expect(formatVoice(getVoices(notation, 1, 1)[0])).toBe('r8 r4');
   });
 
   test('a note that crosses a bar line is tied, and struck once', () => {
-    const notation = notate([{}, {}], [[67, 2, 4]]);
+    const notation = notateBars([{}, {}], [[67, 2, 4]]);
     expect([1, 2].map((bar) => formatVoice(getVoices(notation, bar)[0]))).toEqual([
       'r2 2~',
       '2 r2',
@@ -70,7 +70,7 @@ describe('rhythm', () => {
   });
 
   test('an empty bar has one bar rest in any meter', () => {
-    expect(getVoices(notate([{ timeSig: '9/8' }], []))[0].events).toMatchObject([
+    expect(getVoices(notateBars([{ timeSig: '9/8' }], []))[0].events).toMatchObject([
       { isBarRest: true },
     ]);
   });
@@ -84,20 +84,20 @@ test.each([
   ['7/8', 0.5, 7, [2, 2, 3]],
   ['2/2', 1 / 3, 12, [3, 3, 3, 3]],
 ])('in %s, notes of %d beats are beamed by the meter', (timeSig, length, count, expected) => {
-  const [voice] = getVoices(notate([{ timeSig }], createRun(Array(count).fill(length))));
+  const [voice] = getVoices(notateBars([{ timeSig }], createRun(Array(count).fill(length))));
   expect(voice.stemGroups.map((group) => group.length)).toEqual(expected);
 });
 
 describe('voices', () => {
   test('a held note over moving notes takes its own voice, with opposite stems', () => {
-    const voices = getVoices(notate([{}], [[76, 0, 4], ...createRun([1, 1, 1, 1], [60, 64])]));
+    const voices = getVoices(notateBars([{}], [[76, 0, 4], ...createRun([1, 1, 1, 1], [60, 64])]));
     expect(voices.map(formatVoice)).toEqual(['1', '4 4 4 4']);
     expect(voices.map(({ events }) => events[0].stemDirection)).toEqual([UP, DOWN]);
   });
 
   test('a voice that enters over a held bass shows the rest before it', () => {
     const voices = getVoices(
-      notate(
+      notateBars(
         [{ timeSig: '3/4' }],
         [
           [62, 0, 3],
@@ -110,7 +110,7 @@ describe('voices', () => {
 
   test('uneven releases of a performed chord do not make a second voice', () => {
     const voices = getVoices(
-      notate(
+      notateBars(
         [{ timeSig: '2/4' }],
         [
           [64, 0, 0.75],
@@ -128,14 +128,14 @@ describe('accidentals', () => {
     listHeads(notation, bar).map((head) => head.accidental);
 
   test('follow the key signature and last to the end of the bar', () => {
-    const notation = notate([{ keyFifths: 1 }], createRun([1, 1, 1, 1], [66, 65, 65, 66]));
+    const notation = notateBars([{ keyFifths: 1 }], createRun([1, 1, 1, 1], [66, 65, 65, 66]));
     expect(listAccidentals(notation, 1)).toEqual([undefined, 0, undefined, 1]);
   });
 
   test('are cancelled in the next bar as a courtesy', () => {
     expect(
       listAccidentals(
-        notate(
+        notateBars(
           [{}, {}],
           [
             [66, 0, 4],
@@ -150,7 +150,7 @@ describe('accidentals', () => {
   test('are not repeated on a tied note, but are on the note after it', () => {
     expect(
       listAccidentals(
-        notate(
+        notateBars(
           [{}, {}],
           [
             [66, 0, 6],
@@ -163,7 +163,7 @@ describe('accidentals', () => {
   });
 
   test('keep the spelling of the source', () => {
-    const notation = notate([{}], [[66, 0, 4, { spelling: { step: 'G', alter: -1 } }]]);
+    const notation = notateBars([{}], [[66, 0, 4, { spelling: { step: 'G', alter: -1 } }]]);
     expect(listHeads(notation, 1)).toMatchObject([{ accidental: -1, position: -2 }]);
   });
 });
@@ -177,18 +177,21 @@ describe('clefs', () => {
       [69, 72],
       [43, 48],
     ].flatMap(repeatBar);
-    const notation = notate([{}, {}, {}], createRun(Array(24).fill(0.5), pitches, { hand: 'L' }));
+    const notation = notateBars(
+      [{}, {}, {}],
+      createRun(Array(24).fill(0.5), pitches, { hand: 'L' })
+    );
     const clefs = [1, 2, 3].map((bar) => notation.getBar(bar).staves[1].startClef);
     expect(clefs).toEqual(['bass', 'treble', 'bass']);
   });
 
   test('one high note does not change the clef', () => {
-    const notation = notate([{}], createRun([1, 1, 1, 1], [48, 67, 48, 43], { hand: 'L' }));
+    const notation = notateBars([{}], createRun([1, 1, 1, 1], [48, 67, 48, 43], { hand: 'L' }));
     expect(notation.getBar(1).staves[1]).toMatchObject({ startClef: 'bass', endClef: 'bass' });
   });
 
   test('a very high passage is written an octave lower', () => {
-    const [voice] = getVoices(notate([{}], createRun([1, 1, 1, 1], [96, 100])));
+    const [voice] = getVoices(notateBars([{}], createRun([1, 1, 1, 1], [96, 100])));
     expect(voice.events[0]).toMatchObject({
       register: { octaveShift: 1 },
       heads: [{ position: 8 }],
@@ -203,7 +206,7 @@ test('tempo marks count the pulse, and leave out rubato', () => {
     [6, 92],
     [12, 150],
   ].map(([startBeat, bpm]) => ({ startBeat, bpm }));
-  const { tempoMarks } = notate(Array(10).fill({ timeSig: '6/8' }), [], { tempoMap });
+  const { tempoMarks } = notateBars(Array(10).fill({ timeSig: '6/8' }), [], { tempoMap });
   expect([...tempoMarks]).toEqual([
     [1, { pulseBeats: 1.5, pulsesPerMinute: 60 }],
     [5, { pulseBeats: 1.5, pulsesPerMinute: 100 }],

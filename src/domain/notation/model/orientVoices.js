@@ -3,12 +3,12 @@ import { EPSILON, getBeatStart, isSameTime, sumValues } from './meterTree';
 export const UP = 1;
 export const DOWN = -1;
 
-function overlaps(event, start, end) {
+function overlapsSpan(event, start, end) {
   return event.start < end - EPSILON && event.end > start + EPSILON;
 }
 
 function listNotesDuring(events, start, end) {
-  return events.filter((event) => event.heads.length > 0 && overlaps(event, start, end));
+  return events.filter((event) => event.heads.length > 0 && overlapsSpan(event, start, end));
 }
 
 function listPositions(events) {
@@ -54,8 +54,9 @@ function getRestPosition(rest, otherEvents, side) {
 }
 
 /**
- * Sets `stemDirection`, `isBeamed` and `isShared` (the other voice is drawn meanwhile) on the notes of one staff,
- * and `isHidden` and `restPosition` on its rests. `voices` are `{events, stemGroups}`, upper first.
+ * Sets `stemDirection`, `isBeamed` and `isShared` (the other voice is drawn meanwhile) on the notes
+ * of one staff, and `isHidden` and `restPosition` on its rests. `voices` are `{events, stemGroups}`,
+ * upper first.
  */
 export function orientVoices(voices, barNode) {
   const soundingBeats = voices.map(({ events }) => getSoundingBeats(events));
@@ -76,7 +77,8 @@ export function orientVoices(voices, barNode) {
   voices.forEach(({ stemGroups }, index) => {
     for (const group of stemGroups) {
       const isShared = getOtherEvents(index).some(
-        (event) => !event.isHidden && overlaps(event, group[0].start, group[group.length - 1].end)
+        (event) =>
+          !event.isHidden && overlapsSpan(event, group[0].start, group[group.length - 1].end)
       );
       const stemDirection = isShared ? sides[index] : chooseStemDirection(group);
       const isBeamed = group.length > 1;

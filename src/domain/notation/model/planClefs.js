@@ -5,7 +5,7 @@ import { getBeatLengths } from './meterTree';
 /** The diatonic index (7 × octave + step) of each clef's middle line. */
 const MIDDLE_LINES = { treble: 34, bass: 22 };
 const DIATONIC_STEPS = [0, 0, 1, 2, 2, 3, 3, 4, 4, 5, 6, 6];
-const HOME_CLEFS = { R: 'treble', L: 'bass' };
+const DEFAULT_CLEFS = { R: 'treble', L: 'bass' };
 
 /** A register is a clef with an octave line: `octaveShift` is 1 under 8va and -1 over 8vb. */
 const REGISTERS = [
@@ -19,9 +19,9 @@ const REGISTERS = [
 const OUTER_LEDGER_COSTS = [0, 0, 0, 0.15, 0.9, 3, 9, 16];
 const INNER_LEDGER_COSTS = [0, 0, 0.15, 1.1, 3.5, 8, 14, 22];
 const COSTS = {
-  foreignClefNote: 0.3,
+  otherClefNote: 0.3,
   octaveLineNote: 0.45,
-  foreignClefAtStart: 2,
+  otherClefAtStart: 2,
   clefAtBarLine: 5,
   clefInBar: 7,
   octaveLine: 2.5,
@@ -45,7 +45,7 @@ function getNoteCost(pitch, register, hand) {
   const ledgerCosts = isOuter ? OUTER_LEDGER_COSTS : INNER_LEDGER_COSTS;
   return (
     (ledgerCosts[ledgerCount] ?? 4 * ledgerCount) +
-    (register.clef === HOME_CLEFS[hand] ? 0 : COSTS.foreignClefNote) +
+    (register.clef === DEFAULT_CLEFS[hand] ? 0 : COSTS.otherClefNote) +
     Math.abs(register.octaveShift) * COSTS.octaveLineNote
   );
 }
@@ -103,7 +103,7 @@ export function planClefs(notes, barTable, hand) {
   const paths = REGISTERS.map((register) => ({ startBeat: 0, register, previous: null }));
   const totals = REGISTERS.map(
     ({ clef, octaveShift }) =>
-      (clef === HOME_CLEFS[hand] ? 0 : COSTS.foreignClefAtStart) +
+      (clef === DEFAULT_CLEFS[hand] ? 0 : COSTS.otherClefAtStart) +
       Math.abs(octaveShift) * COSTS.octaveLine
   );
   const findBestIndex = () => totals.indexOf(Math.min(totals[0], totals[1], totals[2], totals[3]));

@@ -27,7 +27,7 @@ export function groupByOnset(segments) {
   return groups;
 }
 
-function endTogether(first, second) {
+function haveSameEnd(first, second) {
   return Math.abs(first.end - second.end) < TIME_TOLERANCE;
 }
 
@@ -35,7 +35,7 @@ function endTogether(first, second) {
  * Without source voices, keys of a chord that are all released by the next onset share one length:
  * their differences come from the player's touch, not from the counterpoint.
  */
-function evenOutReleases(groups) {
+function equaliseReleases(groups) {
   return groups.map((group, index) => {
     const nextStart = groups[index + 1]?.[0].start ?? Infinity;
     const released = group.filter(
@@ -51,7 +51,7 @@ function isHomophonic(groups) {
   return groups.every((group, index) => {
     const nextStart = groups[index + 1]?.[0].start ?? Infinity;
     return group.every(
-      (segment) => endTogether(segment, group[0]) && segment.end < nextStart + TIME_TOLERANCE
+      (segment) => haveSameEnd(segment, group[0]) && segment.end < nextStart + TIME_TOLERANCE
     );
   });
 }
@@ -67,7 +67,7 @@ function describeChord(segments) {
     highPitch: segments[segments.length - 1].note.pitch,
     sourceVoice: segments[0].note.voice,
     isTiedOut: segments.some((segment) => segment.isTiedOut),
-    hasMixedLengths: segments.some((segment) => !endTogether(segment, { end })),
+    hasMixedLengths: segments.some((segment) => !haveSameEnd(segment, { end })),
   };
 }
 
@@ -99,7 +99,7 @@ function getPairCost(upper, lower, time) {
   const isSplitChord =
     Math.abs(upper.start - lower.start) < TIME_TOLERANCE &&
     upper.start > time - TIME_TOLERANCE &&
-    endTogether(upper, lower) &&
+    haveSameEnd(upper, lower) &&
     (upper.sourceVoice === undefined || upper.sourceVoice === lower.sourceVoice);
   return crossingCost + (isSplitChord ? COSTS.splitChord : 0);
 }
@@ -111,9 +111,9 @@ function listSplits(group) {
   for (let index = 0; index <= sorted.length; index++) {
     splits.push([sorted.slice(index), sorted.slice(0, index)]);
   }
-  const likeTop = sorted.filter((segment) => endTogether(segment, sorted[sorted.length - 1]));
-  const others = sorted.filter((segment) => !likeTop.includes(segment));
-  if (others.length > 0) splits.push([likeTop, others], [others, likeTop]);
+  const endingWithTop = sorted.filter((segment) => haveSameEnd(segment, sorted[sorted.length - 1]));
+  const others = sorted.filter((segment) => !endingWithTop.includes(segment));
+  if (others.length > 0) splits.push([endingWithTop, others], [others, endingWithTop]);
   return splits.map((split) => split.map(describeChord));
 }
 
@@ -129,7 +129,7 @@ function extendPath(path, chords, time) {
 
 /** Shares one staff's segments of a bar between one voice, or an upper and a lower one. */
 export function separateVoices(segments) {
-  const groups = evenOutReleases(groupByOnset(segments));
+  const groups = equaliseReleases(groupByOnset(segments));
   if (isHomophonic(groups)) return [groups.flat()];
 
   let paths = [{ cost: 0, lastChords: [null, null], previous: null }];

@@ -1,7 +1,5 @@
 import { getKeyAlter, spellPitch } from '../../music/key';
-import { getOctave, getPitch, getPitchClass } from '../../music/pitch';
-
-const STEPS = 'CDEFGAB';
+import { getDiatonicIndex, getPitch, getPitchClass } from '../../music/pitch';
 
 function matchesPitch(spelling, pitch) {
   return Boolean(spelling) && getPitchClass(getPitch(spelling, 0) - pitch) === 0;
@@ -12,7 +10,7 @@ export function spellNote({ pitch, spelling: noteSpelling }, key) {
   const spelling = matchesPitch(noteSpelling, pitch)
     ? noteSpelling
     : spellPitch(pitch, key.fifths, key.mode);
-  const diatonicIndex = 7 * getOctave(pitch, spelling) + STEPS.indexOf(spelling.step);
+  const diatonicIndex = getDiatonicIndex(pitch, spelling);
   return { step: spelling.step, alter: spelling.alter, diatonicIndex };
 }
 

@@ -34,25 +34,40 @@ test.each([
   );
 });
 
-test('pages hold every bar once, in justified systems that stay on the sheet', () => {
+describe('the pages of a long piece', () => {
   const { song, arrangement } = createQuarterNoteLesson(101);
   const paper = PAPER_SIZES.letter;
   const systems = runSteps(layOutPages(createNotation(song, arrangement.notes), paper, 0.5)).flat();
-  expect(systems.flatMap(({ line }) => line.bars.map(({ bar }) => bar))).toEqual(
-    song.barTable.map((_, index) => index + 1)
-  );
-  for (const { line, scale, y } of systems) {
-    expect(line.width * scale).toBeCloseTo(paper.width - 2 * PAGE_MARGIN, 0);
-    expect(y + line.height * scale).toBeLessThan(paper.height - PAGE_MARGIN);
-  }
+
+  test('hold every bar once', () => {
+    expect(systems.flatMap(({ line }) => line.bars.map(({ bar }) => bar))).toEqual(
+      song.barTable.map((_, index) => index + 1)
+    );
+  });
+
+  test('have justified systems', () => {
+    for (const { line, scale } of systems) {
+      expect(line.width * scale).toBeCloseTo(paper.width - 2 * PAGE_MARGIN, 0);
+    }
+  });
+
+  test('keep each system above the bottom margin', () => {
+    for (const { line, scale, y } of systems) {
+      expect(y + line.height * scale).toBeLessThan(paper.height - PAGE_MARGIN);
+    }
+  });
 });
 
-test('a long title shrinks, wraps between words, and is cut last', () => {
-  const fit = (text) => fitText(text, 200, { maxFontSize: 24, minFontSize: 16, maxLineCount: 2 });
-  expect(fit('Air')).toEqual({ lines: ['Air'], fontSize: 24 });
-  expect(fit('variations on a theme of the sea')).toEqual({
-    lines: ['variations on a theme', 'of the sea'],
-    fontSize: 16,
-  });
-  expect(fit('月'.repeat(40)).lines).toEqual(['月'.repeat(11), `${'月'.repeat(11)}…`]);
+test.each([
+  ['keeps its size if it is short', 'Air', ['Air'], 24],
+  [
+    'shrinks and then wraps between words',
+    'variations on a theme of the sea',
+    ['variations on a theme', 'of the sea'],
+    16,
+  ],
+  ['is cut after its last line', '月'.repeat(40), ['月'.repeat(11), `${'月'.repeat(11)}…`], 16],
+])('a title %s', (_, title, lines, fontSize) => {
+  const limits = { maxFontSize: 24, minFontSize: 16, maxLineCount: 2 };
+  expect(fitText(title, 200, limits)).toEqual({ lines, fontSize });
 });

@@ -1,6 +1,6 @@
 import { ImportError } from '../../ImportError';
 
-export const CHUNK_HEADER_LENGTH = 8;
+const CHUNK_HEADER_LENGTH = 8;
 const MIDI_HEADER_LENGTH = 6;
 const TRACK_COUNT_OFFSET = 10;
 // RMID and MacBinary files wrap a standard MIDI file in a short header of their own.

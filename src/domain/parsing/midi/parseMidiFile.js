@@ -37,7 +37,7 @@ function usesDrumBank({ events }) {
   return bankSelects.length > 0 && bankSelects.every(({ value }) => DRUM_BANKS.includes(value));
 }
 
-/** A drum bank is melodic on some synthesisers, so it is believed only beside a melodic channel. */
+/** A drum bank is melodic on some synthesisers, so it counts as drums only beside a melodic channel. */
 function selectPitchedChannels(channels) {
   const candidates = channels.filter(({ channel }) => channel !== DRUM_CHANNEL);
   const melodicChannels = candidates.filter((candidate) => !usesDrumBank(candidate));
@@ -99,15 +99,15 @@ export function* parseMidiFile(bytes) {
 
   const lyricBeats = readLyricTicks(tracks).map((tick) => tick / ticksPerBeat);
   const partsWithNotes = [];
-  for (const entry of pitchedChannels) {
+  for (const channel of pitchedChannels) {
     const doneShare = partsWithNotes.length / pitchedChannels.length;
     const progress = EVENTS_PROGRESS + doneShare * (NOTES_PROGRESS - EVENTS_PROGRESS);
-    const notes = yield* scaleProgress(readNotes(entry.events, ticksPerBeat), progress, progress);
-    const program = findProgram(entry, allChannels);
+    const notes = yield* scaleProgress(readNotes(channel.events, ticksPerBeat), progress, progress);
+    const program = findProgram(channel, allChannels);
     partsWithNotes.push({
-      id: `track${entry.trackIndex + 1}-channel${entry.channel + 1}`,
+      id: `track${channel.trackIndex + 1}-channel${channel.channel + 1}`,
       // The name of a file's only track is the title of the piece.
-      name: tracks.length > 1 ? readTrackName(tracks[entry.trackIndex]) : null,
+      name: tracks.length > 1 ? readTrackName(tracks[channel.trackIndex]) : null,
       instrumentName: getInstrumentName(program),
       program,
       notes,

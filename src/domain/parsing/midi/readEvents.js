@@ -6,7 +6,7 @@ import { splitChunks } from './chunks';
 
 export const DRUM_CHANNEL = 9;
 
-// 80 bytes for each permitted note: room for dense controller data, yet a bound on parsing time.
+// 80 bytes for each permitted note: enough for dense controller data, yet a bound on parsing time.
 const MAX_TRACK_BYTES = 80 * MAX_NOTE_COUNT;
 const MAX_TRACK_COUNT = 1000;
 const SEQUENTIAL_FORMAT = 2;

@@ -8,7 +8,7 @@ import { snapBeats } from './snapBeats';
 const DEFAULT_TIME_SIG = '4/4';
 const DEFAULT_BPM = 100;
 const OPENING_BAR_COUNT = 2;
-// Room for a whole piece written without bar lines.
+// Long enough for a whole piece written without bar lines.
 const MAX_BAR_BEATS = 4096;
 // A bar this close to its meter is full: the difference is the rounding of tuplets.
 const FULL_BAR_TOLERANCE_BEATS = 0.03;

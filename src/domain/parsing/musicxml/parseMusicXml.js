@@ -22,7 +22,7 @@ function countOccurrences(text, searchText) {
   return count;
 }
 
-/** Refuses an oversized score before parsing it. A tied continuation is not a note of its own. */
+/** Rejects an oversized score before parsing it. A tied continuation is not a note of its own. */
 function assertNoteCount(text) {
   const minNoteLength = '<note><pitch><step>C</step><octave>4</octave></pitch></note>'.length;
   if (text.length < MAX_NOTE_COUNT * minNoteLength) return;

@@ -1,18 +1,6 @@
 import { MAX_BPM, MIN_BPM } from '../../music/tempo';
+import { NOTE_TYPE_BEATS } from './noteTypes';
 import { findChild, findChildren, getAttribute, getChildText, getText } from './xml';
-
-export const NOTE_TYPE_BEATS = new Map([
-  ['breve', 8],
-  ['whole', 4],
-  ['half', 2],
-  ['quarter', 1],
-  ['eighth', 0.5],
-  ['16th', 0.25],
-  ['32nd', 0.125],
-  ['64th', 0.0625],
-]);
-
-const MAX_PASS_COUNT = 16;
 
 const MARKS_BY_SOUND_ATTRIBUTE = Object.entries({
   segno: 'segno',
@@ -85,38 +73,4 @@ export function readDirection(direction, measure, offsetBeats) {
   const wordMarks = words ? readWordMarks(words) : [];
   const signMarks = ['segno', 'coda'].filter((name) => findInTypes(name).length > 0);
   measure.marks.push(...(wordMarks.length > 0 ? wordMarks : signMarks));
-}
-
-/** Parses ending numbers such as "1, 2" or "1-3". */
-function parsePassNumbers(text) {
-  const passes = [];
-  for (const range of text.match(/\d+(\s*[-–]\s*\d+)?/g) ?? []) {
-    const [firstPass, lastPass = firstPass] = range.match(/\d+/g).map(Number);
-    for (let pass = firstPass; pass <= Math.min(lastPass, MAX_PASS_COUNT); pass++) {
-      if (pass > 0) passes.push(pass);
-    }
-  }
-  return passes;
-}
-
-/** Applies the repeat signs and endings of a `barline` element. */
-export function readBarline(barline, measure) {
-  const location = getAttribute(barline, 'location');
-  const repeat = findChild(barline, 'repeat');
-  if (getAttribute(repeat, 'direction') === 'forward') {
-    measure[location === 'right' ? 'isBeforeRepeatStart' : 'repeatStart'] = true;
-  } else if (repeat) {
-    measure[location === 'left' ? 'isAfterRepeatEnd' : 'repeatEnd'] = true;
-    const repeatCount = Math.round(Number(getAttribute(repeat, 'times')));
-    if (repeatCount > 2) measure.repeatCount = Math.min(repeatCount, MAX_PASS_COUNT);
-  }
-
-  const ending = findChild(barline, 'ending');
-  if (getAttribute(ending, 'type') === 'start') {
-    const passes = parsePassNumbers(getAttribute(ending, 'number')?.trim() || getText(ending));
-    if (passes.length > 0) measure.endingPasses = passes;
-  } else if (ending) {
-    measure.isEndingStop = true;
-  }
-  measure.marks.push(...['segno', 'coda'].filter((name) => findChild(barline, name)));
 }

@@ -1,5 +1,6 @@
 import { readAttributes } from './readAttributes';
-import { readBarline, readDirection, readSound } from './readDirections';
+import { readBarline } from './readBarline';
+import { readDirection, readSound } from './readDirections';
 import { readNote } from './readNote';
 import { getAttribute, getChildNumber, getChildren, getName } from './xml';
 

@@ -1,7 +1,7 @@
 import { ImportError } from '../../ImportError';
 import { transposeSpelling } from '../../music/key';
 import { foldIntoPianoRange, getPitch } from '../../music/pitch';
-import { NOTE_TYPE_BEATS } from './readDirections';
+import { NOTE_TYPE_BEATS } from './noteTypes';
 import {
   findChild,
   findChildren,

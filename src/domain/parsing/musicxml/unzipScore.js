@@ -30,7 +30,7 @@ function concatenateChunks(chunks, byteCount) {
  * paused for a timer after every BYTES_PER_SLICE of output.
  */
 function inflateEntry(entry) {
-  // JSZip has no public accessor for the declared size, which spares inflating 50 MB to refuse it.
+  // JSZip has no public accessor for the declared size, which spares inflating 50 MB to reject it.
   assertWithinLimit('Unzipped size', entry._data?.uncompressedSize ?? 0, MAX_FILE_BYTES);
   return new Promise((resolve, reject) => {
     const stream = entry.internalStream('uint8array');

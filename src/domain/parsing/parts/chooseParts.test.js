@@ -22,7 +22,7 @@ describe('MIDI piano files', () => {
     expect(getDefaultNames(performance)).toEqual(['Piano 1', 'Piano 2']);
   });
 
-  it('believes track names over registers', async () => {
+  it('prefers track names to registers', async () => {
     const performance = await readTracks(
       [createName('Piano LH'), ...createLine(TUNE)],
       [createName('Piano RH'), ...createLine(BASS_LINE)]
