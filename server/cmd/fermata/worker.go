@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"os"
 	"os/exec"
+	"runtime/debug"
 
 	"golang.org/x/sync/errgroup"
 
@@ -18,6 +19,9 @@ import (
 
 // convertTaskCommand is internal: the worker runs it once for each conversion.
 const convertTaskCommand = "convert-task"
+
+// conversionHeapTargetBytes makes the garbage collector run well before CONVERSION_MEMORY_MEGABYTES is reached.
+const conversionHeapTargetBytes = 640 << 20
 
 var requiredPrograms = []string{"ffmpeg", "pdftocairo"}
 
@@ -61,5 +65,6 @@ func runWorker(ctx context.Context, _ []string) error {
 }
 
 func runConvertTask(ctx context.Context, paths []string) error {
+	debug.SetMemoryLimit(conversionHeapTargetBytes)
 	return worker.RunChildConversion(ctx, convert.Files, paths, os.Stdout)
 }

@@ -6,6 +6,7 @@ import (
 	"image"
 	"os"
 	"slices"
+	"sync"
 
 	"fermata/server/internal/sheet/assemble"
 	"fermata/server/internal/sheet/detect"
@@ -27,6 +28,9 @@ const (
 	vectorAdvantage = 1.5
 )
 
+// decodeMutex lets one image decode at a time, because the largest takes 400 MB in colour.
+var decodeMutex sync.Mutex
+
 // readPDFPage reads the page's vector content. If that holds no music, or little of it adds up, it
 // also reads the rendered page and returns the better reading.
 func readPDFPage(ctx context.Context, document *poppler.Document, number int) ([]symbol.Page, error) {
@@ -35,7 +39,8 @@ func readPDFPage(ctx context.Context, document *poppler.Document, number int) ([
 		return nil, err
 	}
 	confidence, noteCount := ratePages(page)
-	if confidence >= minVectorConfidence && noteCount > 0 && countOpeningClefs(page) > 0 {
+	hasVectorMusic := noteCount > 0 && countOpeningClefs(page) > 0
+	if hasVectorMusic && confidence >= minVectorConfidence {
 		return []symbol.Page{page}, nil
 	}
 	gray, err := document.RenderPage(ctx, number, renderedSidePixels)
@@ -43,12 +48,14 @@ func readPDFPage(ctx context.Context, document *poppler.Document, number int) ([
 		return nil, err
 	}
 	pages, err := readImage(ctx, gray)
-	rasterConfidence, rasterNoteCount := ratePages(pages...)
-	if noteCount > 0 && countOpeningClefs(page) > 0 &&
-		vectorAdvantage*confidence*float64(noteCount) >= rasterConfidence*float64(rasterNoteCount) {
-		pages = []symbol.Page{page}
+	if err != nil || !hasVectorMusic {
+		return pages, err
 	}
-	return pages, err
+	rasterConfidence, rasterNoteCount := ratePages(pages...)
+	if vectorAdvantage*confidence*float64(noteCount) >= rasterConfidence*float64(rasterNoteCount) {
+		return []symbol.Page{page}, nil
+	}
+	return pages, nil
 }
 
 // ratePages smooths the confidence, so that one odd bar on a short page does not decide it.
@@ -104,7 +111,9 @@ func readImageFile(ctx context.Context, path string) ([]symbol.Page, error) {
 		return nil, err
 	}
 	defer file.Close()
+	decodeMutex.Lock()
 	gray, err := picture.Decode(file)
+	decodeMutex.Unlock()
 	if err != nil {
 		return nil, err
 	}
@@ -122,7 +131,7 @@ func readImage(ctx context.Context, gray *image.Gray) ([]symbol.Page, error) {
 			if err != nil {
 				return nil, err
 			}
-			if 3*countOpeningClefs(page) >= len(page.Staves) || len(page.Staves) <= 12 && hasTrebleOpening(page) {
+			if 3*countOpeningClefs(page) >= len(page.Staves) || len(page.Staves) <= 12 && isLeadSheet(page) {
 				pages = append(pages, page)
 			}
 			straightened[i].RotateHalfTurn()
@@ -142,11 +151,11 @@ func countOpeningClefs(page symbol.Page) int {
 	return count
 }
 
-// hasTrebleOpening accepts a lead sheet, which may print its clef only on the first staff.
-func hasTrebleOpening(page symbol.Page) bool { return opensWithClef(page, page.Staves[0]) }
+// isLeadSheet accepts a page that prints a clef only on its first staff.
+func isLeadSheet(page symbol.Page) bool { return opensWithClef(page, page.Staves[0]) }
 
 func opensWithClef(page symbol.Page, staff symbol.Staff) bool {
 	return slices.ContainsFunc(page.Glyphs, func(glyph symbol.Glyph) bool {
-		return glyph.Kind.IsClef() && glyph.Probability > 0.5 && glyph.X < staff.Left+6 && staff.GetDistance(glyph.Y) == 0
+		return glyph.Kind.IsClef() && glyph.Probability > 0.5 && glyph.X < staff.Left+symbol.MaxOpeningClefOffset && staff.GetDistance(glyph.Y) == 0
 	})
 }

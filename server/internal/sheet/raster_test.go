@@ -8,6 +8,7 @@ import (
 	"image/png"
 	"math"
 	"math/rand/v2"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -103,4 +104,18 @@ func TestSeveralImagesFormOneScoreInOrder(t *testing.T) {
 	result := recognizeFiles(t, writePNG(t, renderPage(t, path, 1)), writePNG(t, renderPage(t, path, 2)))
 
 	assert.Equal(t, formatBars(recognizeFiles(t, path).Score), formatBars(result.Score))
+}
+
+func TestImageWithoutMusicAmongThePagesLowersTheConfidence(t *testing.T) {
+	result := recognizeFiles(t, writePNG(t, renderPage(t, studyPath, 1)), "testdata/blank.webp")
+
+	assert.Less(t, result.Confidence, 0.6)
+}
+
+func TestImageWhoseCommentHoldsAPDFHeaderIsReadAsAnImage(t *testing.T) {
+	var encoded bytes.Buffer
+	require.NoError(t, jpeg.Encode(&encoded, renderPage(t, studyPath, 1), nil))
+	commented := slices.Insert(encoded.Bytes(), 2, []byte("\xff\xfe\x00\x0a%PDF-1.4")...)
+
+	assert.Equal(t, studyBars, formatBars(recognizeFiles(t, writeFile(t, commented)).Score))
 }

@@ -3,28 +3,41 @@
 package sheet
 
 import (
+	"cmp"
 	"context"
-	"errors"
 	"fmt"
-	"io"
 	"os"
-	"strings"
+	"runtime"
+	"sync"
+
+	"golang.org/x/sync/errgroup"
 
 	"fermata/server/internal/music"
 	"fermata/server/internal/sheet/assemble"
 	"fermata/server/internal/sheet/layout"
 	"fermata/server/internal/sheet/poppler"
 	"fermata/server/internal/sheet/symbol"
+	"fermata/server/internal/sourcetype"
 )
 
-// MaxPageCount is the limit on the pages of one score.
-const MaxPageCount = 50
+const (
+	// MaxPageCount is the limit on the pages of one score.
+	MaxPageCount = sourcetype.MaxPartCount
+	// maxConcurrentPages bounds the memory of a conversion.
+	maxConcurrentPages = 3
+	// missingPageConfidence is below the 0.6 at which the app warns.
+	missingPageConfidence = 0.5
+)
 
 // Result is a recognised score, with a confidence and the bars to check.
 type Result = assemble.Result
 
-// pageReader decodes and reads one page. A photograph of an open book gives two.
-type pageReader func(ctx context.Context) ([]symbol.Page, error)
+type pageReader struct {
+	// read decodes and reads one page. A photograph of an open book gives two.
+	read func(ctx context.Context) ([]symbol.Page, error)
+	// expectsMusic is true for an image, which the user chose. A PDF can have covers and pages of text.
+	expectsMusic bool
+}
 
 // Recognize reads the files at paths as the pages of one score, in order. Each
 // is a PDF, PNG, JPEG or WebP, whatever its name. onProgress, if not nil,
@@ -35,24 +48,27 @@ func Recognize(ctx context.Context, paths []string, onProgress func(float64)) (R
 	if err != nil {
 		return Result{}, err
 	}
+	readings, err := readPages(ctx, readers, onProgress)
+	if err != nil {
+		return Result{}, err
+	}
 	var systems []layout.System
 	var firstPage symbol.Page
-	for i, readPage := range readers {
-		pages, err := readPage(ctx)
-		if err = errors.Join(err, ctx.Err()); err != nil {
-			return Result{}, fmt.Errorf("page %d: %w", i+1, err)
-		}
+	isPageMissing := false
+	for i, pages := range readings {
+		previousCount := len(systems)
 		for _, page := range pages {
 			if len(systems) == 0 {
 				firstPage = page
 			}
 			systems = append(systems, layout.ReadSystems(page)...)
 		}
-		if onProgress != nil {
-			onProgress(float64(i+1) / float64(len(readers)))
-		}
+		isPageMissing = isPageMissing || (readers[i].expectsMusic && len(systems) == previousCount)
 	}
 	result := assemble.BuildScore(systems)
+	if isPageMissing {
+		result.Confidence = min(result.Confidence, missingPageConfidence)
+	}
 	if len(result.Score.Notes) == 0 {
 		return Result{}, fmt.Errorf("%w: %d systems on %d pages", music.ErrNoNotes, len(systems), len(readers))
 	}
@@ -60,25 +76,54 @@ func Recognize(ctx context.Context, paths []string, onProgress func(float64)) (R
 	return result, nil
 }
 
+// readPages runs the readers concurrently, and returns their results in order.
+func readPages(ctx context.Context, readers []pageReader, onProgress func(float64)) ([][]symbol.Page, error) {
+	readings := make([][]symbol.Page, len(readers))
+	group, groupCtx := errgroup.WithContext(ctx)
+	group.SetLimit(min(runtime.GOMAXPROCS(0), maxConcurrentPages))
+	var mutex sync.Mutex
+	readCount := 0
+	for i, reader := range readers {
+		group.Go(func() (err error) {
+			if err = groupCtx.Err(); err == nil {
+				readings[i], err = reader.read(groupCtx)
+			}
+			if err != nil {
+				return fmt.Errorf("page %d: %w", i+1, err)
+			}
+			mutex.Lock()
+			defer mutex.Unlock()
+			if readCount++; onProgress != nil {
+				onProgress(float64(readCount) / float64(len(readers)))
+			}
+			return nil
+		})
+	}
+	err := group.Wait()
+	return readings, cmp.Or(ctx.Err(), err)
+}
+
 func listPages(ctx context.Context, paths []string) ([]pageReader, error) {
 	var readers []pageReader
 	for _, path := range paths {
-		isPDF, err := hasPDFHeader(path)
+		sourceType, err := sourcetype.Detect([]string{path}, os.Open)
 		if err != nil {
 			return nil, err
 		}
-		if !isPDF {
+		if sourceType != sourcetype.PDF {
 			if err := checkImage(path); err != nil {
 				return nil, err
 			}
-			readers = append(readers, func(ctx context.Context) ([]symbol.Page, error) { return readImageFile(ctx, path) })
+			read := func(ctx context.Context) ([]symbol.Page, error) { return readImageFile(ctx, path) }
+			readers = append(readers, pageReader{read: read, expectsMusic: true})
 		} else {
 			document, err := poppler.OpenDocument(ctx, path)
 			if err != nil {
 				return nil, err
 			}
 			for number := 1; number <= min(document.PageCount, MaxPageCount+1); number++ {
-				readers = append(readers, func(ctx context.Context) ([]symbol.Page, error) { return readPDFPage(ctx, document, number) })
+				read := func(ctx context.Context) ([]symbol.Page, error) { return readPDFPage(ctx, document, number) }
+				readers = append(readers, pageReader{read: read})
 			}
 		}
 		if len(readers) > MaxPageCount {
@@ -86,15 +131,4 @@ func listPages(ctx context.Context, paths []string) ([]pageReader, error) {
 		}
 	}
 	return readers, nil
-}
-
-// hasPDFHeader searches the first kilobyte, as PDF viewers do.
-func hasPDFHeader(path string) (bool, error) {
-	file, err := os.Open(path)
-	if err != nil {
-		return false, err
-	}
-	defer file.Close()
-	prefix, err := io.ReadAll(io.LimitReader(file, 1024))
-	return strings.Contains(string(prefix), "%PDF-"), err
 }

@@ -17,7 +17,7 @@ const defaultBPM = 100
 // Result is a recognised score.
 type Result struct {
 	Score music.Score
-	// Confidence, from 0 to 1, falls with the share of bars whose rhythm does not add up.
+	// Confidence, from 0 to 1, falls with the share of bars whose rhythm or pitches are doubtful.
 	Confidence float64
 	// LowConfidenceBars lists those bars, by 1-based index.
 	LowConfidenceBars []int
@@ -28,14 +28,14 @@ type bar struct {
 	layout.Bar
 	system *layout.System
 	// isKeyAnnounced is true where a key change is expected: inside a system, or after a courtesy signature.
-	isKeyAnnounced   bool
-	meter            layout.Meter
-	fifths           int
-	solution         rhythm.Solution
-	start, duration  float64
-	isDoubtful       bool
-	isFirstOfSystem  bool
-	isBesideBoundary bool
+	isKeyAnnounced    bool
+	meter             layout.Meter
+	fifths            int
+	solution          rhythm.Solution
+	start, duration   float64
+	hasDoubtfulRhythm bool
+	isFirstOfSystem   bool
+	isBesideBoundary  bool
 }
 
 // BuildScore assembles systems, which are in reading order. The Score has no
@@ -44,10 +44,10 @@ func BuildScore(systems []layout.System) Result {
 	bars := listBars(systems)
 	resolveKeys(bars)
 	solveSections(bars)
-	bars = splitMergedBars(bars)
+	bars = splitMergedBars(joinSplitBars(bars))
 	resolveTimes(bars)
 	resolveVoltas(bars)
-	result := Result{LowConfidenceBars: []int{}, Score: music.Score{
+	result := Result{Score: music.Score{
 		Parts: music.PianoParts(), PlayOrder: []int{}, Notes: buildNotes(bars),
 		TempoMap: []music.TempoChange{{StartBeat: 0, BPM: defaultBPM}},
 	}}
@@ -62,13 +62,8 @@ func BuildScore(systems []layout.System) Result {
 			DisplayNumber: firstNumber + i, RepeatStart: b.RepeatStart, RepeatEnd: b.RepeatEnd,
 			Volta: b.Volta, Marks: b.Marks,
 		})
-		if b.isDoubtful {
-			result.LowConfidenceBars = append(result.LowConfidenceBars, i+1)
-		}
 	}
-	if len(bars) > 0 {
-		result.Confidence = 1 - float64(len(result.LowConfidenceBars))/float64(len(bars))
-	}
+	result.Confidence, result.LowConfidenceBars = rateBars(bars)
 	return result
 }
 
@@ -93,58 +88,6 @@ func listBars(systems []layout.System) []bar {
 			bars[i-1].EndsSection
 	}
 	return bars
-}
-
-// resolveKeys chooses the keys that best explain the signatures read, by the Viterbi algorithm, so
-// that one misread signature does not change the key of its system.
-func resolveKeys(bars []bar) {
-	const keyCount, announcedCost, unannouncedCost = 15, 0.4, 1.4
-	var costs [keyCount]float64
-	origins := make([][keyCount]int, len(bars))
-	for i, b := range bars {
-		changeCost := unannouncedCost
-		if len(b.Keys) == 0 {
-			changeCost = math.Inf(1)
-		} else if b.isKeyAnnounced || (i > 0 && bars[i-1].EndsSection) {
-			changeCost = announcedCost
-		}
-		cheapest := findCheapest(costs[:])
-		changedCost := costs[cheapest] + changeCost
-		for key := range costs {
-			origins[i][key] = key
-			if changedCost < costs[key] {
-				origins[i][key], costs[key] = cheapest, changedCost
-			}
-			for _, reading := range b.Keys {
-				costs[key] += getMisreadingCost(key-7, reading) * 2 / float64(len(b.Keys))
-			}
-		}
-	}
-	for i, key := len(bars)-1, findCheapest(costs[:]); i >= 0; i, key = i-1, origins[i][key] {
-		bars[i].fifths = key - 7
-	}
-}
-
-func findCheapest(costs []float64) int {
-	cheapest := len(costs) / 2
-	for i, cost := range costs {
-		if cost < costs[cheapest] {
-			cheapest = i
-		}
-	}
-	return cheapest
-}
-
-// getMisreadingCost is lower where the reading lacks accidentals than where it has extra ones.
-func getMisreadingCost(fifths, reading int) float64 {
-	switch {
-	case fifths == reading:
-		return 0
-	case fifths*reading >= 0 && fifths*fifths > reading*reading:
-		return 0.9
-	default:
-		return 1.2
-	}
 }
 
 // resolveVoltas numbers the brackets whose digits were not read, and extends an ending across a

@@ -28,10 +28,20 @@ func newBar(notes ...layout.Note) layout.Bar {
 	return bar
 }
 
+// newDetectedBar returns a bar of quarter notes as the image reader gives it.
+func newDetectedBar(notes ...layout.Note) layout.Bar {
+	bar := newBar(notes...)
+	for i := range bar.Events {
+		bar.Events[i].Probability = 0.99
+	}
+	return bar
+}
+
 // newSystem returns a treble staff in 2/4 whose key signature was read as fifths.
 func newSystem(fifths int, bars ...layout.Bar) layout.System {
 	bars[0].Meter, bars[0].Keys = layout.Meter{Count: 2, Unit: 4}, []int{fifths}
-	return layout.System{Staves: []layout.Staff{{Staff: symbol.Staff{Right: 100, Space: 1}}}, Bars: bars}
+	staff := layout.Staff{Staff: symbol.Staff{Right: 100, Space: 1}, Clefs: []layout.Clef{{X: 2, BottomStep: layout.TrebleBottomStep}}}
+	return layout.System{Staves: []layout.Staff{staff}, Bars: bars}
 }
 
 func buildScore(systems ...layout.System) music.Score { return assemble.BuildScore(systems).Score }
@@ -91,8 +101,7 @@ func TestErrorStaysInsideItsBarAndLowersTheConfidence(t *testing.T) {
 }
 
 func TestScannedBarOfDoubleLengthIsDivided(t *testing.T) {
-	full, merged := newBar(plainF, plainF), newBar(plainF, sharpF, plainF, plainF)
-	merged.Events[0].Probability = 0.9
+	full, merged := newDetectedBar(plainF, plainF), newDetectedBar(plainF, sharpF, plainF, plainF)
 
 	score := buildScore(newSystem(0, full, merged, full))
 
@@ -127,4 +136,12 @@ func TestTempoWordSetsTheTempo(t *testing.T) {
 	})
 
 	assert.InDelta(t, 80, score.TempoMap[0].BPM, 0)
+}
+
+func TestScannedBarThatAStemDividesIsJoined(t *testing.T) {
+	full, half := newDetectedBar(plainF, plainF), newDetectedBar(plainF)
+	otherHalf := newDetectedBar(sharpF)
+	otherHalf.Events[0].X += 4
+
+	assert.Len(t, buildScore(newSystem(0, full, half, otherHalf, full)).BarTable, 3)
 }

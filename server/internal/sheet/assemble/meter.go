@@ -2,7 +2,6 @@ package assemble
 
 import (
 	"math"
-	"slices"
 
 	"fermata/server/internal/sheet/layout"
 	"fermata/server/internal/sheet/rhythm"
@@ -18,33 +17,6 @@ func solveSections(bars []bar) {
 	}
 }
 
-// splitMergedBars restores a bar line that a scan lost: a bar that adds up to two is divided.
-func splitMergedBars(bars []bar) []bar {
-	const lostBarLineCost = 5
-	var result []bar
-	for _, b := range bars {
-		beats := b.meter.GetBeats()
-		if b.solution.Cost < lostBarLineCost || b.Events[0].Probability == 1 {
-			result = append(result, b)
-			continue
-		}
-		double := rhythm.SolveBar(b.Events, rhythm.Constraints{Beats: 2 * beats})
-		cut := slices.IndexFunc(double.Timings, func(t rhythm.Timing) bool { return t.Onset > beats-rhythm.Epsilon })
-		if math.Abs(double.Length-2*beats) > rhythm.Epsilon || cut < 0 || double.Cost+lostBarLineCost > b.solution.Cost {
-			result = append(result, b)
-			continue
-		}
-		first, second := b, b
-		first.Events, first.RepeatEnd = b.Events[:cut], false
-		second.Events, second.RepeatStart, second.StartsVolta, second.isFirstOfSystem, second.Marks = b.Events[cut:], false, false, false, nil
-		for _, half := range []bar{first, second} {
-			half.solution = rhythm.SolveBar(half.Events, rhythm.Constraints{Beats: beats})
-			result = append(result, half)
-		}
-	}
-	return result
-}
-
 // resolveTimes sets each bar's start and length, and marks those that do not add up.
 func resolveTimes(bars []bar) {
 	start := 0.0
@@ -53,16 +25,16 @@ func resolveTimes(bars []bar) {
 		b.start, b.duration = start, b.meter.GetBeats()
 		length := b.solution.Length
 		if length == 0 {
-			b.isDoubtful = len(b.Events) == 0
+			b.hasDoubtfulRhythm = len(b.Events) == 0
 		} else if !addsUp(b.solution, b.duration) {
 			isPartial := length < b.duration && (b.isBesideBoundary || completesNeighbour(bars, i))
-			b.isDoubtful = !isPartial || !b.solution.IsCoherent
+			b.hasDoubtfulRhythm = !isPartial || !b.solution.IsCoherent
 			// Any other bar keeps the meter's length, so that an error stays inside it.
 			if isPartial && (b.solution.IsCoherent || i == 0) || b.solution.IsCoherent && hasTwoStaves(b) {
 				b.duration = length
 			}
 		}
-		b.isDoubtful = b.isDoubtful || isUnclear(b)
+		b.hasDoubtfulRhythm = b.hasDoubtfulRhythm || isUnclear(b)
 		start += b.duration
 	}
 }

@@ -32,16 +32,22 @@ func ReadPage(ctx context.Context, page dewarp.Page) (symbol.Page, error) {
 		return symbol.Page{}, err
 	}
 	result := symbol.Page{Staves: slices.Clone(page.Staves)}
-	headPeaks := selectPeaks(output.peaks[headChannel], minHeadProbability, 0.45)
+	thickBarLines := findThickBarLines(page.Ink, page.Staves)
+	headPeaks := slices.DeleteFunc(selectPeaks(output.peaks[headChannel], minHeadProbability, 0.45), func(p peak) bool {
+		return slices.ContainsFunc(thickBarLines, func(line symbol.Vertical) bool {
+			return math.Abs(p.x-line.X) < line.Width/2+0.2 && p.y > line.Top-0.5 && p.y < line.Bottom+0.5
+		})
+	})
 	for _, p := range headPeaks {
 		result.Heads = append(result.Heads, newHead(p))
 	}
 	result.Stems = buildStems(result.Heads, headPeaks, output, page.Ink)
-	result.Glyphs = listGlyphs(output)
+	result.Glyphs = slices.DeleteFunc(listGlyphs(output), func(glyph symbol.Glyph) bool { return isFingering(glyph, page.Ink) })
+	result.Glyphs = append(result.Glyphs, findMissedDots(result, page.Ink)...)
 	removeLedgerStaves(&result)
 	recoverStaves(&result, page.Ink)
 	alignStaves(&result, page.Ink)
-	result.BarLines = findBarLines(output.masks[barLineChannel], page.Ink, result.Staves)
+	result.BarLines = append(findBarLines(output.masks[barLineChannel], page.Ink, result.Staves), thickBarLines...)
 	fitLedgerStretch(result.Staves, result.Heads)
 	result.Ledgers = findLedgers(page.Ink, result.Staves, result.Heads)
 	result.Arcs = findArcs(output.masks[arcChannel])
@@ -49,7 +55,10 @@ func ReadPage(ctx context.Context, page dewarp.Page) (symbol.Page, error) {
 	for _, line := range findHorizontals(output.masks[voltaLineChannel], page.Ink, 0.25) {
 		result.Voltas = append(result.Voltas, symbol.Volta{Horizontal: line})
 	}
-	refineStaffEnds(&result)
+	refineStaffEnds(&result, page.Ink)
+	for i, staff := range result.Staves {
+		result.Staves[i].Misalignment = measureMisalignment(page.Ink, staff)
+	}
 	return result, nil
 }
 

@@ -74,3 +74,50 @@ func TestLedgerStretchIsFittedFromTheHeads(t *testing.T) {
 
 	assert.InDelta(t, 0.2, staves[0].LedgerStretch, 0.03)
 }
+
+// fillRectangle takes its edges in spaces.
+func fillRectangle(ink *picture.Plane, left, top, right, bottom float64) {
+	for y := int(top * dewarp.PixelsPerSpace); y < int(bottom*dewarp.PixelsPerSpace); y++ {
+		for x := int(left * dewarp.PixelsPerSpace); x < int(right*dewarp.PixelsPerSpace); x++ {
+			ink.GetRow(y)[x] = 1
+		}
+	}
+}
+
+func TestStaffTracedOneLineTooLowIsMisaligned(t *testing.T) {
+	page := drawPage(60, 20, 8)
+	shifted := page.Staves[0]
+	shifted.Top++
+
+	assert.Zero(t, measureMisalignment(page.Ink, page.Staves[0]))
+	assert.InDelta(t, 1, measureMisalignment(page.Ink, shifted), 0)
+}
+
+func TestSolidBandThroughTwoStavesIsABarLine(t *testing.T) {
+	page := drawPage(30, 24, 14)
+	fillRectangle(page.Ink, 20, 2, 21, 18)
+
+	lines := findThickBarLines(page.Ink, []symbol.Staff{{Right: 30, Top: 2, Space: 1}, page.Staves[0]})
+
+	require.Len(t, lines, 1)
+	assert.InDelta(t, 20.5, lines[0].X, 0.1)
+}
+
+func TestSpotBesideAHeadIsAnImprobableDot(t *testing.T) {
+	ink := drawPage(30, 20, 8).Ink
+	fillRectangle(ink, 12, 10.3, 12.4, 10.7)
+
+	dots := findMissedDots(symbol.Page{Heads: []symbol.Head{{X: 10, Y: 11, OnLine: 1}}}, ink)
+
+	require.Len(t, dots, 1)
+	assert.Less(t, dots[0].Probability, 0.5)
+}
+
+func TestAccidentalWithoutALongStrokeIsAFingering(t *testing.T) {
+	ink := picture.NewPlane(200, 100)
+	fillRectangle(ink, 5, 4.4, 5.2, 5.6)
+	fillRectangle(ink, 15, 3.6, 15.2, 6.4)
+
+	assert.True(t, isFingering(symbol.Glyph{Kind: symbol.Sharp, X: 5, Y: 5, Probability: 0.6}, ink))
+	assert.False(t, isFingering(symbol.Glyph{Kind: symbol.Sharp, X: 15, Y: 5, Probability: 0.6}, ink))
+}

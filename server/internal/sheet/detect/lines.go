@@ -39,6 +39,31 @@ func findBarLines(lines mask, ink *picture.Plane, staves []symbol.Staff) []symbo
 	return result
 }
 
+// findThickBarLines returns the solid bands that run through two staves, as in a repeat sign. The network
+// takes a heavily inked one for a column of heads.
+func findThickBarLines(ink *picture.Plane, staves []symbol.Staff) (result []symbol.Vertical) {
+	const step, minWidth, maxWidth, minInk = 0.1, 0.45, 1.5, 0.6
+	for i := 1; i < len(staves); i++ {
+		top, bottom := staves[i-1].Top, staves[i].GetBottom()
+		width := 0.0
+		for x := staves[i].Left + 3; x < staves[i].Right+1; x += step {
+			y := top + 0.25
+			for y < bottom && sampleInk(ink, x, y) > minInk {
+				y += 0.5
+			}
+			if y >= bottom {
+				width += step
+				continue
+			}
+			if width > minWidth && width < maxWidth && touchesStaffLines(ink, staves[i], x) {
+				result = append(result, symbol.Vertical{X: x - (width+step)/2, Top: top, Bottom: bottom, Width: width})
+			}
+			width = 0
+		}
+	}
+	return result
+}
+
 // isJoined needs ink as well as the mask, because the network tends to continue a line across a narrow gap.
 func isJoined(lines mask, ink *picture.Plane, upper, lower symbol.Vertical) bool {
 	const sampleCount, minInk, minInkedShare = 30, 0.12, 0.8

@@ -78,6 +78,38 @@ func measureLineContrast(ink *picture.Plane, x, top float64) (contrast float32) 
 	return contrast / 5
 }
 
+// measureMisalignment returns the share of the staff's stretches in which five lines fit clearly better
+// above or below it than on it, as where the tracer slipped by a line on creased paper.
+func measureMisalignment(ink *picture.Plane, staff symbol.Staff) float64 {
+	const stretchLength, minGain = 6, 1.15
+	misalignedCount, stretchCount := 0.0, 0.0
+	for left := staff.Left + 1; left+stretchLength < staff.Right; left += stretchLength {
+		onStaff := max(0.01, measureWeakestLine(ink, left, left+stretchLength, staff.Top))
+		for _, offset := range []float64{-2, -1, -0.5, -0.33, 0.33, 0.5, 1, 2} {
+			if measureWeakestLine(ink, left, left+stretchLength, staff.Top+offset) > minGain*onStaff {
+				misalignedCount++
+				break
+			}
+		}
+		stretchCount++
+	}
+	return misalignedCount / max(1, stretchCount)
+}
+
+// measureWeakestLine returns the mean contrast, from left to right, of the faintest of five lines from top.
+func measureWeakestLine(ink *picture.Plane, left, right, top float64) float32 {
+	const step = 0.5
+	weakest := float32(1)
+	for y := top; y < top+4.5; y++ {
+		var total float32
+		for x := left; x < right; x += step {
+			total += max(0, sampleInk(ink, x, y)-max(sampleInk(ink, x, y-0.4), sampleInk(ink, x, y+0.4)))
+		}
+		weakest = min(weakest, total*step/float32(right-left))
+	}
+	return weakest
+}
+
 // touchesStaffLines tells a bar line from the page's edge, which has no staff lines beside it.
 func touchesStaffLines(ink *picture.Plane, staff symbol.Staff, x float64) bool {
 	const sampleCount, minContrast = 10, 0.04
@@ -93,8 +125,9 @@ func touchesStaffLines(ink *picture.Plane, staff symbol.Staff, x float64) bool {
 
 // refineStaffEnds moves the traced ends, which are coarse and stop where lines fade, to the
 // outermost symbols on the staff.
-func refineStaffEnds(page *symbol.Page) {
-	const clefOffset, reach = 2.2, 3
+func refineStaffEnds(page *symbol.Page, ink *picture.Plane) {
+	const clefOffset, reach, maxHeadGap = 2.2, 3, 8
+	heads := slices.SortedFunc(slices.Values(page.Heads), func(a, b symbol.Head) int { return cmp.Compare(a.X, b.X) })
 	for i := range page.Staves {
 		staff := &page.Staves[i]
 		for _, glyph := range page.Glyphs {
@@ -102,8 +135,10 @@ func refineStaffEnds(page *symbol.Page) {
 				staff.Left = glyph.X - clefOffset
 			}
 		}
-		for _, head := range page.Heads {
-			if staff.GetDistance(head.Y) < 1 && head.Probability > 0.7 {
+		for _, head := range heads {
+			// The texture of a table beside the page can pass for heads.
+			if staff.GetDistance(head.Y) < 1 && head.Probability > 0.7 && head.X+1.5 > staff.Right &&
+				(head.X < staff.Right+maxHeadGap || touchesStaffLines(ink, *staff, head.X)) {
 				staff.Right = max(staff.Right, head.X+1.5)
 			}
 		}

@@ -149,7 +149,7 @@ func (d *stemDraft) hasFlagInk(ink *picture.Plane) bool {
 // assumeStem stands in for a stem whose tip was not found, and leaves its value to the rhythm.
 func assumeStem(head symbol.Head, isUp bool) symbol.Stem {
 	const length = 3.3
-	stem := symbol.Stem{IsUp: isUp, BeamCounts: [...]float64{0.45, 0.3, 0.2, 0.05, 0}}
+	stem := symbol.Stem{IsUp: isUp, IsAssumed: true, BeamCounts: [...]float64{0.45, 0.3, 0.2, 0.05, 0}}
 	stem.Vertical = symbol.Vertical{X: head.X - head.Width/2, Top: head.Y, Bottom: head.Y + length}
 	if isUp {
 		stem.Vertical = symbol.Vertical{X: head.X + head.Width/2, Top: head.Y - length, Bottom: head.Y}

@@ -5,7 +5,6 @@ package dewarp
 import (
 	"cmp"
 	"image"
-	"math"
 	"slices"
 
 	"fermata/server/internal/sheet/picture"
@@ -21,6 +20,8 @@ const (
 	maxWorkingPixels = 24_000_000
 	// Margins around the staves, in spaces.
 	sideMargin, verticalMargin = 4, 9
+	// wideMargin has room for a staff that was not traced.
+	wideMargin = 19
 )
 
 // Page is the ink of a straightened page, from 0 to 1. Staves are in spaces, sorted from the top.
@@ -54,7 +55,7 @@ func StraightenPages(source *image.Gray) []Page {
 	invertIfDark(ink)
 	extractInk(ink)
 	var pages []Page
-	for _, tracks := range splitColumns(traceStaves(buildStrips(ink))) {
+	for _, tracks := range findColumns(traceStaves(buildStrips(ink))) {
 		if page, ok := resamplePage(ink, tracks); ok {
 			pages = append(pages, page)
 		}
@@ -76,46 +77,4 @@ func invertIfDark(plane *picture.Plane) {
 	for i := 0; balance < 0 && i < len(plane.Pixels); i++ {
 		plane.Pixels[i] = 1 - plane.Pixels[i]
 	}
-}
-
-// splitColumns groups the tracks that overlap horizontally, and drops slivers of a facing page.
-func splitColumns(tracks []track) [][]track {
-	slices.SortFunc(tracks, func(a, b track) int { return cmp.Compare(a.getLeft(), b.getLeft()) })
-	var columns [][]track
-	var widths []float64
-	right := math.Inf(-1)
-	for _, t := range tracks {
-		if t.getLeft() > right-min(4*stripWidth, (t.getRight()-t.getLeft())/2) {
-			columns, widths = append(columns, nil), append(widths, 0)
-		}
-		last := len(columns) - 1
-		columns[last], right = append(columns[last], t), max(right, t.getRight())
-		widths[last] = max(widths[last], t.getRight()-t.getLeft())
-	}
-	var kept [][]track
-	for i, column := range columns {
-		if widths[i] > 0.6*slices.Max(widths) {
-			kept = append(kept, joinRows(column))
-		}
-	}
-	return kept
-}
-
-// joinRows sorts the tracks from the top and joins those that a gap divides, as before a coda.
-func joinRows(tracks []track) []track {
-	var rows []track
-	for _, t := range tracks {
-		index := slices.IndexFunc(rows, func(row track) bool {
-			x := (row.getRight() + t.getLeft()) / 2
-			return row.getRight() <= t.getLeft() && math.Abs(row.interpolate(x).y-t.interpolate(x).y) < 3*workingSpace
-		})
-		if index < 0 {
-			rows = append(rows, t)
-		} else {
-			rows[index] = slices.Concat(rows[index], t)
-		}
-	}
-	x := (rows[0].getLeft() + rows[0].getRight()) / 2
-	slices.SortFunc(rows, func(a, b track) int { return cmp.Compare(a.interpolate(x).y, b.interpolate(x).y) })
-	return rows
 }

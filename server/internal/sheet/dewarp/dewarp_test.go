@@ -4,6 +4,7 @@ import (
 	"image"
 	"math"
 	"math/rand/v2"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -84,4 +85,12 @@ func TestTinyImagesHaveNoStaves(t *testing.T) {
 
 		assert.Empty(t, dewarp.StraightenPages(gray), "size %d", size)
 	}
+}
+
+func TestNarrowGutterStillDividesAnOpenBook(t *testing.T) {
+	twoStaves := drawStaves(144, func(x, y float64) (float64, float64) { return math.Mod(x, 70), y })
+	fourStaves := &image.Gray{Pix: slices.Repeat(twoStaves.Pix, 2), Stride: twoStaves.Stride, Rect: twoStaves.Rect}
+	fourStaves.Rect.Max.Y *= 2
+
+	assert.Len(t, dewarp.StraightenPages(fourStaves), 2)
 }

@@ -18,7 +18,7 @@ func resamplePage(ink *picture.Plane, tracks []track) (page Page, ok bool) {
 	if len(mesh) <= 2*sideMargin {
 		return page, false
 	}
-	top := float64(verticalMargin)
+	top := chooseMargin(ink, tracks[0], -1)
 	for i, t := range tracks {
 		if i > 0 {
 			top += max(5, measureStaffPitch(mesh, tracks, i))
@@ -30,7 +30,7 @@ func resamplePage(ink *picture.Plane, tracks []track) (page Page, ok bool) {
 		}
 		page.Staves = append(page.Staves, symbol.Staff{Left: float64(first) - 0.5, Right: float64(end) - 0.5, Top: top, Space: 1})
 	}
-	width, height := (len(mesh)-1)*PixelsPerSpace, int((top+4+verticalMargin)*PixelsPerSpace)
+	width, height := (len(mesh)-1)*PixelsPerSpace, int((top+4+chooseMargin(ink, tracks[len(tracks)-1], 1))*PixelsPerSpace)
 	if width*height > maxWorkingPixels {
 		return page, false
 	}
@@ -52,6 +52,26 @@ func resamplePage(ink *picture.Plane, tracks []track) (page Page, ok bool) {
 		}
 	}
 	return page, true
+}
+
+// chooseMargin returns the margin beyond the outermost staff t, above it for a direction of -1 and below
+// it for 1. It is wide if print runs along most of the staff there.
+func chooseMargin(ink *picture.Plane, t track, direction float64) float64 {
+	const minInk, minInkedShare = 0.4, 0.5
+	inkedCount := 0.0
+	for _, s := range t {
+		for distance := 2.0 + verticalMargin; distance < wideMargin-2; distance += 0.25 {
+			y := s.y + direction*distance*s.space
+			if y > 0 && y < float64(ink.Height) && max(ink.Sample(s.x-s.space/2, y), ink.Sample(s.x+s.space/2, y)) > minInk {
+				inkedCount++
+				break
+			}
+		}
+	}
+	if inkedCount > minInkedShare*float64(len(t)) {
+		return wideMargin
+	}
+	return verticalMargin
 }
 
 // buildMesh steps along the clearest staff, and keeps the columns that are near any staff.

@@ -145,7 +145,7 @@ func (s *strip) findSeeds() []section {
 		best := section{}
 		for i, ridges := range s.ridges {
 			for y := top; y < min(top+stretch, len(ridges)); y++ {
-				for space := 0.68 * workingSpace; ridges[y] > minLine && space < 1.35*workingSpace; space += 0.5 {
+				for space := 0.68 * workingSpace; ridges[y] > minLine && space < 1.5*workingSpace; space += 0.5 {
 					if score := scoreStaff(ridges, float64(y)+0.5, space); score > best.score {
 						best = section{s.x, float64(y) + 0.5, space, s.slopes[i], score}
 					}

@@ -7,7 +7,9 @@ import (
 )
 
 const (
-	minSeedScore = 0.25
+	minSeedScore = 0.15
+	// minClearScore is the score of a section that needs no support from the rest of its track.
+	minClearScore = 0.25
 	// minSectionRatio is the share of a track's typical score below which a strip is skipped.
 	minSectionRatio = 0.35
 	maxSkippedCount = 7
@@ -26,30 +28,48 @@ func traceStaves(strips []strip) []track {
 	}
 	slices.SortFunc(seeds, func(a, b section) int { return cmp.Compare(b.score, a.score) })
 	var candidates []track
+	followedCount := 0
 	for _, seed := range seeds {
-		if len(candidates) == maxTrackCount {
+		if followedCount == maxTrackCount {
 			break
 		}
 		if slices.ContainsFunc(candidates, func(t track) bool { return t.passesNear(seed, 0.5) }) {
 			continue
 		}
+		followedCount++
 		seed = strips[int(seed.x/stripWidth)].findSection(seed, 1, 0.5)
 		left, right := followStaff(strips, seed, -1), followStaff(strips, seed, 1)
 		slices.Reverse(left)
-		candidates = append(candidates, slices.Concat(left, track{seed}, right))
+		candidate := slices.Concat(left, track{seed}, right)
+		if seed.score > minClearScore || (len(candidates) > 0 && candidate.isUnbroken(candidates[0])) {
+			candidates = append(candidates, candidate)
+		}
 	}
 	candidates = slices.DeleteFunc(candidates, func(t track) bool { return len(t) < minSectionCount || t.isInStripes(strips) })
 	// A track that took a run of ledger lines for a staff line loses to the true one.
 	slices.SortFunc(candidates, func(a, b track) int { return cmp.Compare(b.getTotalScore(), a.getTotalScore()) })
 	var tracks []track
 	for _, candidate := range candidates {
-		isWeak := candidate.getTotalScore() < 0.1*candidates[0].getTotalScore() ||
-			candidate.getMeanScore() < 0.4*candidates[0].getMeanScore()
-		if !isWeak && !slices.ContainsFunc(tracks, candidate.overlaps) {
+		if !candidate.isWeakBeside(candidates[0]) && !slices.ContainsFunc(tracks, candidate.overlaps) {
 			tracks = append(tracks, candidate.smooth())
 		}
 	}
 	return tracks
+}
+
+// isUnbroken reports whether t has few gaps and is about as long as reference. That tells a staff out
+// of focus, which is faint, from a row of text or ledger lines.
+func (t track) isUnbroken(reference track) bool {
+	return 10*len(t) > 6*len(reference) && float64(len(t)*stripWidth) > 0.7*t.getWidth()
+}
+
+// isWeakBeside reports whether t is too faint to be a staff of the page whose clearest is best.
+func (t track) isWeakBeside(best track) bool {
+	minScoreRatio := 0.4
+	if t.isUnbroken(best) {
+		minScoreRatio = 0.25
+	}
+	return t.getTotalScore() < 0.1*best.getTotalScore() || t.getMeanScore() < minScoreRatio*best.getMeanScore()
 }
 
 // followStaff returns the sections after seed in the given direction, in the order found.
@@ -70,7 +90,7 @@ func followStaff(strips []strip, seed section, direction int) track {
 			x: found.x, y: found.y, space: state.space + 0.3*(found.space-state.space),
 			slope: state.slope + 0.25*(slope-state.slope) + 0.15*(found.slope-state.slope),
 		}
-		typicalScore, skippedCount = max(minSeedScore, typicalScore+0.15*(found.score-typicalScore)), 0
+		typicalScore, skippedCount = max(minClearScore, typicalScore+0.15*(found.score-typicalScore)), 0
 	}
 	// An isolated section after a gap is text or a page edge.
 	for n := len(sections); n > 1 && math.Abs(sections[n-1].x-sections[n-2].x) > 2.5*stripWidth; n-- {
@@ -110,6 +130,8 @@ func (t track) getMeanScore() float64 { return t.getTotalScore() / float64(len(t
 func (t track) getLeft() float64 { return t[0].x - stripWidth/2 }
 
 func (t track) getRight() float64 { return t[len(t)-1].x + stripWidth/2 }
+
+func (t track) getWidth() float64 { return t.getRight() - t.getLeft() }
 
 // passesNear reports whether the track is within the given number of spaces of s.
 func (t track) passesNear(s section, spaces float64) bool {

@@ -59,19 +59,6 @@ func buildChords(page symbol.Page) []*Event {
 	return events
 }
 
-// unifyGraceGroups makes each beamed group all grace notes or none, by majority.
-func unifyGraceGroups(events []*Event) {
-	balances := map[int]float64{}
-	for _, event := range events {
-		balances[event.BeamGroup] += boolToFloat(event.IsGrace) - 0.5
-	}
-	for _, event := range events {
-		if balance := balances[event.BeamGroup]; event.BeamGroup != 0 && balance != 0 {
-			event.IsGrace = balance > 0
-		}
-	}
-}
-
 // findMainNotes returns the notes on the usual side of the stem, starting at its root.
 func findMainNotes(stem symbol.Stem, notes []*Note) []*Note {
 	const minTipClearance = 1.2

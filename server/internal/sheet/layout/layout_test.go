@@ -168,3 +168,31 @@ func TestNavigationWordsMarkTheirBar(t *testing.T) {
 
 	assert.Equal(t, [][]string{{"fine"}, {"daCapo"}}, [][]string{bars[0].Marks, bars[1].Marks})
 }
+
+func TestStaffWithoutClefOrSignatureGivesNoKeyReading(t *testing.T) {
+	page := newPage()
+	page.Glyphs = nil
+	addNote(page, 10, 2)
+
+	assert.Empty(t, readBars(t, page)[0].Keys)
+}
+
+func TestFootnoteStaffIsNoSystem(t *testing.T) {
+	page := newPage(symbol.Glyph{Kind: symbol.ClefG, X: 22, Y: 27})
+	page.Staves = append(page.Staves, symbol.Staff{Right: 60, Top: 10, Space: 1}, symbol.Staff{Left: 20, Right: 40, Top: 25, Space: 1})
+	page.BarLines = []symbol.Vertical{{Bottom: 14}}
+	addNote(page, 10, 2)
+	addNote(page, 30, 27)
+
+	assert.Len(t, layout.ReadSystems(*page), 1)
+}
+
+func TestNotesFarFromAnyStaffAreReported(t *testing.T) {
+	page := newPage()
+	addNote(page, 10, 2)
+	for i := range 6 {
+		addNote(page, float64(10+4*i), -12)
+	}
+
+	assert.True(t, layout.ReadSystems(*page)[0].HasUnreadNotes)
+}

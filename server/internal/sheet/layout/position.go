@@ -10,7 +10,7 @@ import (
 // locateHead finds the head's staff and position. It returns nil for a head that no ledger line
 // ties to a staff, such as that of a metronome mark.
 func locateHead(page symbol.Page, head symbol.Head) *Note {
-	const maxDistance, maxCost = 9, 6
+	const maxDistance, maxCost, maxSnapCost = 9, 6, 1.3
 	var best *Note
 	lowestCost := float64(maxCost)
 	for index, staff := range page.Staves {
@@ -19,6 +19,7 @@ func locateHead(page symbol.Page, head symbol.Head) *Note {
 			continue
 		}
 		position, cost := snapPosition(staff, head)
+		isOffGrid := cost > maxSnapCost
 		expected, found := countLedgers(page.Ledgers, staff, head, position)
 		cost += 0.25*distance + 1.5*float64(expected-found)
 		// A scan may lose one ledger line, but a vector page does not.
@@ -26,10 +27,27 @@ func locateHead(page symbol.Page, head symbol.Head) *Note {
 			cost += maxCost
 		}
 		if cost < lowestCost {
-			best, lowestCost = &Note{Head: head, Staff: index, Position: position}, cost
+			best, lowestCost = &Note{Head: head, Staff: index, Position: position, IsOffGrid: isOffGrid}, cost
 		}
 	}
 	return best
+}
+
+// hasUnreadNotes reports whether several clear notes lie far from any staff, and nearest to one of group.
+func hasUnreadNotes(page symbol.Page, group staffRange) bool {
+	const minDistance, minProbability, minNoteCount = 6, 0.7, 6
+	noteCount := 0
+	for _, head := range page.Heads {
+		index := symbol.FindNearestStaff(page.Staves, head.Y)
+		staff := page.Staves[index]
+		if index >= group.first && index < group.end && staff.GetDistance(head.Y) > minDistance &&
+			head.Probability > minProbability && head.X > staff.Left && head.X < staff.Right &&
+			slices.ContainsFunc(page.Stems, func(stem symbol.Stem) bool { return !stem.IsAssumed && stem.GetSide(head) != 0 }) &&
+			locateHead(page, head) == nil {
+			noteCount++
+		}
+	}
+	return noteCount >= minNoteCount
 }
 
 // snapPosition rounds the head to a line or space, and returns the cost of the mismatch. Ledger

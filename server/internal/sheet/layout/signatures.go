@@ -69,6 +69,12 @@ func (s Staff) GetBottomStep(x float64, initial int) int {
 	return initial
 }
 
+// HasOpeningClef reports whether a clef was read at the staff's start. Without one, a missing key
+// signature says nothing about the key: a lead sheet omits both, and a photograph can cut them off.
+func (s Staff) HasOpeningClef() bool {
+	return len(s.Clefs) > 0 && s.Clefs[0].X < s.Left+symbol.MaxOpeningClefOffset
+}
+
 // takeKeySignature removes the run of accidentals that opens a bar and belongs to no note.
 func takeKeySignature(glyphs []symbol.Glyph, events []*Event, staff Staff, left float64) (rest, signature []symbol.Glyph, fifths int) {
 	const maxFirstGap, maxGap = 4.2, 2.6

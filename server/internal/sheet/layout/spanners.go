@@ -60,12 +60,14 @@ func measureClearance(staff staffContent, line symbol.Horizontal) float64 {
 
 // findOctaveLabel returns the x of the 8 or 15 before the line and its octaves, or 0 octaves.
 func findOctaveLabel(glyphs []symbol.Glyph, line symbol.Horizontal) (x float64, shift int) {
+	// A line of this length confirms an improbable label.
+	const minClearLength = 10
 	near := slices.DeleteFunc(slices.Clone(glyphs), func(g symbol.Glyph) bool {
 		return g.X < line.Left-5.5 || g.X > line.Left+1 || math.Abs(g.Y-line.Y) > 1.4
 	})
 	for _, glyph := range near {
 		switch {
-		case glyph.Kind == symbol.Octave && glyph.Probability > 0.45:
+		case glyph.Kind == symbol.Octave && (glyph.Probability > 0.45 || line.Right-line.Left > minClearLength):
 			return glyph.X - 0.6, 1
 		case glyph.Kind == symbol.Digit0+8:
 			return glyph.X, 1

@@ -34,11 +34,12 @@ func ReadSystems(page symbol.Page) []System {
 	groups := groupStaves(page, staves)
 	addOctaveLines(page, staves, groups)
 	var systems []System
-	for _, group := range groups {
+	for _, group := range removeAuxiliaryStaves(page, groups, staves) {
 		first, end := selectPiano(page, staves, group)
 		system := buildSystem(staves[first:end], first)
 		addVoltas(&system, page.Voltas, page.Staves, group.first, first)
 		addMarks(&system, page, group)
+		system.HasUnreadNotes = hasUnreadNotes(page, group)
 		if len(system.Bars) > 0 {
 			systems = append(systems, system)
 		}
@@ -62,6 +63,7 @@ func findBarLines(verticals []symbol.Vertical, staff symbol.Staff) []barLine {
 type staffRange struct{ first, end int }
 
 func groupStaves(page symbol.Page, staves []staffContent) []staffRange {
+	const maxPairOffset = 8
 	groups := []staffRange{{0, 1}}
 	hasBassStaff := slices.ContainsFunc(staves, func(s staffContent) bool { return getFirstClef(s) == symbol.ClefF })
 	for i := 1; i < len(staves); i++ {
@@ -72,6 +74,7 @@ func groupStaves(page symbol.Page, staves []staffContent) []staffRange {
 		// joins two staves. The bar lines settle both.
 		isJoined := countJoins(page, i, math.Inf(-1)) > min(1, countJoins(page, i, lower.Right-3))
 		isPair := isLone && (getFirstClef(lower) == symbol.ClefF || len(lower.barLines) > 3 && getFirstClef(upper) == symbol.ClefG && hasBassStaff)
+		isPair = isPair && math.Abs(upper.Left-lower.Left) < maxPairOffset
 		if share := measureSharedBarLines(upper, lower); (isJoined && share > 0.4) || (isPair && share > 0.7) {
 			group.end++
 		} else {
@@ -79,6 +82,26 @@ func groupStaves(page symbol.Page, staves []staffContent) []staffRange {
 		}
 	}
 	return groups
+}
+
+// removeAuxiliaryStaves drops the unjoined staves of a page of piano systems that are no part of the piece:
+// a footnote or an ossia, which is short and inset, and background texture, which has no clef.
+func removeAuxiliaryStaves(page symbol.Page, groups []staffRange, staves []staffContent) []staffRange {
+	const minInset, minWidthRatio = 4, 0.8
+	left, right := math.Inf(1), math.Inf(-1)
+	for _, group := range groups {
+		if staff := staves[group.first]; group.end-group.first > 1 {
+			left, right = min(left, staff.Left), max(right, staff.Right)
+		}
+	}
+	return slices.DeleteFunc(slices.Clone(groups), func(group staffRange) bool {
+		staff := staves[group.first]
+		isInset := staff.Left > left+minInset && staff.Right-staff.Left < minWidthRatio*(right-left)
+		if group.end-group.first > 1 {
+			return isInset && countJoins(page, group.first+1, math.Inf(-1)) == 0
+		}
+		return left < right && (isInset || getFirstClef(staff) == symbol.None)
+	})
 }
 
 // countJoins counts the lines right of minX that join the staff at index to the one above it.

@@ -12,6 +12,8 @@ type System struct {
 	// NextMeter and HasNextKey describe courtesy signatures after the last bar line.
 	NextMeter  Meter
 	HasNextKey bool
+	// HasUnreadNotes is true if notes were detected beside the system, but not their staff.
+	HasUnreadNotes bool
 }
 
 // Staff holds the signs of one staff that apply from some x onwards.
@@ -98,6 +100,8 @@ type Note struct {
 	Staff int
 	// Position counts half spaces above the bottom line.
 	Position int
+	// IsOffGrid is true if the head fits Position badly.
+	IsOffGrid bool
 	// Accidental is symbol.None if none is printed.
 	Accidental symbol.Kind
 }

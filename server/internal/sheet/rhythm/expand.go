@@ -7,20 +7,22 @@ import (
 
 // Costs are on the scale of negative log probabilities.
 const (
-	abandonedVoiceCost = 0.8
-	newVoiceCost       = 0.8
+	abandonedVoiceCost = 1.2
+	newVoiceCost       = 1.2
 	silentStaffCost    = 0.8
 	stemChangeCost     = 0.05
 	overlapCost        = 1.1
-	brokenBeamCost     = 4
+	brokenBeamCost     = 5
 	brokenTupletCost   = 3
 	hiddenRestCost     = 1.5
-	spacingWeight      = 1.0
+	spacingWeight      = 1.6
 	pickupCost         = 0.3
 	shortBarCost       = 3
 	overflowCost       = 8
+	valueChangeCost    = 2
+	restOverlapCost    = 1.5
 	// faultCost is the cost of one step from which a reading counts as incoherent.
-	faultCost = 3.95
+	faultCost = brokenBeamCost - Epsilon
 )
 
 // expansion collects every way to extend the hypotheses by item.
@@ -150,6 +152,10 @@ func (e *expansion) tryOnset(h *hypothesis, onset, cost float64) {
 			if v.end > onset+Epsilon && next.StemDirection != 0 && v.item.StemDirection == next.StemDirection {
 				cost += overlapCost
 			}
+			// A rest beside a single held note more often means that the note's flag was missed.
+			if v.end > onset+Epsilon && len(next.Notes) == 0 && v.item.Probability < 1 && v.item.Values[0].Beats <= 1 {
+				cost += restOverlapCost
+			}
 		}
 	}
 	for i, v := range voices {
@@ -207,6 +213,9 @@ func (e *expansion) tryDurations(h *hypothesis, others []voice, previous *voice,
 				length: max(h.length, onset+duration), cost: h.cost + cost + tuplet.cost + written.cost,
 				hasFault: h.hasFault || cost >= faultCost,
 			}
+			if changesValue(previous, next, written.value) {
+				result.cost += valueChangeCost
+			}
 			if e.beats > 0 && onset+duration > e.beats+Epsilon {
 				result.cost += getOverflowCost(h.length > e.beats+Epsilon)
 			}
@@ -222,6 +231,13 @@ func (e *expansion) tryDurations(h *hypothesis, others []voice, previous *voice,
 			e.results = append(e.results, &kept)
 		}
 	}
+}
+
+// changesValue reports whether a detected note would differ in value from the one before it on its
+// beam, where no dot explains that. Beams that run together are often miscounted at single stems.
+func changesValue(previous *voice, next *item, value float64) bool {
+	return previous != nil && previous.openGroup != 0 && next.Probability < 1 && len(next.Notes) > 0 &&
+		next.DotCount+previous.item.DotCount == 0 && math.Abs(previous.end-previous.start-value*previous.ratio) > Epsilon
 }
 
 func getOverflowCost(hasOverflowed bool) float64 {

@@ -11,12 +11,12 @@ import (
 const (
 	triplet = 2.0 / 3
 
-	markedTupletCost    = -0.5
+	markedTupletCost    = 0.1
 	uprightDigitCost    = 0.7
 	offCentreDigitCost  = 0.6
 	repeatedTupletCost  = 0.15
 	groupedTripletCost  = 1
-	unmarkedTupletCost  = 3.0
+	unmarkedTupletCost  = 4.2
 	offbeatTupletCost   = 0.8
 	wholeBarRestCost    = 0.3
 	minAlternativeDoubt = 0.01

@@ -139,6 +139,7 @@ func finishHypothesis(h *hypothesis, constraints Constraints) {
 
 // areStavesFilled reports whether each staff that has events is busy for the whole bar.
 // The staves count as one where a beam joins them, and on vector pages, whose gaps are intended.
+// A staff may also be silent while both hands are written on the other.
 func areStavesFilled(events []layout.Event, solution Solution) bool {
 	groupStaves := map[int]int{}
 	isOneStaff := !slices.ContainsFunc(events, func(event layout.Event) bool { return event.Probability < 1 })
@@ -157,17 +158,29 @@ func areStavesFilled(events []layout.Event, solution Solution) bool {
 		if timing.Duration == 0 {
 			continue
 		}
-		if timing.Onset > filledUntil[staff]+Epsilon {
+		if !hasTwoBeamedVoices(events, solution, filledUntil[staff], timing.Onset) {
 			return false
 		}
 		filledUntil[staff] = max(filledUntil[staff], timing.Onset+timing.Duration)
 	}
 	for _, end := range filledUntil {
-		if end < solution.Length-Epsilon {
+		if !hasTwoBeamedVoices(events, solution, end, solution.Length) {
 			return false
 		}
 	}
 	return true
+}
+
+// hasTwoBeamedVoices reports whether beamed notes with up stems, and others with down stems, each fill the
+// time from start to end. It is true if that interval is empty.
+func hasTwoBeamedVoices(events []layout.Event, solution Solution, start, end float64) bool {
+	filledUntil := map[int]float64{1: start, -1: start}
+	for i, timing := range solution.Timings {
+		if direction := events[i].StemDirection; events[i].BeamGroup != 0 && timing.Onset < filledUntil[direction]+Epsilon {
+			filledUntil[direction] = max(filledUntil[direction], timing.Onset+timing.Duration)
+		}
+	}
+	return min(filledUntil[1], filledUntil[-1]) > end-Epsilon
 }
 
 func isMultiple(value, unit float64) bool { return math.Abs(math.Remainder(value, unit)) < Epsilon }

@@ -121,3 +121,28 @@ func TestGraceNoteAndWholeBarRestTakeNoTime(t *testing.T) {
 
 	assert.Equal(t, "0+0 0+2 0+0", timings)
 }
+
+func TestMiscountedBeamsDoNotReplaceAMarkedTriplet(t *testing.T) {
+	events := newBeam(0, 3, 0.25)
+	events[1].TupletNumber, events[1].IsTupletItalic = 3, true
+	for i := 1; i < len(events); i++ {
+		events[i].Values = []layout.Value{{Beats: 0.125, Probability: 0.75}, {Beats: 0.25, Probability: 0.25}}
+	}
+
+	timings, _ := solveBar(0.5, events...)
+
+	assert.Equal(t, "0+0.167 0.167+0.167 0.333+0.167", timings)
+}
+
+func TestStaffMayBeSilentWhileTheOtherHasBothHands(t *testing.T) {
+	upper, lower := newBeam(0, 4, 0.5), newBeam(0, 4, 0.5)
+	events := []layout.Event{newNote(1, 0, 0.5)}
+	for i := range upper {
+		lower[i].StemDirection, lower[i].BeamGroup = -1, 2
+		events = append(events, upper[i], lower[i])
+	}
+
+	_, isCoherent := solveBar(2, events...)
+
+	assert.True(t, isCoherent)
+}

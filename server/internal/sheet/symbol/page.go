@@ -8,6 +8,9 @@ import "math"
 // MaxBeamCount is the number of beams of the shortest note, a 64th.
 const MaxBeamCount = 4
 
+// MaxOpeningClefOffset is the distance from a staff's left end within which its first clef stands.
+const MaxOpeningClefOffset = 6
+
 // Page is an unordered collection of symbols, except that Staves is sorted from the top.
 type Page struct {
 	Staves []Staff
@@ -30,6 +33,8 @@ type Staff struct {
 	Left, Right, Top, Space float64
 	// LedgerStretch is the share by which ledger lines are further apart than staff lines.
 	LedgerStretch float64
+	// Misalignment is the share of the staff's length along which its lines are not where Top says.
+	Misalignment float64
 }
 
 // GetBottom returns the y of the fifth line.
@@ -102,6 +107,8 @@ type Horizontal struct {
 type Stem struct {
 	Vertical
 	IsUp bool
+	// IsAssumed is true if only the stem's head was detected.
+	IsAssumed bool
 	// BeamCounts is the probability of each number of beams or flags.
 	BeamCounts [MaxBeamCount + 1]float64
 	// BeamGroup is shared by the stems that a beam joins, and is 0 without a beam.
