@@ -62,7 +62,7 @@ class Composer:
         self.event_ids: list[str] = []
         self.lines = {staff: Line(staff, -7, 15, 4) for staff in (1, 2)}
 
-    def is_drawn(self, probability: float) -> bool:
+    def sample_bool(self, probability: float) -> bool:
         """Return True with the given probability."""
         return self.rng.random() < probability
 
@@ -74,16 +74,16 @@ class Composer:
         )
         head = (
             f'<scoreDef {self.write_meter()} {self.write_key()}><staffGrp symbol="brace" '
-            f'bar.thru="{str(self.is_drawn(0.8)).lower()}">{staves}</staffGrp></scoreDef>'
+            f'bar.thru="{str(self.sample_bool(0.8)).lower()}">{staves}</staffGrp></scoreDef>'
         )
         body = []
         for _ in range(bar_count):
-            changes = [self.write_meter()] if self.is_drawn(0.3) else []
-            changes += [self.write_key()] if self.is_drawn(0.12) else []
+            changes = [self.write_meter()] if self.sample_bool(0.3) else []
+            changes += [self.write_key()] if self.sample_bool(0.12) else []
             if changes:
                 body.append(f"<scoreDef {' '.join(changes)}/>")
             bar = self.write_bar()
-            is_ending = self.is_drawn(0.08)
+            is_ending = self.sample_bool(0.08)
             body.append(
                 f'<ending n="{self.rng.randint(1, 2)}.">{bar}</ending>' if is_ending else bar
             )
@@ -96,7 +96,7 @@ class Composer:
         """Choose a meter and return its attributes."""
         self.meter = self.rng.choice(METERS[: self.rng.choice([1, 6, 8, len(METERS), len(METERS)])])
         symbol = {(4, 4): "common", (2, 2): "cut"}.get(self.meter)
-        attribute = f' meter.sym="{symbol}"' if symbol and self.is_drawn(0.7) else ""
+        attribute = f' meter.sym="{symbol}"' if symbol and self.sample_bool(0.7) else ""
         return f'meter.count="{self.meter[0]}" meter.unit="{self.meter[1]}"{attribute}'
 
     def write_key(self) -> str:
@@ -109,13 +109,13 @@ class Composer:
         self.controls = []
         staves = []
         for staff, line in self.lines.items():
-            if self.is_drawn(0.05):
+            if self.sample_bool(0.05):
                 layers = ["<mRest/>"]
                 line.previous = {}
-            elif self.is_drawn(self.two_voice_rate):
+            elif self.sample_bool(self.two_voice_rate):
                 line.low, line.high = 1, 16
                 lower = Line(staff, -7, 9, 2)
-                if self.is_drawn(0.3):  # Close voices share heads and displace each other.
+                if self.sample_bool(0.3):  # Close voices share heads and displace each other.
                     lower.position = line.position = self.rng.randint(-2, 10)
                     lower.low = line.low = line.position - 1
                     lower.high = line.high = line.position + 1
@@ -138,10 +138,10 @@ class Composer:
             weights = [{1: 1, 2: 6, 3: 1.5}.get(n, 1.5 * self.long_note_bias) for n in lengths]
             length = self.rng.choices(lengths, weights)[0]
             remaining -= length
-            if self.is_drawn(0.025):
+            if self.sample_bool(0.025):
                 parts.append(f"<clef {self.rng.choice(CLEFS)}/>")
                 line.previous = {}
-            if self.is_drawn(0.04):
+            if self.sample_bool(0.04):
                 parts.append(self.write_grace_notes(line))
             parts.append(self.write_rhythm(line, self.rng.choice(RHYTHMS[length])))
         self.add_markings(line.staff)
@@ -162,7 +162,7 @@ class Composer:
 
     def write_accidental(self) -> str:
         """Return an accidental attribute, or an empty string."""
-        has_accidental = self.is_drawn(self.accidental_rate)
+        has_accidental = self.sample_bool(self.accidental_rate)
         return f' accid="{self.rng.choice(ACCIDENTALS)}"' if has_accidental else ""
 
     def write_rhythm(self, line: Line, rhythm: str) -> str:
@@ -170,16 +170,16 @@ class Composer:
         pattern, _, ratio = rhythm.partition("/")
         values = pattern.split()
         is_short = all(int(value.rstrip(".")) >= 8 for value in values)
-        is_beamed = is_short and len(values) > 1 and self.is_drawn(0.85)
+        is_beamed = is_short and len(values) > 1 and self.sample_bool(0.85)
         rest_rate = self.rest_rate * (0.4 if is_beamed else 1.6)
         content = "".join(self.write_event(line, value, rest_rate) for value in values)
         if is_beamed and content.count("<rest") < len(values) - 1:
-            if "<chord" not in content and self.is_drawn(0.07):
+            if "<chord" not in content and self.sample_bool(0.07):
                 content = self.cross_staves(content, line)
             content = f"<beam>{content}</beam>"
         if ratio:
             count, base = ratio.split(":")
-            bracket = str(not is_beamed or self.is_drawn(0.2)).lower()
+            bracket = str(not is_beamed or self.sample_bool(0.2)).lower()
             content = (
                 f'<tuplet num="{count}" numbase="{base}" bracket.visible="{bracket}" '
                 f'num.place="{self.rng.choice(["above", "below"])}">{content}</tuplet>'
@@ -195,25 +195,25 @@ class Composer:
     def write_event(self, line: Line, value: str, rest_rate: float) -> str:
         """Return a rest, note or chord, which may be tied to the previous one."""
         attributes = f'dur="{value.rstrip(".")}" dots="{value.count(".")}"'
-        if self.is_drawn(rest_rate):
+        if self.sample_bool(rest_rate):
             line.previous = {}
             return f"<rest {attributes}/>"
-        is_tied = bool(line.previous) and self.is_drawn(self.tie_rate * line.tie_factor)
-        is_repeated = is_tied or (bool(line.previous) and self.is_drawn(0.2))
+        is_tied = bool(line.previous) and self.sample_bool(self.tie_rate * line.tie_factor)
+        is_repeated = is_tied or (bool(line.previous) and self.sample_bool(0.2))
         line.tie_factor = {"1": 3, "2": 3, "4": 2, "8": 0.7}.get(value.rstrip("."), 0.25)
         positions = list(line.previous) if is_repeated else self.choose_positions(line)
         child = ""
-        if self.is_drawn(0.18 * self.marking_rate):
+        if self.sample_bool(0.18 * self.marking_rate):
             side = self.rng.choice(["", "", ' place="above"', ' place="below"'])
             child = f'<artic artic="{self.rng.choice(ARTICULATIONS)}"{side}/>'
-        if self.is_drawn(self.short_stem_rate):
+        if self.sample_bool(self.short_stem_rate):
             attributes += f' stem.len="{self.rng.uniform(4.8, 7):.1f}"'
         notes, ids = [], {}
         for position in positions:
             self.note_count += 1
             ids[position] = f"n{self.note_count}"
             own = attributes if len(positions) == 1 else ""
-            if is_tied and self.is_drawn(0.85):
+            if is_tied and self.sample_bool(0.85):
                 start = line.previous[position]
                 self.controls.append(
                     f'<tie xml:id="{start}-{ids[position]}" startid="#{start}" '
@@ -224,7 +224,7 @@ class Composer:
             notes.append(f'<note xml:id="{ids[position]}" loc="{position}" {own}>')
         line.previous = ids
         self.event_ids.append(ids[positions[0]])
-        if len(notes) > 2 and self.is_drawn(0.04):
+        if len(notes) > 2 and self.sample_bool(0.04):
             self.controls.append(f'<arpeg plist="{" ".join(f"#{i}" for i in ids.values())}"/>')
         if len(notes) == 1:
             return f"{notes[0]}{child}</note>"
@@ -237,7 +237,7 @@ class Composer:
             step = -step
         line.position = min(max(line.position + step, line.low), line.high)
         positions = [line.position]
-        if self.is_drawn(self.chord_rate):
+        if self.sample_bool(self.chord_rate):
             direction = -1 if line.position > 4 else 1
             for _ in range(self.rng.choice([1, 1, 2, 2, 3])):
                 interval = self.rng.choice([1, 2, 2, 2, 2, 3, 3, 4, 5, 7])
@@ -268,4 +268,6 @@ class Composer:
                     (0.02, f'<hairpin {placed} {end} form="{form}"/>'),
                     (0.008, f'<octave {anchor} {end} dis="8" dis.place="{side}"/>'),
                 ]
-            self.controls += [m for rate, m in markings if self.is_drawn(rate * self.marking_rate)]
+            self.controls += [
+                m for rate, m in markings if self.sample_bool(rate * self.marking_rate)
+            ]

@@ -197,8 +197,8 @@ class PageRenderer:
         """Draw a tie whose ends lie anywhere from beside the heads to above their centres."""
         style = self.style
         direction = np.sign(points[1, 1] - points[0, 1])
-        room = (points[3, 0] - points[0, 0] - 1.9) / 2
-        inset = max(style.tie_inset * style.rng.uniform(0.5, 1), min(-room, 0))
+        max_inset = (points[3, 0] - points[0, 0] - 1.9) / 2
+        inset = max(style.tie_inset * style.rng.uniform(0.5, 1), min(-max_inset, 0))
         lift = direction * (max(inset, 0) * 0.5 + style.rng.uniform(-0.3, 0.25))
         start = points[0] + [0.35 - inset, lift]
         end = points[3] + [inset - 0.35, lift]

@@ -89,9 +89,7 @@ func (h *handlers) DeleteAccount(c *gin.Context) {
 	if abortIfError(c, classifyMissingAccount(err)) {
 		return
 	}
-	for _, file := range files {
-		h.cleanUpDeletedFile(c.Request.Context(), file)
-	}
+	h.cleanUpDeletedFiles(c.Request.Context(), files...)
 	c.Status(http.StatusNoContent)
 }
 

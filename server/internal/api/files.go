@@ -69,21 +69,23 @@ func (h *handlers) DeleteFile(c *gin.Context, fileID string) {
 	if abortIfError(c, err) || abortIfError(c, h.Store.DeleteFile(c.Request.Context(), file)) {
 		return
 	}
-	h.cleanUpDeletedFile(c.Request.Context(), file)
+	h.cleanUpDeletedFiles(c.Request.Context(), file)
 	c.Status(http.StatusNoContent)
 }
 
-// cleanUpDeletedFile only logs failures: the worker deletes orphaned blobs and
-// ignores tasks without a row.
-func (h *handlers) cleanUpDeletedFile(ctx context.Context, file store.File) {
-	err := h.Blobs.Delete(file.ID)
-	if file.Status == store.StatusProcessing {
-		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), redisTimeout)
-		defer cancel()
-		err = errors.Join(err, h.Queue.Remove(file), h.Queue.PublishChange(ctx, file.ID))
-	}
-	if err != nil {
-		h.logger.Warn("cleanup of deleted file is incomplete", "file_id", file.ID, "error", err)
+// cleanUpDeletedFiles only logs failures: the worker deletes orphaned blobs and ignores tasks
+// without a row. All files share one redisTimeout, so an outage delays the response only once.
+func (h *handlers) cleanUpDeletedFiles(ctx context.Context, files ...store.File) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), redisTimeout)
+	defer cancel()
+	for _, file := range files {
+		var err error
+		if file.Status == store.StatusProcessing && ctx.Err() == nil {
+			err = errors.Join(h.Queue.Remove(file), h.Queue.PublishChange(ctx, file.ID))
+		}
+		if err = errors.Join(err, h.Blobs.Delete(file.ID)); err != nil {
+			h.logger.Warn("cleanup of deleted file is incomplete", "file_id", file.ID, "error", err)
+		}
 	}
 }
 

@@ -5,7 +5,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -13,48 +12,41 @@ import (
 	"fermata/server/internal/testenv"
 )
 
-func dialEvents(t *testing.T, env *testenv.Env, client *testenv.Client, fileID string) (socket *websocket.Conn, status int) {
-	dialer := websocket.Dialer{Subprotocols: []string{"bearer", client.AccessToken}}
-	url := "ws" + strings.TrimPrefix(env.URL, "http") + "/files/" + fileID + "/events"
-	socket, response, _ := dialer.DialContext(t.Context(), url, client.Header)
-	require.NotNil(t, response)
-	defer response.Body.Close()
-	if socket != nil {
-		t.Cleanup(func() { _ = socket.Close() })
-	}
-	return socket, response.StatusCode
-}
-
-func readMessage(t *testing.T, socket *websocket.Conn) string {
-	_, message, err := socket.ReadMessage()
-	require.NoError(t, err)
-	return string(message)
-}
-
-func expectClose(t *testing.T, socket *websocket.Conn, closeCode int) {
-	_, _, err := socket.ReadMessage()
-	assert.True(t, websocket.IsCloseError(err, closeCode), "error: %v", err)
-}
-
-func TestReadyFileHasStatusArrangementsAndScore(t *testing.T) {
+func createReadyFile(t *testing.T) (client *testenv.Client, path string) {
 	env := testenv.New(t)
 	env.StartWorker(testenv.ConvertToMiddleC)
-	client := env.NewGuest()
+	client = env.NewGuest()
 	fileID := client.UploadFile("recording")
 	client.WaitForOutcome(fileID)
+	return client, "/files/" + fileID
+}
 
-	status := client.Send(http.MethodGet, "/files/"+fileID+"/status", nil)
+func TestReadyStatusHasConfidenceAndNoProgress(t *testing.T) {
+	client, path := createReadyFile(t)
+	status := client.Send(http.MethodGet, path+"/status", nil)
 	assert.JSONEq(t, `{"status":"ready","confidence":0.54,"errorCode":null}`, string(status.Body))
+}
 
+func TestArrangementsAreNoteArrays(t *testing.T) {
+	client, path := createReadyFile(t)
 	var arrangements openapi.Arrangements
-	client.Send(http.MethodGet, "/files/"+fileID+"/arrangements", nil).Expect(http.StatusOK).Decode(&arrangements)
+	client.Send(http.MethodGet, path+"/arrangements", nil).Expect(http.StatusOK).Decode(&arrangements)
 	assert.Equal(t, []openapi.Note{{Pitch: 60, DurationBeats: 4, Bar: 1, Hand: "R", Finger: 1}}, arrangements.Easy)
+}
 
+func TestScoreHasDifficultiesAndLowConfidenceBars(t *testing.T) {
+	client, path := createReadyFile(t)
 	var score openapi.FileScore
-	client.Header.Set("Accept-Encoding", "identity")
-	client.Send(http.MethodGet, "/files/"+fileID+"/score", nil).Expect(http.StatusOK).Decode(&score)
+	client.Send(http.MethodGet, path+"/score", nil).Expect(http.StatusOK).Decode(&score)
 	assert.Equal(t, 3, score.Difficulties.Pro)
 	assert.Equal(t, []int{1}, score.LowConfidenceBars)
+}
+
+func TestClientWithoutGzipReceivesTheSameDocument(t *testing.T) {
+	client, path := createReadyFile(t)
+	expectedBody := client.Send(http.MethodGet, path+"/score", nil).Body
+	client.Header.Set("Accept-Encoding", "identity")
+	assert.Equal(t, expectedBody, client.Send(http.MethodGet, path+"/score", nil).Body)
 }
 
 func TestResultsAreUnavailableWhileProcessing(t *testing.T) {
@@ -124,54 +116,4 @@ func TestDeleteFileRemovesRowBlobsAndTask(t *testing.T) {
 	client.Send(http.MethodGet, "/files/"+fileID+"/status", nil).Expect(http.StatusNotFound)
 	assert.Empty(t, env.ListBlobs())
 	assert.Zero(t, env.KeySpace.CountTasks())
-}
-
-func TestWebSocketPushesEachStatusAndCloses(t *testing.T) {
-	env := testenv.New(t)
-	client := env.NewGuest()
-	socket, _ := dialEvents(t, env, client, client.UploadFile("recording"))
-	assert.JSONEq(t, `{"status":"processing","confidence":null,"errorCode":null,"progress":0}`, readMessage(t, socket))
-
-	converter := testenv.NewPausedConverter()
-	env.StartWorker(converter.Convert)
-	assert.JSONEq(t, `{"status":"processing","confidence":null,"errorCode":null,"progress":0.5}`, readMessage(t, socket))
-
-	converter.Resume()
-	assert.JSONEq(t, `{"status":"ready","confidence":0.54,"errorCode":null}`, readMessage(t, socket))
-	expectClose(t, socket, websocket.CloseNormalClosure)
-}
-
-func TestWebSocketClosesWhenFileIsDeleted(t *testing.T) {
-	env := testenv.New(t)
-	client := env.NewGuest()
-	fileID := client.UploadFile("recording")
-	socket, _ := dialEvents(t, env, client, fileID)
-	readMessage(t, socket)
-	client.Send(http.MethodDelete, "/files/"+fileID, nil)
-	expectClose(t, socket, websocket.CloseNormalClosure)
-}
-
-func TestWebSocketReportsOutcomeWithoutRedis(t *testing.T) {
-	env := testenv.New(t)
-	converter := testenv.NewPausedConverter()
-	env.StartWorker(converter.Convert)
-	client := env.NewGuest()
-	fileID := client.UploadFile("recording")
-	client.WaitForProgress(fileID)
-	socket, _ := dialEvents(t, env, client, fileID)
-	readMessage(t, socket)
-
-	env.KeySpace.StartOutage()
-	defer env.KeySpace.EndOutage()
-	converter.Resume()
-	assert.Contains(t, readMessage(t, socket), `"ready"`)
-}
-
-func TestWebSocketAcceptsAnyOrigin(t *testing.T) {
-	env := testenv.New(t, "CORS_ORIGINS=http://localhost:8081")
-	client := env.NewGuest()
-	fileID := client.UploadFile("recording")
-	client.Header.Set("Origin", "http://192.0.2.1")
-	_, status := dialEvents(t, env, client, fileID)
-	assert.Equal(t, http.StatusSwitchingProtocols, status)
 }

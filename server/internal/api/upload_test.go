@@ -134,15 +134,24 @@ func TestIdempotencyKeyIsScopedToItsAccount(t *testing.T) {
 	assert.NotEqual(t, env.NewGuest().UploadFile("recording"), env.NewGuest().UploadFile("recording"))
 }
 
-func TestFileQuotaAllowsRetriesAndIsFreedByDeletion(t *testing.T) {
+func TestUploadOverTheFileQuotaStoresNothing(t *testing.T) {
 	env := testenv.New(t, "ACCOUNT_MAX_FILES=1")
 	client := env.NewGuest()
 	fileID := client.UploadFile("first")
 	client.SendUpload("", "second").ExpectError(http.StatusForbidden, openapi.ErrorCodeQuotaExceeded)
-	assert.Equal(t, []string{client.UploadFile("first")}, env.ListBlobs())
+	assert.Equal(t, []string{fileID}, env.ListBlobs())
+}
 
-	client.Send(http.MethodDelete, "/files/"+fileID, nil).Expect(http.StatusNoContent)
-	client.UploadFile("second")
+func TestRetrySucceedsAtTheFileQuota(t *testing.T) {
+	client := testenv.New(t, "ACCOUNT_MAX_FILES=1").NewGuest()
+	fileID := client.UploadFile("first")
+	assert.Equal(t, fileID, client.UploadFile("first"))
+}
+
+func TestDeletionFreesTheFileQuota(t *testing.T) {
+	client := testenv.New(t, "ACCOUNT_MAX_FILES=1").NewGuest()
+	client.Send(http.MethodDelete, "/files/"+client.UploadFile("first"), nil).Expect(http.StatusNoContent)
+	client.SendUpload("", "second").Expect(http.StatusCreated)
 }
 
 func TestSizeQuotaCountsAllFiles(t *testing.T) {

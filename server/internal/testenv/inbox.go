@@ -16,11 +16,12 @@ var codePattern = regexp.MustCompile(`\b[0-9]{6}\b`)
 // Inbox is an SMTP listener that stores the latest message of each recipient.
 type Inbox struct {
 	*Proxy
-	t      *testing.T
+	t      testing.TB
 	bodies sync.Map
 }
 
-func startInbox(t *testing.T) *Inbox {
+// StartInbox returns an Inbox on a free loopback port.
+func StartInbox(t testing.TB) *Inbox {
 	listener := listenOnLoopback(t)
 	inbox := &Inbox{t: t, Proxy: startProxy(t, "tcp", listener.Addr().String())}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
@@ -30,6 +31,9 @@ func startInbox(t *testing.T) *Inbox {
 	go func() { _ = server.Serve(listener) }() // Serve returns when the listener closes.
 	return inbox
 }
+
+// GetAddress returns the value for SMTP_ADDRESS.
+func (i *Inbox) GetAddress() string { return i.address }
 
 // GetCode returns the sign-in code in the latest message to recipient.
 func (i *Inbox) GetCode(recipient string) string {

@@ -18,14 +18,14 @@ type Proxy struct {
 	endUptime context.CancelFunc
 }
 
-func listenOnLoopback(t *testing.T) net.Listener {
+func listenOnLoopback(t testing.TB) net.Listener {
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = listener.Close() })
 	return listener
 }
 
-func startProxy(t *testing.T, targetNetwork, targetAddress string) *Proxy {
+func startProxy(t testing.TB, targetNetwork, targetAddress string) *Proxy {
 	listener := listenOnLoopback(t)
 	proxy := &Proxy{address: listener.Addr().String()}
 	proxy.EndOutage()

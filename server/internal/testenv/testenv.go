@@ -47,11 +47,11 @@ func New(t *testing.T, variables ...string) *Env {
 	t.Helper()
 	t.Parallel()
 	data, database, keySpace := startProxiedSandbox(t)
-	env := &Env{t: t, MySQL: database, KeySpace: keySpace, Inbox: startInbox(t)}
+	env := &Env{t: t, MySQL: database, KeySpace: keySpace, Inbox: StartInbox(t)}
 	env.Variables = slices.Concat(data.GetVariables(), []string{
 		"MYSQL_MAX_CONNECTIONS=4",
 		"STORAGE_DIRECTORY=" + t.TempDir(),
-		"SMTP_ADDRESS=" + env.Inbox.address,
+		"SMTP_ADDRESS=" + env.Inbox.GetAddress(),
 		"WORKER_LEASE_DURATION=2s",
 	}, variables)
 
