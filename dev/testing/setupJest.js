@@ -1,3 +1,5 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -16,3 +18,8 @@ globalThis.Buffer = Buffer;
 
 setUpTests();
 configure({ asyncUtilTimeout: 20000 });
+
+// Each test file loads its own copy of the app, which V8 is slow to collect. A worker that holds
+// several takes longer to free them at exit than the 500 ms that Jest allows.
+setFlagsFromString('--expose-gc');
+afterAll(() => runInNewContext('gc')());
