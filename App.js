@@ -23,13 +23,13 @@ function AppContent({ runtime, navigationRef, splashScreen }) {
   const { services, status } = useStore(runtime.store);
   const themeName = useStore(services.settings.store, (settings) => settings.theme);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const canDraw = status !== 'loading' && (areFontsLoaded || Boolean(fontError));
+  const canRender = status !== 'loading' && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => {
-    if (canDraw) splashScreen.hide();
-  }, [canDraw, splashScreen]);
+    if (canRender) splashScreen.hide();
+  }, [canRender, splashScreen]);
 
-  if (!canDraw) return null;
+  if (!canRender) return null;
   return (
     <ServicesProvider services={services}>
       <PaletteProvider themeName={themeName}>
@@ -51,7 +51,7 @@ function AppContent({ runtime, navigationRef, splashScreen }) {
 export function createApp(adapters) {
   const runtime = createRuntime(adapters);
   const navigationRef = createNavigationContainerRef();
-  adapters.splashScreen.hold();
+  adapters.splashScreen.preventAutoHide();
 
   function App() {
     return (

@@ -1,7 +1,8 @@
 // A zone with daylight saving, so that date tests meet a 23-hour day on any machine.
 process.env.TZ = 'Europe/London';
 
-const LOGIC_DIRECTORIES = 'src/domain,src/services,src/content,src/utils,dev,scripts,modules,bench';
+const LOGIC_DIRECTORIES =
+  'src/constants,src/domain,src/services,src/content,src/utils,dev,scripts,modules,bench';
 const UI_DIRECTORIES =
   'src/components,src/screens,src/hooks,src/navigation,src/adapters,e2e/acceptance';
 

@@ -1,9 +1,10 @@
 import { createFakeBluetoothMidi, createFakeUsbMidi } from './fakeMidi';
 import { htmlPrinter } from './htmlPrinter';
-import { createMemorySystemSettings, createMemoryVibrator, noSplashScreen } from './memoryEvents';
 import { createMemoryKeepAwake } from './memoryKeepAwake';
 import { createMemoryNotifications } from './memoryNotifications';
 import { createMemoryOrientation } from './memoryOrientation';
+import { createMemorySystemSettings } from './memorySystemSettings';
+import { createMemoryVibrator } from './memoryVibrator';
 import TextTimePicker from './TextTimePicker';
 
 /** The stand-ins that are the same in tests and in the browser preview. */
@@ -14,7 +15,7 @@ export function createSharedStandIns() {
     notifications: createMemoryNotifications(),
     orientation: createMemoryOrientation(),
     printer: htmlPrinter,
-    splashScreen: noSplashScreen,
+    splashScreen: { preventAutoHide() {}, hide() {} },
     systemSettings: createMemorySystemSettings(),
     TimePicker: TextTimePicker,
     usbMidi: createFakeUsbMidi(),

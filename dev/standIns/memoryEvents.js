@@ -13,20 +13,3 @@ export function createMemoryHardwareKeys() {
     release: (key) => events.emit({ key, isDown: false }),
   };
 }
-
-export function createMemoryVibrator() {
-  const playedKinds = [];
-  return { playedKinds, play: (feedbackKind) => playedKinds.push(feedbackKind) };
-}
-
-export function createMemorySystemSettings() {
-  const systemSettings = {
-    openCount: 0,
-    open() {
-      systemSettings.openCount += 1;
-    },
-  };
-  return systemSettings;
-}
-
-export const noSplashScreen = { hold() {}, hide() {} };

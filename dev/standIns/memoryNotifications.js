@@ -1,4 +1,4 @@
-/** A `notifications` adapter that only remembers what is scheduled. */
+/** A `notifications` adapter that only records what is scheduled. */
 export function createMemoryNotifications() {
   let isPermitted = true;
   let scheduledEntries = [];

@@ -9,11 +9,19 @@ import { checkControls } from './checkControls';
 
 const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
 
-/** A file in scenes/ exports `scenes`: `{name: {run, isLandscape?, previewOptions?, topText?}}`. */
+/**
+ * Each file in scenes/ exports `scenes`, which maps a name to
+ * `{run(preview), isLandscape?, previewOptions?, topText?, showsFailure?}`.
+ */
 function loadScenes(namePrefixes) {
   return readdirSync(SCENES_DIRECTORY)
     .flatMap((fileName) => Object.entries(require(path.join(SCENES_DIRECTORY, fileName)).scenes))
     .filter(([name]) => !namePrefixes.length || namePrefixes.some((text) => name.startsWith(text)));
+}
+
+async function checkErrorBoundary(page) {
+  const heading = page.getByRole('heading', { name: 'Something went wrong', exact: true });
+  if (await heading.isVisible()) throw new Error('The scene rendered the error boundary');
 }
 
 async function captureScreenshots() {
@@ -38,6 +46,7 @@ async function captureScreenshots() {
       await scene.run(preview);
       await captureVariants(preview.page, values.variants.split(','), { ...scene, pathPrefix });
       await checkControls(preview.page);
+      if (!scene.showsFailure) await checkErrorBoundary(preview.page);
       if (preview.pageErrors.length > 0) throw preview.pageErrors[0];
       console.log(pathPrefix);
     } catch (error) {

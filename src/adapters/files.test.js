@@ -29,7 +29,7 @@ describe.each([
     expect(await files.readText('songs/a/original.mid')).toBe('MThd');
   });
 
-  test('removing a directory spares one whose name starts the same', async () => {
+  test('removing a directory keeps a sibling with the same name prefix', async () => {
     await files.writeText('songs/a/data', '1');
     await files.writeText('songs/ab/data', '2');
     await files.remove('songs/a');

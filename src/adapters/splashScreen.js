@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 
 export const splashScreen = {
-  hold: () => SplashScreen.preventAutoHideAsync(),
+  preventAutoHide: () => SplashScreen.preventAutoHideAsync(),
   hide: () => SplashScreen.hide(),
 };

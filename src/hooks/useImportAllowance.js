@@ -2,7 +2,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { canImportSong } from '../domain/progress/entitlement';
 import { useRequireSubscription } from './useRequireSubscription';
 
-/** Returns a function that resolves to whether one more song may be imported, via the Paywall if need be. */
+/** Returns a function that resolves to whether an import is allowed. At the limit it opens the Paywall. */
 export function useImportAllowance() {
   const { songs, entitlement } = useServices();
   const requireSubscription = useRequireSubscription();

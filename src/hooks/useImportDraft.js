@@ -3,7 +3,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { checkPickedFiles } from '../services/songs/checkPickedFiles';
 import { suggestTitle } from '../services/songs/suggestTitle';
 
-/** The files and title of an import that has not started, and why the last choice was refused. */
+/** The files and title of an import that has not started, and why the last choice was rejected. */
 export function useImportDraft() {
   const { filePicker } = useServices();
   const [pickedFiles, setPickedFiles] = useState([]);
@@ -16,9 +16,9 @@ export function useImportDraft() {
       const newFiles = await filePicker[pickerName]();
       if (newFiles.length === 0) return;
       const nextFiles = isAppending ? [...pickedFiles, ...newFiles] : newFiles;
-      const refusalCode = checkPickedFiles(nextFiles);
-      setErrorCode(refusalCode);
-      if (refusalCode) return;
+      const rejectionCode = checkPickedFiles(nextFiles);
+      setErrorCode(rejectionCode);
+      if (rejectionCode) return;
       setPickedFiles(nextFiles);
       if (!isAppending)
         setTitle(pickerName === 'pickDocument' ? suggestTitle(newFiles[0].name) : '');

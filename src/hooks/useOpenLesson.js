@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../contexts/ServicesContext';
 import { useRequireSubscription } from './useRequireSubscription';
 
-/** Returns `openLesson(lesson)`, which shows its explanation, or says what stands in the way. */
+/** Returns `openLesson(lesson)`, which opens it, the Paywall, or a toast if it is locked. */
 export function useOpenLesson() {
   const navigation = useNavigation();
   const { course, toasts } = useServices();

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useServices } from '../contexts/ServicesContext';
-import { findResumeTarget, listPractisedSongs } from '../domain/progress/history';
-import { useCourse } from './useCourse';
+import { listPractisedSongs } from '../domain/progress/history';
 import { useStore } from './useStore';
 
 /** See `listPractisedSongs`. */
@@ -10,10 +9,4 @@ export function usePractisedSongs() {
   const songs = useStore(services.songs.store, (state) => state.songs);
   const summaries = useStore(services.takes.store, (state) => state.summaries);
   return useMemo(() => listPractisedSongs(songs, summaries), [songs, summaries]);
-}
-
-/** See `findResumeTarget`. */
-export function useResumeTarget() {
-  const songs = useStore(useServices().songs.store, (state) => state.songs);
-  return findResumeTarget(usePractisedSongs(), songs, useCourse());
 }

@@ -26,7 +26,7 @@ test('the song gets the title that was typed', async () => {
   expect(await screen.findByRole('heading', { name: 'Our first dance' })).toBeOnTheScreen();
 });
 
-test('a typed title is discarded only after a question', async () => {
+test('a typed title is discarded only after a confirmation', async () => {
   const { navigationRef, pickFile } = await renderApp();
   await pickFile(WALTZ);
   typeTitle('Our first dance');

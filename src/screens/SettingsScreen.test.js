@@ -63,6 +63,16 @@ describe('Settings', () => {
     expect(screen.getByText('Medals to earn')).toBeOnTheScreen();
   });
 
+  it('reports data that could not be deleted', async () => {
+    const { adapters } = await openSettings();
+    jest.spyOn(adapters.files, 'remove').mockRejectedValueOnce(new Error('I/O error'));
+
+    await press('Delete my data');
+    await press('Delete data');
+
+    expect(await screen.findByText(/couldn’t delete all of your data/)).toBeOnTheScreen();
+  });
+
   it('shows credits and licence texts on About', async () => {
     await openSettings();
 

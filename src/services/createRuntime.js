@@ -2,6 +2,8 @@ import { createStore } from '../utils/createStore';
 import { createServices } from './createServices';
 import { SONGS_DIRECTORY } from './songs/createSongFiles';
 
+const DELETION_ERROR_MESSAGE = 'We couldn’t delete all of your data. Try again from Settings.';
+
 /** Owns the services' life cycle. `store` is `{services, status: 'loading'|'ready'|'failed'}`. */
 export function createRuntime(adapters) {
   const store = createStore({ services: null, status: 'loading' });
@@ -27,12 +29,16 @@ export function createRuntime(adapters) {
   /** Erases every record and song on this device, and starts again as a new install. */
   async function deleteLocalData() {
     container.dispose();
+    let hasFailed = false;
     try {
       await container.services.records.removeAll('');
       await adapters.files.remove(SONGS_DIRECTORY);
-    } finally {
-      await start();
+    } catch (error) {
+      console.warn('Deleting the local data failed', error);
+      hasFailed = true;
     }
+    await start();
+    if (hasFailed) container.services.toasts.show(DELETION_ERROR_MESSAGE, { tone: 'danger' });
   }
 
   return { store, started: start(), restart, dispose: () => container.dispose() };

@@ -45,6 +45,7 @@ export const scenes = {
     },
   },
   'launch-failed': {
+    showsFailure: true,
     async run({ page, waitForText }) {
       await page.addInitScript(() => {
         Storage.prototype.getItem = () => {

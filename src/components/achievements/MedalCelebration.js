@@ -22,8 +22,8 @@ const DISC_OVERLAP = 20;
 const listTitles = (kinds) => kinds.map((kind) => MEDAL_DETAILS[kind].title).join(', ');
 
 /**
- * Announces the new medals in one card, over any screen. `isPaused` dismisses the card, and holds
- * back the medals that are earned meanwhile.
+ * Announces the new medals in one card, over any screen. `isPaused` dismisses the card, and defers
+ * the medals that are earned meanwhile.
  */
 export default function MedalCelebration({ isPaused }) {
   const { medals, haptics } = useServices();

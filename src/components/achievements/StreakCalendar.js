@@ -25,7 +25,7 @@ function CalendarDay({ date, marking, state, accessibilityLabel }) {
   let color = isFuture ? 'textMuted' : 'text';
   if (marking?.isToday) color = 'accentText';
   if (marking?.session.goalMet) color = 'onAccent';
-  const number = (
+  const dayText = (
     <AppText
       variant={marking ? 'secondaryStrong' : 'secondary'}
       color={color}
@@ -39,16 +39,16 @@ function CalendarDay({ date, marking, state, accessibilityLabel }) {
     <View accessible aria-label={accessibilityLabel.trim()} style={styles.day}>
       {marking ? (
         <DayMarker session={marking.session} size={DAY_SIZE}>
-          {number}
+          {dayText}
         </DayMarker>
       ) : (
-        number
+        dayText
       )}
     </View>
   );
 }
 
-function markMonth(secondsByDate, firstDate, today) {
+function buildMarkedDates(secondsByDate, firstDate, today) {
   const markedDates = {};
   for (let day = 1; day <= 31; day++) {
     const date = firstDate.slice(0, -2) + String(day).padStart(2, '0');
@@ -84,7 +84,7 @@ export default function StreakCalendar() {
         disableArrowRight={isCurrentMonth}
         customHeader={CalendarHeader}
         dayComponent={CalendarDay}
-        markedDates={markMonth(secondsByDate, visibleDate, today.date)}
+        markedDates={buildMarkedDates(secondsByDate, visibleDate, today.date)}
         onMonthChange={({ dateString }) => setVisibleDate(dateString)}
       />
       <AppText variant="secondary" align="center">

@@ -63,7 +63,7 @@ test('a transposition shows on Song Detail', async () => {
   expect(screen.getByText(/^D major · 3\/4/)).toBeOnTheScreen();
 });
 
-test('Undo takes back one change, and a Reset too', async () => {
+test('Undo reverts one change, and also a Reset', async () => {
   const { loadProNotes } = await openAdjustSheet();
   const getBassPitch = async () => (await loadProNotes())[0].pitch;
   await press('Key', 'radio');

@@ -23,7 +23,7 @@ export function layOutPreview({ song, arrangement }) {
     lastBar.startBeat + lastBar.durationBeats - startBeat
   );
   const isShown = (item) => item.startBeat >= startBeat && item.startBeat < startBeat + lengthBeats;
-  const toPercent = (beats) => (100 * beats) / lengthBeats;
+  const getWidthPercentage = (beats) => (100 * beats) / lengthBeats;
 
   const shownNotes = notes.filter(isShown);
   const pitches = shownNotes.map((note) => note.pitch);
@@ -34,15 +34,15 @@ export function layOutPreview({ song, arrangement }) {
 
   return {
     bars: song.barTable.filter(isShown).map((bar) => ({
-      left: toPercent(bar.startBeat - startBeat),
-      width: toPercent(bar.durationBeats),
+      left: getWidthPercentage(bar.startBeat - startBeat),
+      width: getWidthPercentage(bar.durationBeats),
       displayNumber: bar.displayNumber,
     })),
     notes: shownNotes.map((note) => ({
       id: note.id,
       hand: note.hand,
-      left: toPercent(note.startBeat - startBeat),
-      width: toPercent(note.durationBeats),
+      left: getWidthPercentage(note.startBeat - startBeat),
+      width: getWidthPercentage(note.durationBeats),
       top: (100 * (topPitch - note.pitch)) / pitchRange,
     })),
   };

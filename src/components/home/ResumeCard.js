@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LEVEL_NAMES } from '../../constants/levels';
 import { radii } from '../../constants/tokens';
 import { useTheme, useThemedStyles } from '../../contexts/PaletteContext';
-import { useResumeTarget } from '../../hooks/usePractisedSongs';
+import { useResumeTarget } from '../../hooks/useResumeTarget';
 import { joinDetails } from '../../utils/format';
 import { formatBarName } from '../../utils/formatBars';
 import AppText from '../AppText';

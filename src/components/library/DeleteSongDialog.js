@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import ConfirmDialog from '../ConfirmDialog';
 
-/** Mounted while the question is open. */
+/** Mounted while it is open. */
 export default function DeleteSongDialog({ song, onClose }) {
   const { songs, toasts } = useServices();
   const [isDeleting, setIsDeleting] = useState(false);

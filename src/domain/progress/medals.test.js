@@ -11,7 +11,7 @@ describe('getTakeMedals', () => {
     ['a Pro take below 80%', { accuracy: 79.9 }, ['first_take']],
     ['a take in wait mode', { waitMode: true }, ['first_take', 'accuracy_90']],
     ['a Medium take', { level: 'medium' }, ['first_take', 'accuracy_90']],
-  ])('judges %s', (_, fields, expectedKinds) => {
+  ])('returns the medals of %s', (_, fields, expectedKinds) => {
     expect(getTakeMedals({ ...TAKE, ...fields }, SONG)).toEqual(expectedKinds);
   });
 
@@ -25,7 +25,7 @@ describe('getStreakMedals', () => {
     [6, []],
     [7, ['streak_7']],
     [30, ['streak_7', 'streak_30']],
-  ])('judges a longest streak of %i days', (longest, expectedKinds) => {
+  ])('returns the medals of a longest streak of %i days', (longest, expectedKinds) => {
     expect(getStreakMedals({ longest })).toEqual(expectedKinds);
   });
 });

@@ -7,7 +7,7 @@ const NOON = moment.parseZone('2027-01-10T12:00:00+01:00');
 const AFTER_MIDNIGHT = moment.parseZone('2027-01-11T00:00:04+01:00');
 
 describe('addPractisedTime', () => {
-  it('leaves the streak alone one second short of 15 minutes', () => {
+  it('does not extend the streak one second before 15 minutes', () => {
     expect(addPractisedTime(createLog({}), NOON, 899).streak.current).toBe(0);
   });
 

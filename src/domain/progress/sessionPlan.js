@@ -29,7 +29,7 @@ function planReview(openLessons, mainLesson) {
 /**
  * Returns the three steps that fill the daily goal, each with `kind`, `targetMinutes`, `practisedSec`,
  * the Practice route's `options` and, apart from the warm-up, its `lesson`. When the current lesson
- * needs a subscription, or the course is finished, the last open lesson takes its place.
+ * needs a subscription, or the course is finished, the last open lesson replaces it.
  */
 export function planSession(course, secondsByStep) {
   const openLessons = course.lessons.filter(isLessonOpen);
@@ -64,8 +64,8 @@ export function classifyTake(course, take) {
   const lesson = findTakeLesson(course, take);
   if (!lesson) return null;
   const [, lessonStep] = planSession(course, {});
-  const isRevision = lesson.completed && lesson.id !== lessonStep.lesson.id;
-  return take.loopA || isRevision ? 'review' : 'lesson';
+  const isReplay = lesson.completed && lesson.id !== lessonStep.lesson.id;
+  return take.loopA || isReplay ? 'review' : 'lesson';
 }
 
 /** Returns the seconds spent on each step on `date`, given the last stored `session`. */

@@ -45,7 +45,7 @@ describe('streak', () => {
     expect(buildStreak('2027-10-31T00:15+01:00', '2027-10-31T23:50+00:00').current).toBe(1);
   });
 
-  it('does not excuse a missed day on which daylight saving starts', () => {
+  it('ends after a missed day on which daylight saving starts', () => {
     const streak = buildStreak('2027-03-27T20:00+00:00');
 
     expect(getStreakLength(streak, parseTime('2027-03-29T00:30+01:00'))).toBe(0);

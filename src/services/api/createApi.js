@@ -16,10 +16,10 @@ function createAuthorizationHeader(accessToken) {
 async function runRequest(send, outerSignal) {
   const controller = new AbortController();
   const abort = () => controller.abort();
-  let timer = setTimeout(abort, TIMEOUT_MS);
+  let timeoutId = setTimeout(abort, TIMEOUT_MS);
   function restartTimeout() {
-    clearTimeout(timer);
-    timer = setTimeout(abort, TIMEOUT_MS);
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(abort, TIMEOUT_MS);
   }
   outerSignal?.addEventListener('abort', abort);
   if (outerSignal?.aborted) abort();
@@ -30,7 +30,7 @@ async function runRequest(send, outerSignal) {
   } catch (cause) {
     throw new ApiError(null, undefined, { cause });
   } finally {
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     outerSignal?.removeEventListener('abort', abort);
   }
   if (response.status >= 300) throw new ApiError(response.status, response.body);
@@ -49,7 +49,7 @@ export function createApi({ apiUrl, http }) {
   const client = createClient({ baseUrl: apiUrl, fetch: (request) => http.fetch(request) });
   const getUrl = (path) => apiUrl.replace(/\/$/, '') + path;
 
-  function call(method, path, { accessToken, id, body } = {}) {
+  function callOperation(method, path, { accessToken, id, body } = {}) {
     return runRequest(async (signal) => {
       const { data, error, response } = await client.request(method, path, {
         params: { path: { id } },
@@ -91,27 +91,30 @@ export function createApi({ apiUrl, http }) {
 
   return {
     /** @returns {Promise<Schemas['SessionTokens']>} */
-    createGuest: () => call('post', '/auth/guest'),
-    requestCode: (email) => call('post', '/auth/request-code', { body: { email } }),
+    createGuest: () => callOperation('post', '/auth/guest'),
+    requestCode: (email) => callOperation('post', '/auth/request-code', { body: { email } }),
     /** @returns {Promise<Schemas['SessionTokens']>} */
-    verifyCode: (accessToken, body) => call('post', '/auth/verify', { accessToken, body }),
+    verifyCode: (accessToken, body) => callOperation('post', '/auth/verify', { accessToken, body }),
     /** @returns {Promise<Schemas['SessionTokens']>} */
-    refreshSession: (refreshToken) => call('post', '/auth/refresh', { body: { refreshToken } }),
-    signOut: (refreshToken) => call('post', '/auth/sign-out', { body: { refreshToken } }),
-    deleteAccount: (accessToken) => call('delete', '/account', { accessToken }),
+    refreshSession: (refreshToken) =>
+      callOperation('post', '/auth/refresh', { body: { refreshToken } }),
+    signOut: (refreshToken) => callOperation('post', '/auth/sign-out', { body: { refreshToken } }),
+    deleteAccount: (accessToken) => callOperation('delete', '/account', { accessToken }),
     /** @returns {Promise<Schemas['FileList']>} */
-    listFiles: (accessToken) => call('get', '/files', { accessToken }),
+    listFiles: (accessToken) => callOperation('get', '/files', { accessToken }),
     uploadFile,
     renameFile: (accessToken, id, title) =>
-      call('patch', '/files/{id}', { accessToken, id, body: { title } }),
-    deleteFile: (accessToken, id) => call('delete', '/files/{id}', { accessToken, id }),
+      callOperation('patch', '/files/{id}', { accessToken, id, body: { title } }),
+    deleteFile: (accessToken, id) => callOperation('delete', '/files/{id}', { accessToken, id }),
     /** @returns {Promise<Schemas['FileStatus']>} */
-    getFileStatus: (accessToken, id) => call('get', '/files/{id}/status', { accessToken, id }),
+    getFileStatus: (accessToken, id) =>
+      callOperation('get', '/files/{id}/status', { accessToken, id }),
     watchFileStatus,
     /** @returns {Promise<Schemas['Arrangements']>} */
     getFileArrangements: (accessToken, id) =>
-      call('get', '/files/{id}/arrangements', { accessToken, id }),
+      callOperation('get', '/files/{id}/arrangements', { accessToken, id }),
     /** @returns {Promise<Schemas['FileScore']>} */
-    getFileScore: (accessToken, id) => call('get', '/files/{id}/score', { accessToken, id }),
+    getFileScore: (accessToken, id) =>
+      callOperation('get', '/files/{id}/score', { accessToken, id }),
   };
 }

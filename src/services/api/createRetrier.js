@@ -4,7 +4,7 @@ import { createStore } from '../../utils/createStore';
 const FIRST_DELAY_MS = 2000;
 const MAX_DELAY_MS = 60000;
 
-/** The jitter keeps phones from returning all at once after an outage. */
+/** The jitter spreads the clients' retries after an outage. */
 function computeBackoffMs(failureCount) {
   return Math.min(FIRST_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS) * (0.5 + Math.random() / 2);
 }
@@ -32,13 +32,13 @@ export function createRetrier({ network, appState }) {
   /** Resolves on reconnection, on return to the foreground, on `signal`, or after `timeoutMs`. */
   function waitForResumption(signal, timeoutMs) {
     return new Promise((resolve) => {
-      const timer = timeoutMs && setTimeout(finish, timeoutMs);
-      const unsubscribe = resumptions.subscribe(finish);
-      signal.addEventListener('abort', finish);
-      function finish() {
-        clearTimeout(timer);
+      const timeoutId = timeoutMs && setTimeout(endWait, timeoutMs);
+      const unsubscribe = resumptions.subscribe(endWait);
+      signal.addEventListener('abort', endWait);
+      function endWait() {
+        clearTimeout(timeoutId);
         unsubscribe();
-        signal.removeEventListener('abort', finish);
+        signal.removeEventListener('abort', endWait);
         resolve();
       }
     });

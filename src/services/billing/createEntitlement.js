@@ -20,7 +20,7 @@ export function createEntitlement({ records, toasts, clock, appState, billing })
 
   const saveEntitlement = (entitlement) => record.update(applyExpiry(entitlement, clock.getDate()));
 
-  /** Asks the store again. Without an answer the cached entitlement holds until it expires. */
+  /** Queries the store. Without a response the cached entitlement is valid until it expires. */
   async function refresh() {
     record.store.setState((cached) => applyExpiry(cached, clock.getDate()));
     const countAtStart = transactionCount;

@@ -34,15 +34,15 @@ describe('purchase', () => {
     expect(isActive(services)).toBe(false);
   });
 
-  it('is not undone by a slow answer to an earlier check', async () => {
+  it('is not undone by a late response to an earlier query', async () => {
     const services = await launchProgressServices();
     const { billing, appState } = services.adapters;
-    let answerCheck;
-    billing.getEntitlement = () => new Promise((resolve) => (answerCheck = resolve));
+    let resolveQuery;
+    billing.getEntitlement = () => new Promise((resolve) => (resolveQuery = resolve));
     appState.emit(true);
 
     await services.entitlement.purchase(PRODUCT_ID);
-    answerCheck(NO_ENTITLEMENT);
+    resolveQuery(NO_ENTITLEMENT);
     await flushPromises();
 
     expect(isActive(services)).toBe(true);

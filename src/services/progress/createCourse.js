@@ -34,7 +34,7 @@ const COURSE_FORMAT = {
   }),
 };
 
-/** The learner's way through the course `units`. `store` is `{experience, results, session}`. */
+/** The learner's progress in the course `units`. `store` is `{experience, results, session}`. */
 export function createCourse({ records, toasts, clock, takes, entitlement, units }) {
   const { store, load, update } = createRecordStore({ records, toasts }, 'course', COURSE_FORMAT);
 

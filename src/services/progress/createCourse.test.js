@@ -10,7 +10,7 @@ const WEAK_TAKE = { accuracy: 65, perBarAccuracy: [100, 40, 50, 100] };
 let services;
 const getCurrentId = () => services.course.describe().currentLesson.id;
 const getSteps = () => planSession(services.course.describe(), {});
-const play = (lesson, fields) => services.takes.saveTake(createPieceTake(lesson, fields));
+const saveTake = (lesson, fields) => services.takes.saveTake(createPieceTake(lesson, fields));
 
 beforeEach(async () => {
   services = await launchProgressServices();
@@ -23,8 +23,8 @@ describe('lesson completion', () => {
     expect(openLessons.map(({ id }) => id)).toEqual([FIRST_LESSON.id]);
   });
 
-  it('moves on at exactly 80%', async () => {
-    await play(FIRST_LESSON, { accuracy: 80 });
+  it('advances at exactly 80%', async () => {
+    await saveTake(FIRST_LESSON, { accuracy: 80 });
 
     expect(getCurrentId()).toBe(SECOND_LESSON.id);
   });
@@ -34,15 +34,15 @@ describe('lesson completion', () => {
     ['part of the piece', { isComplete: false }],
     ['the wrong hand', { hands: 'L' }],
     ['another level', { level: 'easy' }],
-  ])('stays after a take of %s', async (_, fields) => {
-    await play(FIRST_LESSON, fields);
+  ])('does not advance after a take of %s', async (_, fields) => {
+    await saveTake(FIRST_LESSON, fields);
 
     expect(getCurrentId()).toBe(FIRST_LESSON.id);
   });
 
   it('keeps the best accuracy after a worse take and a new launch', async () => {
-    await play(FIRST_LESSON, { accuracy: 92 });
-    await play(FIRST_LESSON, { accuracy: 40 });
+    await saveTake(FIRST_LESSON, { accuracy: 92 });
+    await saveTake(FIRST_LESSON, { accuracy: 40 });
 
     const { course } = await launchProgressServices(services.adapters);
 
@@ -50,7 +50,7 @@ describe('lesson completion', () => {
   });
 
   it('ignores a take of a locked lesson’s piece', async () => {
-    await play(SECOND_LESSON);
+    await saveTake(SECOND_LESSON);
 
     expect(services.course.describe().lessons[1].completed).toBe(false);
   });
@@ -95,28 +95,28 @@ describe('today’s session', () => {
   });
 
   it('reviews the weakest bars as a slower loop', async () => {
-    await play(FIRST_LESSON, WEAK_TAKE);
+    await saveTake(FIRST_LESSON, WEAK_TAKE);
 
     expect(getSteps()[2].options).toMatchObject({ loop: [2, 3], tempoPct: 75 });
   });
 
   it('keeps weak bars after a take that did not reach them', async () => {
-    await play(FIRST_LESSON, WEAK_TAKE);
-    await play(FIRST_LESSON, { isComplete: false, perBarAccuracy: [100, null, null, null] });
+    await saveTake(FIRST_LESSON, WEAK_TAKE);
+    await saveTake(FIRST_LESSON, { isComplete: false, perBarAccuracy: [100, null, null, null] });
 
     expect(getSteps()[2].options.loop).toEqual([2, 3]);
   });
 
   it('drops weak bars once they are played well', async () => {
-    await play(FIRST_LESSON, WEAK_TAKE);
-    await play(FIRST_LESSON, { isComplete: false, perBarAccuracy: [null, 90, 100, null] });
+    await saveTake(FIRST_LESSON, WEAK_TAKE);
+    await saveTake(FIRST_LESSON, { isComplete: false, perBarAccuracy: [null, 90, 100, null] });
 
     expect(getSteps()[2].options.loop).toBeUndefined();
   });
 
   it('reviews the weakest finished lesson when no bar is weak', async () => {
-    await play(FIRST_LESSON, { accuracy: 95 });
-    await play(SECOND_LESSON, { accuracy: 85 });
+    await saveTake(FIRST_LESSON, { accuracy: 95 });
+    await saveTake(SECOND_LESSON, { accuracy: 85 });
 
     expect(getSteps()[2].options).toMatchObject({ songId: SECOND_LESSON.songId, waitMode: false });
   });
@@ -128,9 +128,9 @@ describe('today’s session', () => {
   });
 
   it('counts each take towards its step', async () => {
-    await play(getSteps()[0].options, { practisedSec: 100 });
-    await play(FIRST_LESSON, { practisedSec: 40 });
-    await play(FIRST_LESSON, { practisedSec: 20 });
+    await saveTake(getSteps()[0].options, { practisedSec: 100 });
+    await saveTake(FIRST_LESSON, { practisedSec: 40 });
+    await saveTake(FIRST_LESSON, { practisedSec: 20 });
 
     expect(services.course.store.getState().session).toEqual({
       date: '2027-01-12',
@@ -139,9 +139,9 @@ describe('today’s session', () => {
   });
 
   it('starts the steps again on the next date', async () => {
-    await play(FIRST_LESSON, { practisedSec: 40 });
+    await saveTake(FIRST_LESSON, { practisedSec: 40 });
     services.adapters.clock.setDate(new Date(2027, 0, 13, 9));
-    await play(SECOND_LESSON, { practisedSec: 25 });
+    await saveTake(SECOND_LESSON, { practisedSec: 25 });
 
     expect(services.course.store.getState().session.secondsByStep).toEqual({ lesson: 25 });
   });

@@ -18,9 +18,8 @@ export function createImporter({ songs, files, uploads, clock, toasts }) {
   const abortControllers = new Map();
   songs.onRemove((song) => abortControllers.get(song.id)?.abort());
 
-  function failSong(songId, errorCode) {
-    return songs.updateSong(songId, { status: 'failed', errorCode }).catch(toasts.showSaveError);
-  }
+  const failSong = (songId, errorCode) =>
+    songs.markFailed(songId, errorCode).catch(toasts.showSaveError);
 
   async function convertOnDevice(song) {
     const abortController = new AbortController();
@@ -36,6 +35,7 @@ export function createImporter({ songs, files, uploads, clock, toasts }) {
       errorCode = 'not_saved';
       await songs.completeSong(song.id, conversion);
     } catch (error) {
+      if (abortController.signal.aborted) return;
       await failSong(song.id, error instanceof ImportError ? error.errorCode : errorCode);
     } finally {
       abortControllers.delete(song.id);
@@ -59,7 +59,7 @@ export function createImporter({ songs, files, uploads, clock, toasts }) {
     convertOnDevice(await songs.updateSong(songId, { status: 'processing', errorCode: null }));
   }
 
-  /** An interrupted conversion is not restarted unasked, since it may be what stopped the app. */
+  /** An interrupted conversion is not restarted automatically, since it may have crashed the app. */
   async function failInterruptedImports() {
     const interruptedSongs = songs.store
       .getState()
@@ -67,5 +67,10 @@ export function createImporter({ songs, files, uploads, clock, toasts }) {
     for (const song of interruptedSongs) await failSong(song.id, 'interrupted');
   }
 
-  return { load: failInterruptedImports, importFiles, retryImport };
+  return {
+    load: failInterruptedImports,
+    dispose: () => abortControllers.forEach((controller) => controller.abort()),
+    importFiles,
+    retryImport,
+  };
 }

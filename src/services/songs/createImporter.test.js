@@ -52,6 +52,17 @@ test('an import that the app did not finish is marked as interrupted', async () 
   });
 });
 
+test('a conversion writes nothing after the importer is disposed', async () => {
+  const { adapters, importer, records, startImport } = await createCoreFixture();
+  await startImport(createWaltzFile());
+
+  importer.dispose();
+  await records.removeAll('');
+  await new Promise(setImmediate);
+
+  expect([...adapters.keyValueStore.entries]).toEqual([]);
+});
+
 test('a cancelled import leaves nothing behind', async () => {
   const { adapters, songs, startImport } = await createCoreFixture();
   await songs.remove(await startImport(createWaltzFile()));

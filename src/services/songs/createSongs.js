@@ -137,6 +137,7 @@ export function createSongs({ records, files, clock, createId, catalogue }) {
     getOriginalPaths: songFiles.getOriginalPaths,
     addSong,
     updateSong,
+    markFailed: (songId, errorCode) => updateSong(songId, { status: 'failed', errorCode }),
     completeSong,
     applyEdits,
     rebuildLevels,

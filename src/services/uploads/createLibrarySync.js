@@ -49,7 +49,7 @@ export function createLibrarySync({ api, session, retrier, songs, records, toast
     });
     await songs
       .completeSong(song.id, conversion)
-      .catch(() => songs.updateSong(song.id, { status: 'failed', errorCode: 'not_saved' }));
+      .catch(() => songs.markFailed(song.id, 'not_saved'));
   }
 
   async function syncFile(file, confirmedDeletions) {

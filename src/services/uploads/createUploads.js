@@ -29,9 +29,8 @@ export function createUploads({ api, session, retrier, songs, files, toasts, onU
   const abortSong = (songId) => abortControllers.get(songId)?.abort();
   songs.onRemove((song) => abortSong(song.id));
 
-  function failSong(songId, errorCode) {
-    return songs.updateSong(songId, { status: 'failed', errorCode }).catch(toasts.showSaveError);
-  }
+  const failSong = (songId, errorCode) =>
+    songs.markFailed(songId, errorCode).catch(toasts.showSaveError);
 
   async function uploadSong(song, signal) {
     const filePaths = songs.getOriginalPaths(song);

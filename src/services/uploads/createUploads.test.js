@@ -20,7 +20,7 @@ test('the app sends no request before the first upload', () => {
   expect(server.exchanges).toEqual([]);
 });
 
-test("a guest's recording becomes a lesson with its confidence and doubtful bars", async () => {
+test("a guest's recording becomes a lesson with its confidence and low-confidence bars", async () => {
   server.files.setOutcome({ confidence: 0.54, lowConfidenceBars: [1] });
   const { song, arrangement } = await phone.songs.loadLesson(await phone.importUpload(), 'pro');
   expect(song).toMatchObject({ title: 'Waltz', confidence: 0.54, lowConfidenceBars: [1] });
@@ -174,7 +174,7 @@ test('a file that the server lost is uploaded again', async () => {
   expect(getStatus(songId)).toBe('ready');
 });
 
-test('a missing original fails the song instead of retrying for ever', async () => {
+test('a missing original fails the song instead of retrying indefinitely', async () => {
   phone.network.setOnline(false);
   const songId = await phone.importUpload();
   await phone.adapters.files.remove(phone.songs.getDirectory(songId));

@@ -4,25 +4,25 @@ const SOCKET_IDLE_TIMEOUT_MS = 20000;
 /** Resolves to the final status from the WebSocket, or to `null` when a poll is due. */
 function listenForOutcome({ api, accessToken, remoteFileId, signal, onProgress }) {
   return new Promise((resolve) => {
-    const requestPoll = () => finish(null);
-    let timer = setTimeout(requestPoll, POLL_INTERVAL_MS);
+    const requestPoll = () => stopListening(null);
+    let timeoutId = setTimeout(requestPoll, POLL_INTERVAL_MS);
     signal.addEventListener('abort', requestPoll);
     const closeSocket = api.watchFileStatus(accessToken, remoteFileId, {
       onClose: () => schedulePoll(POLL_INTERVAL_MS),
       onStatus(fileStatus) {
-        if (fileStatus.status !== 'processing') return finish(fileStatus);
+        if (fileStatus.status !== 'processing') return stopListening(fileStatus);
         onProgress(fileStatus.progress);
         schedulePoll(SOCKET_IDLE_TIMEOUT_MS);
       },
     });
 
     function schedulePoll(delayMs) {
-      clearTimeout(timer);
-      timer = setTimeout(requestPoll, delayMs);
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(requestPoll, delayMs);
     }
 
-    function finish(fileStatus) {
-      clearTimeout(timer);
+    function stopListening(fileStatus) {
+      clearTimeout(timeoutId);
       signal.removeEventListener('abort', requestPoll);
       closeSocket();
       resolve(fileStatus);

@@ -1,0 +1,4 @@
+export function createMemoryVibrator() {
+  const playedKinds = [];
+  return { playedKinds, play: (feedbackKind) => playedKinds.push(feedbackKind) };
+}
