@@ -38,11 +38,12 @@ describe('positions', () => {
     expect(notes.map((note) => note.startBeat)).toEqual([0, 0]);
   });
 
-  it('cancels a backup past the start of the bar with the forward that returns', async () => {
+  it('cancels a backup past the start of the bar with the forward moves that return', async () => {
     const notes = await readNotes([
       createNote('C5', 4),
       createBackup(600),
-      createForward(598),
+      createForward(300),
+      createForward(298),
       createNote('C3', 2),
     ]);
     expect(notes.map((note) => note.startBeat)).toEqual([0, 2]);

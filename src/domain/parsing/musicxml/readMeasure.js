@@ -68,11 +68,15 @@ function moveBackward(cursor, beats) {
   cursor.offsetBeats = Math.max(0, cursor.offsetBeats - beats);
 }
 
-/** Some editors back up far past the start of the measure and return with a long `forward`. */
-function moveForward(cursor, beats) {
-  const isReturn = beats > cursor.overshootBeats;
-  cursor.offsetBeats += isReturn ? beats - cursor.overshootBeats : beats;
-  if (isReturn) cursor.overshootBeats = 0;
+/**
+ * Some editors back up far past the start of the measure and return with long `forward` moves. A
+ * move that exceeds the overshoot, or `contentBeats` of the measure so far, is such a return.
+ */
+function moveForward(cursor, beats, contentBeats) {
+  const isReturn = beats > Math.min(cursor.overshootBeats, contentBeats);
+  const returnedBeats = isReturn ? Math.min(beats, cursor.overshootBeats) : 0;
+  cursor.overshootBeats -= returnedBeats;
+  cursor.offsetBeats += beats - returnedBeats;
 }
 
 /** Reads one measure of `part`, with positions in beats from the start of the measure. */
@@ -95,7 +99,7 @@ export function readMeasure(measureElement, content, part) {
         moveBackward(cursor, readMoveBeats(element, part));
         break;
       case 'forward':
-        moveForward(cursor, readMoveBeats(element, part));
+        moveForward(cursor, readMoveBeats(element, part), measure.contentBeats);
         measure.contentBeats = Math.max(measure.contentBeats, cursor.offsetBeats);
         break;
       case 'attributes':
