@@ -131,7 +131,7 @@ func readImage(ctx context.Context, gray *image.Gray) ([]symbol.Page, error) {
 			if err != nil {
 				return nil, err
 			}
-			if 3*countOpeningClefs(page) >= len(page.Staves) || len(page.Staves) <= 12 && isLeadSheet(page) {
+			if 3*countOpeningClefs(page) >= len(page.Staves) || isLeadSheet(page) {
 				pages = append(pages, page)
 			}
 			straightened[i].RotateHalfTurn()
@@ -144,7 +144,7 @@ func readImage(ctx context.Context, gray *image.Gray) ([]symbol.Page, error) {
 func countOpeningClefs(page symbol.Page) int {
 	count := 0
 	for _, staff := range page.Staves {
-		if opensWithClef(page, staff) {
+		if opensWithClef(page, staff, 0) {
 			count++
 		}
 	}
@@ -152,10 +152,14 @@ func countOpeningClefs(page symbol.Page) int {
 }
 
 // isLeadSheet accepts a page that prints a clef only on its first staff.
-func isLeadSheet(page symbol.Page) bool { return opensWithClef(page, page.Staves[0]) }
+func isLeadSheet(page symbol.Page) bool {
+	const maxStaffCount, minClefProbability = 12, 0.5
+	return len(page.Staves) <= maxStaffCount && opensWithClef(page, page.Staves[0], minClefProbability)
+}
 
-func opensWithClef(page symbol.Page, staff symbol.Staff) bool {
+func opensWithClef(page symbol.Page, staff symbol.Staff, minProbability float64) bool {
 	return slices.ContainsFunc(page.Glyphs, func(glyph symbol.Glyph) bool {
-		return glyph.Kind.IsClef() && glyph.Probability > 0.5 && glyph.X < staff.Left+symbol.MaxOpeningClefOffset && staff.GetDistance(glyph.Y) == 0
+		return glyph.Kind.IsClef() && glyph.Probability > minProbability &&
+			glyph.X < staff.Left+symbol.MaxOpeningClefOffset && staff.GetDistance(glyph.Y) == 0
 	})
 }

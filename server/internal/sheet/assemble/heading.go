@@ -15,9 +15,11 @@ const (
 )
 
 var (
-	metronomePattern = regexp.MustCompile(`=\s*(?:ca?\.\s*)?(\d{2,3})\b`)
-	namePattern      = regexp.MustCompile(`\p{Lu}\p{L}{2}`)
-	creditPattern    = regexp.MustCompile(`(?i)^(music |composed )?by `)
+	metronomePattern = regexp.MustCompile(`(?:([\x{1D15E}♩♪])\s*(\.?)\s*)?=\s*(?:ca?\.\s*)?(\d{2,3})\b`)
+	noteBeats        = map[string]float64{"\U0001D15E": 2, "♩": 1, "♪": 0.5}
+	namePattern      = regexp.MustCompile(`\p{Lu}\p{L}{2}|\p{L}{4}`)
+	creditPattern    = regexp.MustCompile(`(?i)^((music |composed )?by:?|(composer|music):) `)
+	arrangerPattern  = regexp.MustCompile(`(?i)^(arr\b|arrange|transcri)`)
 	tempoPattern     = regexp.MustCompile(`\pL+`)
 	tempoWords       = map[string]float64{
 		"grave": 40, "largo": 50, "lento": 54, "larghetto": 60, "adagio": 66, "andante": 80, "andantino": 88,
@@ -43,28 +45,37 @@ func ApplyHeading(score *music.Score, page symbol.Page) {
 		isAtStaff := text.Bottom > first.Top-9
 		switch {
 		case isAtStaff && metronomePattern.MatchString(text.Content) && markBPM == 0:
-			markBPM = readMetronomeMark(text.Content)
+			markBPM = readMetronomeMark(text.Content, score.BarTable[0].TimeSig)
 		case isAtStaff && text.Left < first.Left+0.25*width && wordBPM == 0:
 			wordBPM = readTempoWord(text.Content)
-		case isName && text.Right > first.Right-3 && fromRight < 0.3 && score.Composer == nil:
+		case isName && text.Right > first.Right-3 && fromRight < 0.3 && score.Composer == nil && !arrangerPattern.MatchString(text.Content):
 			score.Composer = new(creditPattern.ReplaceAllString(text.Content, ""))
 		case isName && fromRight > 0.38 && fromRight < 0.62 && text.Bottom-text.Top > titleHeight:
 			score.Title, titleHeight = &text.Content, text.Bottom-text.Top
 		}
 	}
-	for _, bpm := range []float64{wordBPM, markBPM * getBeatUnit(score.BarTable[0].TimeSig)} {
+	for _, bpm := range []float64{wordBPM, markBPM} {
 		if bpm >= minBPM && bpm <= maxBPM {
 			score.TempoMap[0].BPM = bpm
 		}
 	}
 }
 
-func readMetronomeMark(content string) float64 {
-	bpm, err := strconv.Atoi(metronomePattern.FindStringSubmatch(content)[1])
-	if err != nil {
+// readMetronomeMark returns quarter notes a minute. If the mark's note is not text, timeSig implies it.
+func readMetronomeMark(content, timeSig string) float64 {
+	match := metronomePattern.FindStringSubmatch(content)
+	note, dot := match[1], match[2]
+	count, err := strconv.Atoi(match[3])
+	switch {
+	case err != nil:
 		return 0
+	case note == "":
+		return float64(count) * getBeatUnit(timeSig)
+	case dot == "":
+		return float64(count) * noteBeats[note]
+	default:
+		return float64(count) * noteBeats[note] * 1.5
 	}
-	return float64(bpm)
 }
 
 // getBeatUnit returns the note value, in quarter notes, that a metronome mark in timeSig usually counts.

@@ -39,16 +39,17 @@ func resolveTimes(bars []bar) {
 	}
 }
 
-// isUnclear reports whether a scanned bar adds up only by guesswork: the detector was unsure of its
-// notes, or the search had to take many liberties.
+// isUnclear reports whether a bar adds up only by chance: its notes are improbable, or the cost of
+// its solution is high.
 func isUnclear(b *bar) bool {
-	const minMeanProbability, clearProbability, maxCost = 0.75, 0.92, 6
+	const minMeanProbability, clearProbability, maxCost, maxCostPerEvent = 0.75, 0.92, 8, 1
 	total := 0.0
 	for _, event := range b.Events {
 		total += event.Probability
 	}
 	mean := total / float64(len(b.Events))
-	return mean < minMeanProbability || (mean < clearProbability && b.solution.Cost > maxCost)
+	return mean < minMeanProbability || (b.solution.Cost > maxCost &&
+		(mean < clearProbability || b.solution.Cost > maxCostPerEvent*float64(len(b.Events))))
 }
 
 func addsUp(solution rhythm.Solution, beats float64) bool {
@@ -102,7 +103,9 @@ func solveBars(bars []bar, meter layout.Meter) int {
 		b := &bars[i]
 		if b.meter != meter {
 			b.meter = meter
-			b.solution = rhythm.SolveBar(b.Events, rhythm.Constraints{Beats: meter.GetBeats(), MayBeShort: b.isBesideBoundary})
+			b.solution = rhythm.SolveBar(b.Events, rhythm.Constraints{
+				Beats: meter.GetBeats(), IsCompound: meter.IsCompound(), MayBeShort: b.isBesideBoundary,
+			})
 		}
 		if addsUp(b.solution, meter.GetBeats()) {
 			fitCount++

@@ -55,6 +55,7 @@ func ReadPage(ctx context.Context, page dewarp.Page) (symbol.Page, error) {
 	for _, line := range findHorizontals(output.masks[voltaLineChannel], page.Ink, 0.25) {
 		result.Voltas = append(result.Voltas, symbol.Volta{Horizontal: line})
 	}
+	trimOverhangs(&result, page.Ink)
 	refineStaffEnds(&result, page.Ink)
 	for i, staff := range result.Staves {
 		result.Staves[i].Misalignment = measureMisalignment(page.Ink, staff)

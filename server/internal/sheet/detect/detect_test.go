@@ -121,3 +121,17 @@ func TestAccidentalWithoutALongStrokeIsAFingering(t *testing.T) {
 	assert.True(t, isFingering(symbol.Glyph{Kind: symbol.Sharp, X: 5, Y: 5, Probability: 0.6}, ink))
 	assert.False(t, isFingering(symbol.Glyph{Kind: symbol.Sharp, X: 15, Y: 5, Probability: 0.6}, ink))
 }
+
+func TestStaffTracedIntoTheBackgroundEndsAtTheMargin(t *testing.T) {
+	ink := picture.NewPlane(900, 200)
+	for line := range 5 {
+		fillRectangle(ink, 30, float64(8+line)-0.1, 90, float64(8+line)+0.1)
+	}
+	staff := symbol.Staff{Left: 30, Right: 90, Top: 8, Space: 1}
+	page := symbol.Page{Staves: []symbol.Staff{staff, staff, staff}}
+	page.Staves[0].Left = 2
+
+	trimOverhangs(&page, ink)
+
+	assert.Equal(t, staff, page.Staves[0])
+}

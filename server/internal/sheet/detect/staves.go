@@ -123,6 +123,28 @@ func touchesStaffLines(ink *picture.Plane, staff symbol.Staff, x float64) bool {
 	})
 }
 
+// trimOverhangs shortens a staff that was traced past the page's margin into the background.
+func trimOverhangs(page *symbol.Page, ink *picture.Plane) {
+	const minOverhang, maxContrastRatio = 6, 0.4
+	var lefts, rights []float64
+	for _, staff := range page.Staves {
+		lefts, rights = append(lefts, staff.Left), append(rights, staff.Right)
+	}
+	slices.Sort(lefts)
+	slices.Sort(rights)
+	left, right := lefts[(len(lefts)-1)/2], rights[len(rights)/2]
+	for i := range page.Staves {
+		staff := &page.Staves[i]
+		maxContrast := maxContrastRatio * measureWeakestLine(ink, left, right, staff.Top)
+		if staff.Left < left-minOverhang && measureWeakestLine(ink, staff.Left, left, staff.Top) < maxContrast {
+			staff.Left = left
+		}
+		if staff.Right > right+minOverhang && measureWeakestLine(ink, right, staff.Right, staff.Top) < maxContrast {
+			staff.Right = right
+		}
+	}
+}
+
 // refineStaffEnds moves the traced ends, which are coarse and stop where lines fade, to the
 // outermost symbols on the staff.
 func refineStaffEnds(page *symbol.Page, ink *picture.Plane) {

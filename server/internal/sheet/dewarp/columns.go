@@ -43,7 +43,7 @@ func groupColumns(tracks []track) (columns [][]track) {
 	groups := groupOverlapping(tracks)
 	widths := make([]float64, len(groups))
 	for i := range groups {
-		groups[i] = joinRows(groups[i])
+		groups[i] = removeBackground(joinRows(groups[i]))
 		for _, row := range groups[i] {
 			widths[i] = max(widths[i], row.getWidth())
 		}
@@ -54,6 +54,33 @@ func groupColumns(tracks []track) (columns [][]track) {
 		}
 	}
 	return columns
+}
+
+// removeBackground drops the rows beyond a wide gap that overhang the staves, such as the edge of a
+// music stand. They would distort the page's mesh.
+func removeBackground(rows []track) []track {
+	const minRowCount, minGap, minOverhang = 6, 28 * workingSpace, 16 * workingSpace
+	if len(rows) < minRowCount {
+		return rows
+	}
+	var lefts, rights []float64
+	for _, row := range rows {
+		lefts, rights = append(lefts, row.getLeft()), append(rights, row.getRight())
+	}
+	x := (getMedian(lefts) + getMedian(rights)) / 2
+	isBackground := func(row, inner track) bool {
+		overhang := max(getMedian(lefts)-row.getLeft(), row.getRight()-getMedian(rights))
+		return math.Abs(row.interpolate(x).y-inner.interpolate(x).y) > minGap && overhang > minOverhang
+	}
+	first, last := len(rows)/2, len(rows)/2
+	for first > 0 && !isBackground(rows[first-1], rows[first]) {
+		first--
+	}
+	for last+1 < len(rows) && !isBackground(rows[last+1], rows[last]) {
+		last++
+	}
+
+	return rows[first : last+1]
 }
 
 // groupOverlapping groups the tracks that overlap horizontally, from the left.

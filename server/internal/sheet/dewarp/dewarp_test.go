@@ -94,3 +94,14 @@ func TestNarrowGutterStillDividesAnOpenBook(t *testing.T) {
 
 	assert.Len(t, dewarp.StraightenPages(fourStaves), 2)
 }
+
+func TestLinesFarBelowAndWiderThanTheStavesAreBackground(t *testing.T) {
+	twoStaves := drawStaves(130, func(x, y float64) (float64, float64) { return x - 30, y })
+	edge := drawStaves(130, func(x, y float64) (float64, float64) { return 5 + math.Mod(x, 60), min(y-20, 20) })
+	pixels := append(slices.Repeat(twoStaves.Pix, 3), edge.Pix...)
+
+	pages := dewarp.StraightenPages(&image.Gray{Pix: pixels, Stride: edge.Stride, Rect: image.Rect(0, 0, edge.Stride, len(pixels)/edge.Stride)})
+
+	require.Len(t, pages, 1)
+	assert.Len(t, pages[0].Staves, 6)
+}

@@ -135,7 +135,7 @@ func readBar(staves []staffContent, signs []Staff, start, end barLine, isFirst b
 			bar.RepeatEnd = bar.RepeatEnd || hasDots
 		}
 		own, signature, fifths := takeKeySignature(own, ownEvents, signs[i], bar.Left)
-		if keyGlyphs = append(keyGlyphs, signature...); len(signature) > 0 || (isFirst && signs[i].HasOpeningClef()) {
+		if keyGlyphs = append(keyGlyphs, signature...); (isFirst && signs[i].HasOpeningClef()) || (!isFirst && len(signature) > 0) {
 			bar.Keys = append(bar.Keys, fifths)
 		}
 		var meter meterReading

@@ -29,9 +29,11 @@ func GetKeyAlteration(fifths, step int) int {
 }
 
 func readClefs(staff staffContent) []Clef {
+	const minChangeProbability = 0.5
 	var clefs []Clef
 	for _, glyph := range staff.glyphs {
-		if !glyph.Kind.IsClef() || staff.GetDistance(glyph.Y) > 0.3 {
+		isImprobableChange := glyph.Probability < minChangeProbability && glyph.X > staff.Left+symbol.MaxOpeningClefOffset
+		if !glyph.Kind.IsClef() || staff.GetDistance(glyph.Y) > 0.3 || isImprobableChange {
 			continue
 		}
 		clef := Clef{X: glyph.X, BottomStep: TrebleBottomStep}
@@ -69,8 +71,8 @@ func (s Staff) GetBottomStep(x float64, initial int) int {
 	return initial
 }
 
-// HasOpeningClef reports whether a clef was read at the staff's start. Without one, a missing key
-// signature says nothing about the key: a lead sheet omits both, and a photograph can cut them off.
+// HasOpeningClef reports whether a clef was read at the staff's start. Without one, the key signature
+// says nothing about the key: a lead sheet omits both, and a photograph can cut off all or part of them.
 func (s Staff) HasOpeningClef() bool {
 	return len(s.Clefs) > 0 && s.Clefs[0].X < s.Left+symbol.MaxOpeningClefOffset
 }

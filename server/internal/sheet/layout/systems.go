@@ -100,7 +100,7 @@ func removeAuxiliaryStaves(page symbol.Page, groups []staffRange, staves []staff
 		if group.end-group.first > 1 {
 			return isInset && countJoins(page, group.first+1, math.Inf(-1)) == 0
 		}
-		return left < right && (isInset || getFirstClef(staff) == symbol.None)
+		return left < right && (isInset || len(readClefs(staff)) == 0)
 	})
 }
 

@@ -50,6 +50,9 @@ type Meter struct{ Count, Unit int }
 // GetBeats returns the length of a bar in quarter notes.
 func (m Meter) GetBeats() float64 { return float64(m.Count) * 4 / float64(m.Unit) }
 
+// IsCompound reports whether the beat is a dotted quarter note.
+func (m Meter) IsCompound() bool { return m.Unit == 8 && m.Count%3 == 0 }
+
 // Bar is the content between two bar lines.
 type Bar struct {
 	Left, Right float64

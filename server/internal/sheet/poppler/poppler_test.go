@@ -50,3 +50,10 @@ func FuzzParsers(f *testing.F) {
 		}
 	})
 }
+
+func TestMetronomeGlyphBecomesAUnicodeNote(t *testing.T) {
+	texts, err := parseTexts([]byte("<html><body><doc><page><word>\uECA5</word></page></doc></body></html>"))
+
+	require.NoError(t, err)
+	assert.Equal(t, []symbol.Text{{Content: "♩"}}, texts)
+}

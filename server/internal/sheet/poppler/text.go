@@ -14,6 +14,11 @@ import (
 
 var ligatures = strings.NewReplacer("ﬀ", "ff", "ﬁ", "fi", "ﬂ", "fl", "ﬃ", "ffi", "ﬄ", "ffl")
 
+// metronomeSymbols maps SMuFL's metronome glyphs to Unicode's half, quarter and eighth notes and a dot.
+var metronomeSymbols = map[rune]rune{
+	0xECA3: '\U0001D15E', 0xECA4: '\U0001D15E', 0xECA5: '♩', 0xECA6: '♩', 0xECA7: '♪', 0xECA8: '♪', 0xECB7: '.',
+}
+
 type word struct {
 	Content string  `xml:",chardata"`
 	Left    float64 `xml:"xMin,attr"`
@@ -34,6 +39,9 @@ func (d *Document) ReadTexts(ctx context.Context, page int) ([]symbol.Text, erro
 func parseTexts(output []byte) ([]symbol.Text, error) {
 	// Music fonts map their glyphs to control and private-use characters, which XML may not hold.
 	output = bytes.Map(func(r rune) rune {
+		if replacement, ok := metronomeSymbols[r]; ok {
+			return replacement
+		}
 		if !unicode.IsGraphic(r) || r == unicode.ReplacementChar {
 			return ' '
 		}

@@ -44,11 +44,11 @@ type item struct {
 	tuplets []option
 }
 
-func prepareItems(events []layout.Event, beats float64) []item {
+func prepareItems(events []layout.Event, constraints Constraints) []item {
 	var items []item
 	for index, event := range events {
 		isWholeRest := len(event.Notes) == 0 && event.Values[0].Beats == 4
-		if event.IsGrace || (isWholeRest && beats <= 4) {
+		if event.IsGrace || (isWholeRest && constraints.Beats <= 4) {
 			continue
 		}
 		it := item{Event: event, index: index, top: event.Y, bottom: event.Y, durations: listDurations(event)}
@@ -80,7 +80,7 @@ func prepareItems(events []layout.Event, beats float64) []item {
 		for _, member := range group[it.indexInGroup:] {
 			it.runBeats += member.durations[0].value
 		}
-		it.tuplets = listTuplets(it, group, items[i:])
+		it.tuplets = listTuplets(it, group, items[i:], constraints.IsCompound)
 	}
 	return items
 }
@@ -122,14 +122,14 @@ func listDurations(event layout.Event) []option {
 func getDotFactor(dotCount int) float64 { return 2 - math.Pow(0.5, float64(dotCount)) }
 
 // listTuplets returns the tuplets that may start at it. following starts with it.
-func listTuplets(it *item, group []*item, following []item) []option {
+func listTuplets(it *item, group []*item, following []item, isCompound bool) []option {
 	marked, distance := findTupletNumber(it, following)
 	number, markCost := marked.TupletNumber, markedTupletCost
 	if !marked.IsTupletItalic {
 		markCost = uprightDigitCost
 	}
 	tripletCost := unmarkedTupletCost
-	if len(group)%3 == 0 && it.indexInGroup%3 == 0 {
+	if len(group)%3 == 0 && it.indexInGroup%3 == 0 && (!isCompound || it.Values[0].Beats < 0.5) {
 		tripletCost = groupedTripletCost
 	}
 	// The digit is centred on its tuplet.

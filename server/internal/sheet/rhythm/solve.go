@@ -31,7 +31,7 @@ type Solution struct {
 	Timings []Timing
 	// Length is the end of the last event.
 	Length float64
-	// Cost is about 0 for a plain reading, and grows with each liberty that was needed.
+	// Cost is about 0 for a plain reading, and grows with each irregularity.
 	Cost float64
 	// IsCoherent is true if the voices agree with each other, whatever the meter.
 	IsCoherent bool
@@ -41,6 +41,8 @@ type Solution struct {
 type Constraints struct {
 	// Beats is the meter's length, or 0 if it is unknown.
 	Beats float64
+	// IsCompound is true where eighth notes are beamed in threes, as in 6/8.
+	IsCompound bool
 	// MayBeShort is true for a pickup and for the bars beside a repeat or double bar line.
 	MayBeShort bool
 }
@@ -71,7 +73,7 @@ type voice struct {
 
 // SolveBar decodes events, which are sorted by X.
 func SolveBar(events []layout.Event, constraints Constraints) Solution {
-	items := prepareItems(events, constraints.Beats)
+	items := prepareItems(events, constraints)
 	width := beamWidth
 	if len(items) > maxEventCount {
 		width = 1
@@ -98,7 +100,7 @@ func SolveBar(events []layout.Event, constraints Constraints) Solution {
 
 func compareCosts(a, b *hypothesis) int { return cmp.Compare(a.cost, b.cost) }
 
-// pruneHypotheses keeps the cheapest of the hypotheses that have the same future.
+// pruneHypotheses keeps the cheapest of the hypotheses that have the same state.
 func pruneHypotheses(hypotheses []*hypothesis, width int) []*hypothesis {
 	slices.SortStableFunc(hypotheses, compareCosts)
 	isSeen := map[int64]bool{}

@@ -146,3 +146,11 @@ func TestStaffMayBeSilentWhileTheOtherHasBothHands(t *testing.T) {
 
 	assert.True(t, isCoherent)
 }
+
+func TestThreeBeamedEighthsSuggestATripletOnlyInSimpleTime(t *testing.T) {
+	events := append(newBeam(0, 3, 0.5), newNote(0, 9, 2))
+
+	solution := rhythm.SolveBar(events, rhythm.Constraints{Beats: 3, IsCompound: true})
+
+	assert.Greater(t, solution.Cost, rhythm.SolveBar(events, rhythm.Constraints{Beats: 3}).Cost)
+}

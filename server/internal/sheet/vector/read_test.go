@@ -116,3 +116,12 @@ func FuzzShapesToScore(f *testing.F) {
 		}
 	})
 }
+
+func TestStaffWhoseLinesAreDoubledIsOneStaff(t *testing.T) {
+	var secondLines []drawing.Shape
+	for line := range 5 {
+		secondLines = append(secondLines, drawLine(0, float64(line)+0.1, 50, float64(line)+0.1, 0.1))
+	}
+
+	assert.Len(t, readPage(t, 5, secondLines...).Staves, 1)
+}

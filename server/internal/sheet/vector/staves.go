@@ -53,7 +53,22 @@ func findStaves(shapes []drawing.Shape) []symbol.Staff {
 			})
 		}
 	}
-	return removeStackedLedgers(staves)
+	return mergeDoubledStaves(removeStackedLedgers(staves))
+}
+
+// mergeDoubledStaves joins the two staves that result where each thick line is drawn as two thin ones.
+func mergeDoubledStaves(staves []symbol.Staff) (merged []symbol.Staff) {
+	for _, staff := range staves {
+		index := slices.IndexFunc(merged, func(other symbol.Staff) bool {
+			return math.Abs(other.Top-staff.Top) < staff.Space/2 && math.Abs(other.Left-staff.Left) < staff.Space
+		})
+		if index < 0 {
+			merged = append(merged, staff)
+		} else {
+			merged[index].Top = (merged[index].Top + staff.Top) / 2
+		}
+	}
+	return merged
 }
 
 // findEvenLines returns the indexes of the evenly spaced lines that start at first and share its ends.
