@@ -7,7 +7,6 @@ import {
   layOutKeyboard,
   MIN_TOUCH_KEY_WIDTH,
 } from '../domain/practice/keyboardLayout';
-import { isHandSelected } from '../domain/practice/noteRoles';
 import { useLayout } from './useLayout';
 import { useStore } from './useStore';
 
@@ -36,9 +35,8 @@ export function usePracticeKeyboard({ session, arrangement, width }) {
 
   const fitting = useMemo(() => {
     const { notes } = arrangement;
-    const shownNotes = hasWideKeys
-      ? notes.filter((note) => isHandSelected(hands, note.hand))
-      : notes;
+    const shownNotes =
+      hasWideKeys && hands !== 'both' ? notes.filter((note) => note.hand === hands) : notes;
     const layout = layOutKeyboard({
       pitchRange: getPitchRange(shownNotes),
       viewportWidth: width,

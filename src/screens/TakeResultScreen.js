@@ -90,7 +90,11 @@ export default function TakeResultScreen({ navigation, route }) {
           {!lesson && !error && <LoadingState message="Preparing your advice…" />}
           {lesson && (
             <>
-              <CoachCard {...advice} action={isNextLessonPrimary ? coachAction : null} />
+              <CoachCard
+                lines={advice.lines}
+                title={isNextLessonPrimary ? 'If you’d like to go further' : advice.title}
+                action={isNextLessonPrimary ? coachAction : null}
+              />
               <BarByBarCard
                 song={lesson.song}
                 take={take}

@@ -34,6 +34,11 @@ function listTileBars(tiles) {
   );
 }
 
+/** Equal for bars whose clefs, key and meter are the same, which therefore share a header. */
+function getSignatureKey({ staves, keyFifths, timeSig }) {
+  return `${staves.map((staff) => staff.startClef)} ${keyFifths} ${timeSig}`;
+}
+
 function* prefetchNextView(notation, strip, view, { upcomingBars, loop }) {
   if (upcomingBars.length === 0) return;
   const drawnBars = view.tiles.map((tile) => tile.bar);
@@ -71,7 +76,9 @@ export default function ScrollingScore({
     (previousView) => strip.getView(previousView, { currentBar, upcomingBars, loop })
   );
   const headerBar = view.isStill ? loop[0] : currentBar;
-  const header = useMemo(() => strip.getHeader(headerBar), [strip, headerBar]);
+  const header = useDerivedFromPrevious(strip, getSignatureKey(notation.getBar(headerBar)), () =>
+    strip.getHeader(headerBar)
+  );
   const track = useMemo(() => createCursorTrack(listTileBars(view.tiles)), [view]);
   const scrollX = useStripScroll({ scoreBeat, view, track, viewWidth: strip.viewWidth, loop });
   useBackgroundSteps(

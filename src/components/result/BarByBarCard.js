@@ -7,6 +7,7 @@ import Card from '../Card';
 import ProgressBar from '../ProgressBar';
 import BarChart from './BarChart';
 
+const MIN_BAR_COUNT = 5;
 const SHORT_HAND_NAMES = { R: 'Right', L: 'Left' };
 
 /** A take's accuracy by bar and by hand. */
@@ -14,7 +15,9 @@ export default function BarByBarCard({ song, take, onLoopPress }) {
   const { isTablet } = useLayout();
   const { perBarAccuracy, perHandAccuracy } = take;
   const isScored = perBarAccuracy.map((accuracy) => accuracy !== null);
-  const range = [isScored.indexOf(true) + 1, isScored.lastIndexOf(true) + 1];
+  const firstBar = isScored.indexOf(true) + 1;
+  const minLastBar = Math.min(isScored.length, firstBar + MIN_BAR_COUNT - 1);
+  const range = [firstBar, Math.max(minLastBar, isScored.lastIndexOf(true) + 1)];
 
   return (
     <Card style={styles.card}>

@@ -14,8 +14,8 @@ const MISS_REASON_NAMES = {
 function describeTiming(take) {
   const biasMs = Math.round(Math.abs(take.timingBiasMs));
   return {
-    rushing: `You tend to rush, by about ${biasMs} ms`,
-    dragging: `You tend to drag, by about ${biasMs} ms`,
+    rushing: `You tend to rush, by about ${biasMs}\u00a0ms`,
+    dragging: `You tend to drag, by about ${biasMs}\u00a0ms`,
     steady: 'You neither rush nor drag',
   }[classifyTiming(take)];
 }
@@ -23,7 +23,7 @@ function describeTiming(take) {
 function describeMisses({ missReasons }) {
   const reasons = Object.entries(MISS_REASON_NAMES)
     .filter(([reason]) => missReasons[reason] > 0)
-    .map(([reason, name]) => `${missReasons[reason]} ${name}`);
+    .map(([reason, name]) => `${missReasons[reason]}\u00a0${name}`);
   return reasons.join(', ');
 }
 

@@ -14,13 +14,15 @@ export const MIN_TOUCH_KEY_WIDTH = 36;
 export const BLACK_KEY_HEIGHT_RATIO = 0.6;
 
 const BLACK_KEY_WIDTH_RATIO = 0.62;
-const WHITE_INDEXES = [0, 0, 1, 1, 2, 3, 3, 4, 4, 5, 5, 6];
+const OCTAVE_WHITE_INDEXES = [0, 0, 1, 1, 2, 3, 3, 4, 4, 5, 5, 6];
 const WHITE_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
 
 /** Returns the index of the white key at or below `pitch`, counted from pitch 0. */
 export function getWhiteIndex(pitch) {
-  return Math.floor(pitch / 12) * 7 + WHITE_INDEXES[getPitchClass(pitch)];
+  return Math.floor(pitch / 12) * 7 + OCTAVE_WHITE_INDEXES[getPitchClass(pitch)];
 }
+
+const WHITE_INDEXES = Array.from({ length: MAX_PITCH + 1 }, (_, pitch) => getWhiteIndex(pitch));
 
 export function getWhitePitch(whiteIndex) {
   return Math.floor(whiteIndex / 7) * 12 + WHITE_SEMITONES[whiteIndex % 7];
@@ -32,8 +34,9 @@ export function getPitchRange(notes) {
   let lowPitch = MAX_PITCH;
   let highPitch = MIN_PITCH;
   for (let index = 0; index < notes.length; index += 1) {
-    lowPitch = Math.min(lowPitch, notes[index].pitch);
-    highPitch = Math.max(highPitch, notes[index].pitch);
+    const { pitch } = notes[index];
+    if (pitch < lowPitch) lowPitch = pitch;
+    if (pitch > highPitch) highPitch = pitch;
   }
   return [lowPitch, highPitch];
 }
@@ -121,18 +124,21 @@ export function findScrollOffset(layout, pitches, currentOffset) {
 /** Returns the most white keys that any chord of `notes`, sorted by `startBeat`, spans. */
 export function getWidestChordSpan(notes) {
   let widestSpan = 0;
-  let firstIndex = 0;
+  let lowNote = notes[0];
   for (let index = 0; index < notes.length; index += 1) {
-    if (notes[index].startBeat !== notes[firstIndex].startBeat) firstIndex = index;
-    const span = getWhiteIndex(notes[index].pitch) - getWhiteIndex(notes[firstIndex].pitch) + 1;
-    widestSpan = Math.max(widestSpan, span);
+    const note = notes[index];
+    if (note.startBeat !== lowNote.startBeat) lowNote = note;
+    const span = WHITE_INDEXES[note.pitch] - WHITE_INDEXES[lowNote.pitch] + 1;
+    if (span > widestSpan) widestSpan = span;
   }
   return widestSpan;
 }
 
 /** Returns the distinct pitches of `notes`, most frequent first. */
 export function listPitchesByFrequency(notes) {
-  const counts = new Map();
-  notes.forEach(({ pitch }) => counts.set(pitch, (counts.get(pitch) ?? 0) + 1));
-  return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
+  const counts = new Uint32Array(MAX_PITCH + 1);
+  for (let index = 0; index < notes.length; index += 1) counts[notes[index].pitch] += 1;
+  return [...counts.keys()]
+    .filter((pitch) => counts[pitch] > 0)
+    .sort((a, b) => counts[b] - counts[a]);
 }

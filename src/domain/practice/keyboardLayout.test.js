@@ -1,5 +1,12 @@
 import { layOutFreePlay } from './freePlayLayout';
-import { findPitchAt, findScrollOffset, getKey, layOutKeyboard } from './keyboardLayout';
+import {
+  findPitchAt,
+  findScrollOffset,
+  getKey,
+  getWidestChordSpan,
+  layOutKeyboard,
+  listPitchesByFrequency,
+} from './keyboardLayout';
 
 const WIDE_LAYOUT = layOutKeyboard({
   pitchRange: [21, 108],
@@ -44,6 +51,21 @@ test('does not scroll while the coming notes are in view', () => {
 
 test('shows the first of two notes that cannot both fit', () => {
   expect(isInView(100, findScrollOffset(WIDE_LAYOUT, [100, 30], 0))).toBe(true);
+});
+
+const NOTES = [
+  [48, 0],
+  [60, 0],
+  [60, 1],
+  [72, 2],
+].map(([pitch, startBeat]) => ({ pitch, startBeat }));
+
+test('the widest chord span counts white keys, and only within a chord', () => {
+  expect(getWidestChordSpan(NOTES)).toBe(8);
+});
+
+test('lists the most frequent pitch first', () => {
+  expect(listPitchesByFrequency(NOTES)).toEqual([60, 48, 72]);
 });
 
 test.each([470, 700, 1100])('Free Play reaches all 88 keys at %d dp', (width) => {

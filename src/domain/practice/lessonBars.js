@@ -14,7 +14,8 @@ export function indexLesson(song, arrangement) {
     return { startBeat, durationBeats, timeSig, startMs, durationMs, notes: [] };
   });
   const noteCounts = { L: 0, R: 0 };
-  for (const note of arrangement.notes) {
+  for (let index = 0, { notes } = arrangement; index < notes.length; index += 1) {
+    const note = notes[index];
     bars[note.bar - 1].notes.push(note);
     noteCounts[note.hand] += 1;
   }
