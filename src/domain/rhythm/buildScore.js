@@ -23,6 +23,7 @@ const TIMING_PROGRESS = 0.7;
  * @property {object[]} keys The key signatures that the file declares.
  * @property {object[]} [declaredTempoMap] Set where the file's own grid is used.
  * @property {boolean} isExact True where a sequencer quantised the notes.
+ * @property {boolean} [followsTimeSig] True where `meters` already have the user's `timeSig`.
  */
 
 /** Returns the lists of notes that are quantised together. Sequenced parts are independent. */
@@ -146,7 +147,7 @@ export function* buildScore(performance, adjustments = {}) {
   yield 1;
   const score = yield* assembleScore(performance, notes, timing);
 
-  // A tracked performance already follows the chosen meter, with bar lines that bend with the player.
+  // A tracked performance already follows the chosen meter, at the times of the played downbeats.
   const timeSig = timing.followsTimeSig ? undefined : adjustments.timeSig;
   return rebarScore(score, { ...adjustments, timeSig });
 }

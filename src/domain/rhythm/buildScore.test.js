@@ -4,7 +4,9 @@ import { runSteps } from '../steps';
 import { buildScore } from './buildScore';
 import {
   addPickup,
+  BALLAD,
   BARCAROLLE,
+  FIVE_BEAT_DANCE,
   MARCH,
   performPiece,
   sequencePiece,
@@ -60,7 +62,7 @@ describe('a sequenced file', () => {
     expect(notes.map((note) => note.startBeat)).toEqual([0, 0.333333, 0.666667]);
   });
 
-  it('drops a count-in and makes a pickup of a late entry', () => {
+  it('makes a pickup of a late entry after a count-in', () => {
     const piece = addPickup(WALTZ).map(([pitch, beat, length]) => [pitch, beat + 5, length]);
     const { barTable } = toScore(sequencePiece(piece, createMeters('3/4')));
     expect(barTable[0]).toMatchObject({ durationBeats: 1, displayNumber: 0, sourceStartSec: 2.5 });
@@ -111,8 +113,8 @@ describe('a live performance', () => {
     expect(toPiece(score)).toEqual(piece);
   });
 
-  it('is followed to the end of a long piece', () => {
-    const piece = Array.from({ length: 14 }, (_, verse) =>
+  it.each([4, 16])('is followed to the end of %d verses', (verseCount) => {
+    const piece = Array.from({ length: verseCount }, (_, verse) =>
       WALTZ.map(([pitch, beat, length]) => [pitch, beat + 48 * verse, length])
     ).flat();
     expect(toPiece(toScore(performPiece(piece, 112)))).toEqual(piece);
@@ -134,9 +136,13 @@ describe('a live performance', () => {
     expect(barTable[0]).toMatchObject({ durationBeats: 1, displayNumber: 0 });
   });
 
-  it('gets a key and one steady tempo', () => {
+  it('gets a key', () => {
     const score = toScore(performPiece(transpose(WALTZ, 2), 112));
     expect([score.barTable[0].keyFifths, score.keyMode]).toEqual([2, 'major']);
+  });
+
+  it('gets one steady tempo', () => {
+    const score = toScore(performPiece(WALTZ, 112));
     expect(score.tempoMap).toHaveLength(1);
     expect(Math.abs(score.tempoMap[0].bpm - 112)).toBeLessThan(6);
   });
@@ -162,6 +168,17 @@ describe('a live performance', () => {
   it('follows a meter that the user chooses', () => {
     const { barTable } = toScore(performPiece(MARCH, 96), { timeSig: '2/4' });
     expect(barTable.map((bar) => bar.timeSig)).toEqual(Array(32).fill('2/4'));
+  });
+
+  it('follows a chosen meter of five beats', () => {
+    const { barTable } = toScore(performPiece(FIVE_BEAT_DANCE, 112), { timeSig: '5/4' });
+    expect(barTable.map((bar) => bar.durationBeats)).toEqual(Array(16).fill(5));
+  });
+
+  it('keeps its bar lines where the melody is syncopated', () => {
+    expect(toPiece(toScore(performPiece(BALLAD, 84))).map(([, beat]) => beat)).toEqual(
+      BALLAD.map(([, beat]) => beat)
+    );
   });
 
   it('ends a pedalled melody note at the next one', () => {
@@ -227,6 +244,18 @@ describe('any performance', () => {
       }
     );
     fc.assert(property, { seed: 1, numRuns: 80 });
+  });
+
+  it('fails with too_long if sparse notes span days', () => {
+    const sparseNotes = Array(9000).fill({
+      pitch: 60,
+      gapMs: 29000,
+      durationMs: 29000,
+      velocity: 64,
+    });
+    expect(() => toScore({ notes: toNotes(sparseNotes) })).toThrow(
+      expect.objectContaining({ errorCode: 'too_long' })
+    );
   });
 
   it('fails with no_notes if it is empty', () => {

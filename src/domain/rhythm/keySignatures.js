@@ -3,7 +3,7 @@ import { BEAT_EPSILON } from '../music/meter';
 import { getPitchClass } from '../music/pitch';
 import { findFloorIndex } from '../music/tempo';
 
-// Sequencers write C major by default. It is believed unless another key saves this many accidentals.
+// Sequencers write C major by default. It is kept unless another key saves this share of accidentals.
 const MIN_ACCIDENTAL_SAVING = 0.02;
 
 function getAccidentalShare(notes, keyFifths) {
@@ -15,8 +15,8 @@ function chooseKeys(notes, declaredKeys) {
   if (declaredKeys.some((key) => key.keyFifths !== 0 || key.keyMode)) return declaredKeys;
   const estimatedKey = estimateKey(notes);
   const saving = getAccidentalShare(notes, 0) - getAccidentalShare(notes, estimatedKey.keyFifths);
-  const isBelieved = declaredKeys.length > 0 && saving < MIN_ACCIDENTAL_SAVING;
-  return isBelieved ? declaredKeys : [{ startBeat: 0, ...estimatedKey }];
+  const keepsDeclaredKeys = declaredKeys.length > 0 && saving < MIN_ACCIDENTAL_SAVING;
+  return keepsDeclaredKeys ? declaredKeys : [{ startBeat: 0, ...estimatedKey }];
 }
 
 /** Sets `keyFifths` on each of `bars` from `declaredKeys` or from `notes`, and returns the mode. */

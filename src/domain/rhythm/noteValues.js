@@ -1,7 +1,7 @@
 import { BEAT_EPSILON } from '../music/meter';
 import { roundBeats } from '../music/notes';
 import { findFloorIndex } from '../music/tempo';
-import { findTakeoverBeat } from './takeover';
+import { findSuccessorBeat } from './successors';
 
 // Lengths that one note head shows, in 24ths of a beat.
 const SINGLE_HEAD_LENGTHS = new Set([3, 4, 6, 8, 12, 16, 18, 24, 36, 48, 72, 96, 144]);
@@ -67,7 +67,7 @@ function chooseLength(line, onset, pitch, releaseBeat, maxEndBeat) {
   const heldBeats = Math.max(releaseBeat - startBeat, BEAT_EPSILON);
   let bestCost = Infinity;
   let bestLength = Math.min(unit.unitBeats, maxEndBeat - startBeat);
-  const consider = (endBeat, restCost) => {
+  const considerEnd = (endBeat, restCost) => {
     const lengthBeats = endBeat - startBeat;
     if (lengthBeats < BEAT_EPSILON || endBeat > maxEndBeat + BEAT_EPSILON) return;
     const cost = restCost + getLengthCost(lengthBeats, heldBeats, isExact);
@@ -80,14 +80,14 @@ function chooseLength(line, onset, pitch, releaseBeat, maxEndBeat) {
   const floorIndex = findFloorIndex(onsetBeats, startBeat + heldBeats);
   const endIndex = Math.min(onsetBeats.length - 1, floorIndex + NEARBY_ONSET_COUNT);
   for (let index = Math.max(0, floorIndex - 1); index <= endIndex; index++) {
-    consider(onsetBeats[index], getOnsetEndCost(onset, pitch, onsets[index], isExact));
+    considerEnd(onsetBeats[index], getOnsetEndCost(onset, pitch, onsets[index], isExact));
   }
   const unitCount = (startBeat + heldBeats - unit.startBeat) / unit.unitBeats;
-  consider(unit.startBeat + Math.floor(unitCount) * unit.unitBeats, COSTS.restOnUnit);
-  consider(unit.startBeat + Math.ceil(unitCount) * unit.unitBeats, COSTS.restOnUnit);
+  considerEnd(unit.startBeat + Math.floor(unitCount) * unit.unitBeats, COSTS.restOnUnit);
+  considerEnd(unit.startBeat + Math.ceil(unitCount) * unit.unitBeats, COSTS.restOnUnit);
   const slotCount = unit.isCompound ? 3 : 2;
   const slotPhase = Math.ceil(unitCount * slotCount - 0.1) / slotCount;
-  consider(
+  considerEnd(
     unit.startBeat + slotPhase * unit.unitBeats,
     isExact ? COSTS.restOffUnit : COSTS.performedRestOffUnit
   );
@@ -112,7 +112,7 @@ export function* assignNoteValues(onsets, { timeMap, isExact }) {
       (left, right) => right.pitch - left.pitch || left.id - right.id
     )) {
       const releaseBeat = timeMap.toBeat(note.onsetSec + note.durationSec);
-      const maxEndBeat = findTakeoverBeat(onsets, index, note, releaseBeat, !isExact);
+      const maxEndBeat = findSuccessorBeat(onsets, index, note, releaseBeat, !isExact);
       note.startBeat = onset.startBeat;
       note.durationBeats =
         !isExact && upper && isSameChord(upper, note)

@@ -10,16 +10,13 @@ const MIN_SECTION_CHANGE = 0.2;
 const REFERENCE_BAR_COUNT = 16;
 
 function isSectionStart(barBpms, index, sectionIndex) {
-  if (index - sectionIndex < MIN_SECTION_BAR_COUNT) return false;
+  if (Math.min(index - sectionIndex, barBpms.length - index) < MIN_SECTION_BAR_COUNT) return false;
   const previousBpms = barBpms.slice(Math.max(sectionIndex, index - REFERENCE_BAR_COUNT), index);
   const sectionBpm = getMedian(previousBpms);
   const changes = barBpms
     .slice(index, index + MIN_SECTION_BAR_COUNT)
     .map((bpm) => getRelativeChange(bpm, sectionBpm));
-  return (
-    changes.length === MIN_SECTION_BAR_COUNT &&
-    changes.every((change) => change * Math.sign(changes[0]) > MIN_SECTION_CHANGE)
-  );
+  return changes.every((change) => change * Math.sign(changes[0]) > MIN_SECTION_CHANGE);
 }
 
 /** One tempo for each run of bars, changing only where the music stays faster or slower. */

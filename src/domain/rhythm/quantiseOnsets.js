@@ -29,7 +29,7 @@ const EXACT_TOLERANCE = { seconds: 0.004, unitShare: 0.012, emptySlotCost: 0 };
 const PERFORMED_TOLERANCE = { seconds: 0.015, unitShare: 0.035, emptySlotCost: 1 };
 const MAX_EMPTY_SLOT_COUNT = 3;
 const CONTINUED_DIVISION_BONUS = 1.5;
-const LOST_NOTE_COST = 30;
+const MERGED_REPEAT_COST = 30;
 const SEPARATION_SHARE = 1 / 8;
 
 /** Returns the span that is subdivided as a whole: a quarter note, or a dotted one in 6/8. */
@@ -68,7 +68,7 @@ function getFitCost({ onsets, phases }, slotCount, tolerancePhase) {
     const slot = Math.round(phases[index] * slotCount);
     const error = (phases[index] - slot / slotCount) / tolerancePhase;
     cost += (error * error) / 2;
-    if (slot === previousSlot && onsets[index].repeatsKey) cost += LOST_NOTE_COST;
+    if (slot === previousSlot && onsets[index].repeatsKey) cost += MERGED_REPEAT_COST;
     previousSlot = slot;
   }
   return cost;
@@ -111,9 +111,9 @@ export function quantiseOnsets(onsets, timing) {
     unit.onsets.forEach((onset, index) => {
       const phase = Math.round(unit.phases[index] * slotCount) / slotCount;
       const beat = Math.max(previousBeat, roundBeats(startBeat + phase * unitBeats));
-      const isLost = beat === previousBeat && onset.repeatsKey;
+      const isMergedRepeat = beat === previousBeat && onset.repeatsKey;
       const separationBeats = (unit.isCompound ? 2 / 3 : 1) * unitBeats * SEPARATION_SHARE;
-      onset.startBeat = isLost ? roundBeats(beat + separationBeats) : beat;
+      onset.startBeat = isMergedRepeat ? roundBeats(beat + separationBeats) : beat;
       onset.unit = unit;
       previousBeat = onset.startBeat;
     });

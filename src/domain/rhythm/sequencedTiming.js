@@ -39,7 +39,7 @@ function completeMeters(meters) {
 }
 
 /** Files cannot mark a pickup. Editors write it as one short meter, or just start it at tick 0. */
-function* placePickup(meters, onsets, timeMap) {
+function* applyPickup(meters, onsets, timeMap) {
   const [first, second] = meters;
   const firstBarBeats = getBarBeats(first.timeSig);
   if (second) {
@@ -63,7 +63,7 @@ export function* readSequencedTiming(onsets, grid) {
   yield 0;
   const meters =
     grid.meters.length > 0
-      ? yield* placePickup(completeMeters(grid.meters), onsets, timeMap)
+      ? yield* applyPickup(completeMeters(grid.meters), onsets, timeMap)
       : [yield* inferGridMeter(onsets, timeMap)];
   return { timeMap, meters, keys: grid.keys, declaredTempoMap: grid.tempoMap, isExact };
 }

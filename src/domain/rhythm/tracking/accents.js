@@ -1,4 +1,5 @@
-import { subtractLocalMean } from '../statistics';
+import { mixSeries, subtractLocalMean } from '../statistics';
+import { ACCENT_WEIGHTS } from './weights';
 
 const NEIGHBOUR_COUNT = 8;
 const MAX_LENGTH_SEC = 2;
@@ -52,4 +53,11 @@ export function* measureAccentCues(onsets) {
   yield 0;
   for (const name of Object.keys(cues)) cues[name] = subtractLocalMean(cues[name], NEIGHBOUR_COUNT);
   return cues;
+}
+
+/** Yields between passes, and returns `{onsets, times, accentCues, accents}`: a passage to track. */
+export function* describePassage(onsets) {
+  const accentCues = yield* measureAccentCues(onsets);
+  const accents = mixSeries(accentCues, ACCENT_WEIGHTS, onsets.length);
+  return { onsets, times: onsets.map((onset) => onset.timeSec), accentCues, accents };
 }

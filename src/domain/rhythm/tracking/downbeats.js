@@ -1,67 +1,45 @@
-import { mixSeries, subtractLocalMean } from '../statistics';
-import { getHarmonyChanges } from './describePulses';
-import { BAR_COSTS, DOWNBEAT_WEIGHTS } from './weights';
+import { subtractLocalMean } from '../statistics';
 
-/** Returns the cues that each pulse starts a bar of `barPulseCount` pulses. */
-export function measureDownbeatCues(pulses, barPulseCount) {
-  const { count, accent, bassPitch, lowestPitch } = pulses;
-  const halfBarCount = barPulseCount >> 1;
-  const cues = {
-    accent,
-    isSilent: pulses.isSilent,
-    nearHarmonyChange: getHarmonyChanges(pulses, halfBarCount),
-    farHarmonyChange: getHarmonyChanges(pulses, barPulseCount),
-    isLowestBass: new Float64Array(count),
-    bassChange: new Float64Array(count),
-    previousAccent: new Float64Array(count),
-    nextAccent: new Float64Array(count),
-  };
-  for (let index = 1; index < count - 1; index++) {
-    let lowestBefore = 255;
-    let lowestAfter = 255;
-    for (let offset = 1; offset <= halfBarCount + 1 && offset < barPulseCount; offset++) {
-      if (lowestPitch[index - offset] < lowestBefore) lowestBefore = lowestPitch[index - offset];
-      if (lowestPitch[index + offset] < lowestAfter) lowestAfter = lowestPitch[index + offset];
-    }
-    const pitch = bassPitch[index];
-    cues.isLowestBass[index] = (pitch <= lowestAfter ? 0.7 : 0) + (pitch < lowestBefore ? 0.3 : 0);
-    cues.bassChange[index] = pitch <= lowestBefore + 7 && (pitch - lowestBefore) % 12 !== 0 ? 1 : 0;
-    cues.previousAccent[index] = accent[index - 1];
-    cues.nextAccent[index] = accent[index + 1];
-  }
-  return cues;
-}
+// In units of log-odds, as the evidence is.
+const OFF_BY_ONE_COST = 10;
+const IRREGULAR_COST = 16;
+const OPENING_BONUS = 3;
 
 /** Returns the evidence that each pulse is a downbeat. It averages 0 over neighbouring bars. */
-export function getDownbeatEvidence(pulses, barPulseCount) {
-  const cues = measureDownbeatCues(pulses, barPulseCount);
-  return subtractLocalMean(mixSeries(cues, DOWNBEAT_WEIGHTS, pulses.count), 2 * barPulseCount);
+export function getDownbeatEvidence({ downbeatLogits }, barPulseCount) {
+  return subtractLocalMean(downbeatLogits, 2 * barPulseCount);
+}
+
+/** Lists the `{pulseCount, cost}` that a bar may have. */
+function listBarLengths(barPulseCount) {
+  const toLength = (cost) => (extraCount) => ({ pulseCount: barPulseCount + extraCount, cost });
+  return [
+    { pulseCount: barPulseCount, cost: 0 },
+    ...[1, -1].map(toLength(OFF_BY_ONE_COST)),
+    ...(barPulseCount > 3 ? [2, barPulseCount >> 1] : []).map(toLength(IRREGULAR_COST)),
+  ];
 }
 
 /**
- * Returns the pulse indexes of the downbeats, and their `score`. A bar may be irregular at a cost,
- * which lets the bar lines recover from a pause or from a pulse that was gained or lost.
+ * Returns the pulse indexes of the downbeats of `track`. A bar may be irregular at a cost, which
+ * lets the bar lines recover from a pause or from a pulse that was gained or lost.
  */
-export function findDownbeats(evidence, barPulseCount) {
+export function findDownbeats(track, barPulseCount) {
+  const evidence = getDownbeatEvidence(track, barPulseCount);
   const count = evidence.length;
+  const lengths = listBarLengths(barPulseCount);
   const scores = new Float64Array(count);
   const previousIndexes = new Int32Array(count).fill(-1);
-  const lengths = [barPulseCount, barPulseCount + 1, barPulseCount - 1];
-  const costs = [0, BAR_COSTS.offByOne, BAR_COSTS.offByOne];
-  if (barPulseCount > 3) {
-    lengths.push(barPulseCount + 2, barPulseCount + (barPulseCount >> 1));
-    costs.push(BAR_COSTS.irregular, BAR_COSTS.irregular);
-  }
   for (let index = 0; index < count; index++) {
-    let best = index >= barPulseCount ? -Infinity : index === 0 ? BAR_COSTS.opening : 0;
+    let bestScore = index >= barPulseCount ? -Infinity : index === 0 ? OPENING_BONUS : 0;
     for (let option = 0; option < lengths.length && index >= barPulseCount; option++) {
-      const score = scores[index - lengths[option]] - costs[option];
-      if (score > best) {
-        best = score;
-        previousIndexes[index] = index - lengths[option];
+      const { pulseCount, cost } = lengths[option];
+      if (pulseCount <= index && scores[index - pulseCount] - cost > bestScore) {
+        bestScore = scores[index - pulseCount] - cost;
+        previousIndexes[index] = index - pulseCount;
       }
     }
-    scores[index] = best + evidence[index];
+    scores[index] = bestScore + evidence[index];
   }
 
   let lastIndex = count - 1;
@@ -70,5 +48,5 @@ export function findDownbeats(evidence, barPulseCount) {
   }
   const indexes = [];
   for (let index = lastIndex; index >= 0; index = previousIndexes[index]) indexes.push(index);
-  return { indexes: indexes.reverse(), score: scores[lastIndex] };
+  return indexes.reverse();
 }

@@ -1,36 +1,36 @@
 import { getBarBeats, parseTimeSig } from '../../music/meter';
-import { getMean, mixSeries } from '../statistics';
-import { measureAccentCues } from './accents';
-import { describePulses } from './describePulses';
+import { getMean } from '../statistics';
+import { describePassage } from './accents';
+import { analyseTrack } from './analyseTrack';
 import { getDownbeatEvidence } from './downbeats';
 import { GROUPINGS } from './groupings';
 import { findBestCandidate, scoreMeters } from './scoreMeters';
-import { DOWNBEAT_ACCENT_WEIGHTS } from './weights';
 
 const MIN_BAR_COUNT = 6;
-const MAX_PULSE_COUNT = 600;
+const MAX_PULSE_COUNT = 200;
 const MAX_ONSET_COUNT = 800;
-// How much more evidence than tick 0 another downbeat needs before it overrules the file.
-const MIN_PICKUP_ADVANTAGE = 0.35;
+// How much more evidence, in log-odds, than tick 0 another downbeat needs before it overrules the file.
+const MIN_PICKUP_ADVANTAGE = 1.5;
 // The middle of a long bar is accented anyway, so it needs more.
-const MIN_HALF_BAR_ADVANTAGE = 1.2;
+const MIN_HALF_BAR_ADVANTAGE = 5;
 const MIN_LONG_BAR_PULSE_COUNT = 6;
 
 /** Describes the opening of a sequenced piece in pulses of `pulseBeats`. */
 function* describeGrid(allOnsets, timeMap, pulseBeats) {
-  const onsets = allOnsets.slice(0, MAX_ONSET_COUNT);
+  const endSec = timeMap.toSeconds(MAX_PULSE_COUNT * pulseBeats);
+  const onsets = allOnsets
+    .slice(0, MAX_ONSET_COUNT)
+    .filter(({ timeSec }, index) => index === 0 || timeSec < endSec);
   const lastBeat = timeMap.toBeat(onsets[onsets.length - 1].timeSec);
   const length = Math.min(MAX_PULSE_COUNT, Math.floor(lastBeat / pulseBeats + 0.1) + 2);
   const pulseTimes = Array.from({ length }, (_, index) => timeMap.toSeconds(index * pulseBeats));
-  const cues = yield* measureAccentCues(onsets);
-  const accents = mixSeries(cues, DOWNBEAT_ACCENT_WEIGHTS, onsets.length);
-  return { pulseTimes, pulses: describePulses(onsets, accents, pulseTimes) };
+  return yield* analyseTrack(yield* describePassage(onsets), { pulseTimes, score: 0 });
 }
 
 /** Returns the pulse of the bar that has clearly the most downbeat evidence, or 0. */
-function findDownbeatPhase(pulses, barPulseCount) {
-  if (pulses.count < MIN_BAR_COUNT * barPulseCount) return 0;
-  const evidence = getDownbeatEvidence(pulses, barPulseCount);
+function findDownbeatPhase(track, barPulseCount) {
+  if (track.pulses.length < MIN_BAR_COUNT * barPulseCount) return 0;
+  const evidence = getDownbeatEvidence(track, barPulseCount);
   const means = Array.from({ length: barPulseCount }, (_, phase) =>
     getMean(evidence.filter((value, index) => index % barPulseCount === phase))
   );
@@ -44,18 +44,17 @@ function findDownbeatPhase(pulses, barPulseCount) {
 /** Returns the beat of the first downbeat in a file of known meter: the length of its pickup. */
 export function* findDownbeatOffset(onsets, timeMap, timeSig) {
   const pulseBeats = Math.min(0.5, 4 / parseTimeSig(timeSig).denominator);
-  const { pulses } = yield* describeGrid(onsets, timeMap, pulseBeats);
-  return findDownbeatPhase(pulses, getBarBeats(timeSig) / pulseBeats) * pulseBeats;
+  const track = yield* describeGrid(onsets, timeMap, pulseBeats);
+  return findDownbeatPhase(track, getBarBeats(timeSig) / pulseBeats) * pulseBeats;
 }
 
 /** Returns `{startBeat, timeSig}` for a sequenced file that declares no meter: 3/4 or 4/4. */
 export function* inferGridMeter(onsets, timeMap) {
-  const { pulseTimes, pulses } = yield* describeGrid(onsets, timeMap, 1);
-  if (pulses.count < MIN_BAR_COUNT * 4) return { startBeat: 0, timeSig: '4/4' };
+  const track = yield* describeGrid(onsets, timeMap, 1);
+  if (track.pulses.length < MIN_BAR_COUNT * 4) return { startBeat: 0, timeSig: '4/4' };
   const groupings = GROUPINGS.filter(({ name }) => ['2', '3', '4'].includes(name));
-  const track = { pulseTimes, score: 0 };
-  const { grouping } = findBestCandidate(yield* scoreMeters(track, pulses, groupings));
+  const { grouping } = findBestCandidate(scoreMeters(track, groupings));
   const barBeats = grouping.name === '3' ? 3 : 4;
-  const phase = findDownbeatPhase(pulses, barBeats);
+  const phase = findDownbeatPhase(track, barBeats);
   return { startBeat: phase > 0 ? phase - barBeats : 0, timeSig: `${barBeats}/4` };
 }

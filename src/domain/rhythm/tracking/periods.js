@@ -35,12 +35,13 @@ function buildIntervalHistogram(times, accents) {
   );
 }
 
-/** Returns the likeliest pulse periods in seconds, at least one. */
-export function findPulsePeriods(times, accents) {
+/** Returns the likeliest pulse periods in seconds, at least one. `longPeriod` favours short ones. */
+export function findPulsePeriods(times, accents, { longPeriod }) {
   const histogram = buildIntervalHistogram(times, accents);
   const peaks = histogram
     .map((height, bin) => ({ height, bin }))
     .filter(({ height, bin }) => height > (histogram[bin - 1] ?? 0) && height >= histogram[bin + 1])
+    .map(({ height, bin }) => ({ height: height / (1 + longPeriod * BIN_EDGES_SEC[bin]), bin }))
     .sort((left, right) => right.height - left.height || left.bin - right.bin);
   const periods = [];
   for (const { bin } of peaks) {

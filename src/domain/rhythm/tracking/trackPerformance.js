@@ -1,14 +1,17 @@
 import { getBarBeats, parseTimeSig } from '../../music/meter';
 import { createTimeMap } from '../../music/tempo';
 import { scaleProgress } from '../../steps';
-import { getCandidateTimeSig } from './groupings';
+import { listBarPulses } from './barPulses';
+import { getBarPulseCount, getCandidateTimeSig } from './groupings';
+import { estimateDownbeats, runMeterNetwork } from './network/meterNetwork';
 import { trackMovement } from './trackMovement';
 
 const MOVEMENT_SILENCE_SEC = 2;
 const MIN_MOVEMENT_ONSET_COUNT = 60;
 // A longer gap always ends a movement, which bounds the number of pulses between two notes.
 const MAX_GAP_SEC = 30;
-const MIN_STRETCHED_PULSE_COUNT = 3;
+// In a longer performance, the network reads only the opening of each movement.
+const MAX_NETWORK_SEC = 360;
 
 /** Splits a recording at long silences, after which tempo and meter may be new. */
 function splitMovements(onsets) {
@@ -36,27 +39,11 @@ function resizeTimeSig(timeSig, barBeats) {
   return `${(barBeats * denominator) / 4}/${denominator}`;
 }
 
-/**
- * Returns the times of the pulses of a bar, undefined where they lie outside the track. Players
- * add time far more often than beats, so a surplus is read as a pause or as slowing down.
- */
-function listBarPulses({ track, pulses }, startIndex, endIndex, barPulseCount) {
-  const times = [];
-  let surplusCount = endIndex - startIndex - barPulseCount;
-  for (let index = endIndex - 1; index >= startIndex; index--) {
-    if (surplusCount > 0 && index > startIndex && pulses.onsetCount[index] === 0) surplusCount -= 1;
-    else times.unshift(track.pulseTimes[index]);
-  }
-  if (surplusCount !== 1 || barPulseCount < MIN_STRETCHED_PULSE_COUNT) return times;
-  const periodSec = (track.pulseTimes[endIndex] - times[0]) / barPulseCount;
-  return Array.from({ length: barPulseCount }, (_, order) => times[0] + order * periodSec);
-}
-
 /** Appends one movement to `layout`: a `{beat, timeSec}` anchor for each pulse, and its meters. */
 function appendMovement(layout, candidate, chosenTimeSig) {
   const { grouping, downbeatIndexes } = candidate;
   const timeSig = chosenTimeSig ?? getCandidateTimeSig(candidate);
-  const barPulseCount = grouping.groupCount * grouping.groupSize;
+  const barPulseCount = getBarPulseCount(grouping);
   const pulseBeats = getBarBeats(timeSig) / barPulseCount;
   const [firstIndex] = downbeatIndexes;
   const edges = [
@@ -66,7 +53,7 @@ function appendMovement(layout, candidate, chosenTimeSig) {
   ];
   for (let barIndex = 0; barIndex < edges.length - 1; barIndex++) {
     const pulseTimes = listBarPulses(
-      candidate,
+      candidate.track,
       edges[barIndex],
       edges[barIndex + 1],
       barPulseCount
@@ -81,7 +68,7 @@ function appendMovement(layout, candidate, chosenTimeSig) {
     });
     layout.endBeat += barBeats;
   }
-  layout.lastBpm = (60 * pulseBeats) / candidate.periodSec;
+  layout.lastBpm = (60 * pulseBeats) / candidate.track.periodSec;
 }
 
 function toTimeMap({ anchors, lastBpm }) {
@@ -96,14 +83,15 @@ function toTimeMap({ anchors, lastBpm }) {
 /** Yields progress, and returns the Timing of freely played `onsets`, in `timeSig` if given. */
 export function* trackPerformance(onsets, timeSig) {
   const layout = { anchors: [], meters: [], endBeat: 0, lastBpm: 0 };
+  const durationSec = onsets[onsets.length - 1].timeSec - onsets[0].timeSec;
+  const runModel = durationSec > MAX_NETWORK_SEC ? estimateDownbeats : runMeterNetwork;
   let doneCount = 0;
   let candidate = null;
   for (const movement of splitMovements(onsets)) {
     const startProgress = doneCount / onsets.length;
     doneCount += movement.length;
-    const steps = trackMovement(movement, timeSig, candidate);
+    const steps = trackMovement(movement, { timeSig, previous: candidate, runModel });
     candidate = yield* scaleProgress(steps, startProgress, doneCount / onsets.length);
-
     appendMovement(layout, candidate, timeSig);
   }
   const { meters } = layout;

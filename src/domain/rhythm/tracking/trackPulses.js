@@ -1,6 +1,5 @@
 import { getRelativeChange } from '../statistics';
 import { buildPhaseCosts, PHASE_BIN_COUNT } from './phaseCosts';
-import { TRACKING_COSTS } from './weights';
 
 const MAX_TEMPO_RATIO = 1.55;
 const MAX_STEP_PULSE_COUNT = 4;
@@ -9,27 +8,50 @@ const MAX_STEP_ONSET_COUNT = 24;
 const SILENT_PULSE_MARGIN = 0.14;
 const EDGE_PULSE_COUNT = 2;
 const BEAM_WIDTH = 3;
+const START_VARIANCE = 0.005;
 
 /**
  * The search is over steps. A step leads from one onset on a pulse to the next such onset, across
- * `pulseCount` equal pulses, and holds the `score` of the best path that ends with it.
+ * `pulseCount` equal pulses, and holds the `score` of the best path that ends with it. Each path
+ * keeps its own `meanPeriodSec` and `variance` of tempo, so steady playing is held to its tempo
+ * through syncopation and long notes, and rubato is followed.
  */
-function createStartStep(onsetIndex, periodSec) {
-  const score = -onsetIndex * TRACKING_COSTS.quarter;
+function createStartStep({ costs, periodSec }, onsetIndex) {
   return {
     onsetIndex,
     periodSec,
+    meanPeriodSec: periodSec,
+    variance: START_VARIANCE,
     pulseCount: 0,
     isTernary: false,
-    score,
+    score: -onsetIndex * costs.quarter,
     previous: null,
   };
 }
 
+/** Inserts `step` into `steps`, which are sorted by falling score and at most BEAM_WIDTH. */
+function insertStep(steps, step) {
+  let index = Math.min(steps.length, BEAM_WIDTH - 1);
+  for (; index > 0 && steps[index - 1].score < step.score; index--) steps[index] = steps[index - 1];
+  steps[index] = step;
+}
+
 function addStep(search, startIndex, endIndex, pulseCount, isForced) {
-  const { times, binaryCosts, ternaryCosts } = search;
+  const { times, binaryCosts, ternaryCosts, costs } = search;
   const startSec = times[startIndex];
   const periodSec = (times[endIndex] - startSec) / pulseCount;
+  const drift = getRelativeChange(periodSec, search.periodSec);
+  const chargedCount = pulseCount < MAX_STEP_PULSE_COUNT ? pulseCount : MAX_STEP_PULSE_COUNT;
+  const stepScore =
+    costs.pulseBonus +
+    costs.accentScale * search.accents[endIndex] -
+    costs.silentPulse * (chargedCount - 1) -
+    costs.tempoDrift * drift * drift * chargedCount;
+  const previousSteps = search.stepsByOnset[startIndex];
+  const steps = search.stepsByOnset[endIndex];
+  let score = steps.length < BEAM_WIDTH ? -Infinity : steps[BEAM_WIDTH - 1].score;
+  if (previousSteps[0].score + stepScore <= score) return;
+
   let binaryCost = 0;
   let ternaryCost = 0;
   for (let index = startIndex + 1; index < endIndex; index++) {
@@ -43,44 +65,43 @@ function addStep(search, startIndex, endIndex, pulseCount, isForced) {
     ternaryCost += ternaryCosts[bin];
   }
 
-  const { tempoChange, maxTempoChange, divisionChange } = TRACKING_COSTS;
-  const previousSteps = search.stepsByOnset[startIndex];
-  let score = -Infinity;
+  const { tempoChange, maxTempoChange, divisionChange } = costs;
   let previous = null;
   let isTernary = false;
+  let variance = 0;
   for (let index = 0; index < previousSteps.length; index++) {
     const step = previousSteps[index];
-    const change = (2 * (periodSec - step.periodSec)) / (periodSec + step.periodSec);
-    const changeCost = tempoChange * change * change;
+    const change = (2 * (periodSec - step.meanPeriodSec)) / (periodSec + step.meanPeriodSec);
+    const changeCost = (tempoChange * change * change) / (step.variance + search.minVariance);
     const keptCost = step.isTernary ? ternaryCost : binaryCost;
     const switchedCost = (step.isTernary ? binaryCost : ternaryCost) + divisionChange;
     const isSwitched = switchedCost < keptCost;
     const pathScore =
-      step.score -
+      step.score +
+      stepScore -
       changeCost / (1 + changeCost / maxTempoChange) -
+      (costs.unsteadiness * step.variance) / (step.variance + START_VARIANCE) -
       (isSwitched ? switchedCost : keptCost);
     if (pathScore > score) {
       score = pathScore;
       previous = step;
       isTernary = step.isTernary !== isSwitched;
+      variance = step.variance + costs.varianceRate * (change * change - step.variance);
     }
   }
-
-  const drift = getRelativeChange(periodSec, search.periodSec);
-  score +=
-    TRACKING_COSTS.pulseBonus +
-    TRACKING_COSTS.accentScale * search.accents[endIndex] -
-    TRACKING_COSTS.silentPulse * Math.min(pulseCount - 1, MAX_STEP_PULSE_COUNT) -
-    TRACKING_COSTS.tempoDrift * drift * drift * Math.min(pulseCount, MAX_STEP_PULSE_COUNT);
-  const step = {
+  if (!previous) return;
+  const memory = previous.pulseCount > 0 ? costs.tempoMemory : 0;
+  const meanPeriodSec = (periodSec + memory * previous.meanPeriodSec) / (1 + memory);
+  insertStep(steps, {
     onsetIndex: endIndex,
     periodSec,
+    meanPeriodSec,
+    variance,
     pulseCount,
     isTernary,
     score,
     previous,
-  };
-  search.stepsByOnset[endIndex].push(step);
+  });
 }
 
 /** Adds every plausible step from an onset. The first is forced, so that a path always continues. */
@@ -110,13 +131,13 @@ function addStepsFrom(search, startIndex) {
   }
 }
 
-function findBestFinalStep({ times, periodSec, stepsByOnset }) {
+function findBestFinalStep({ times, periodSec, stepsByOnset, costs }) {
   const lastIndex = times.length - 1;
   let best = null;
   for (let index = lastIndex; index >= 0; index--) {
     if (best && times[lastIndex] - times[index] > periodSec) break;
     for (const step of stepsByOnset[index]) {
-      const score = step.score - (lastIndex - index) * TRACKING_COSTS.quarter;
+      const score = step.score - (lastIndex - index) * costs.quarter;
       if (!best || score > best.score) best = { step, score };
     }
   }
@@ -149,19 +170,16 @@ function listPulses(finalStep, times) {
  * Follows a pulse of about `periodSec` through onset `times`. Yields progress, and returns
  * `{pulseTimes, score}`. The last pulse is after the last onset.
  */
-export function* trackPulses(times, accents, periodSec) {
-  const stepsByOnset = times.map((timeSec, index) => {
+export function* trackPulses(times, accents, periodSec, costs) {
+  const minDeviation = costs.jitterShare + costs.jitterSec / periodSec;
+  const search = { times, accents, periodSec, costs, ...buildPhaseCosts(periodSec, costs) };
+  search.minVariance = minDeviation * minDeviation;
+  search.stepsByOnset = times.map((timeSec, index) => {
     const canStart = timeSec - times[0] < EDGE_PULSE_COUNT * periodSec;
-    return canStart ? [createStartStep(index, periodSec)] : [];
+    return canStart ? [createStartStep(search, index)] : [];
   });
-  const search = { times, accents, periodSec, stepsByOnset, ...buildPhaseCosts(periodSec) };
   for (let index = 0; index < times.length; index++) {
-    const steps = stepsByOnset[index];
-    if (steps.length > BEAM_WIDTH) {
-      steps.sort((left, right) => right.score - left.score || left.periodSec - right.periodSec);
-      steps.length = BEAM_WIDTH;
-    }
-    if (steps.length > 0) addStepsFrom(search, index);
+    if (search.stepsByOnset[index].length > 0) addStepsFrom(search, index);
     if (index % 256 === 255) yield index / times.length;
   }
   const { step, score } = findBestFinalStep(search);

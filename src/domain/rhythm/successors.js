@@ -19,13 +19,13 @@ function isLegatoInto(note, later) {
 }
 
 /**
- * Returns the beat at which a later note takes over from `note`, or Infinity. That is the same key,
+ * Returns the beat at which a later note replaces `note`, or Infinity. That is the same key,
  * or in a performance the next note of its line, over which only legato or the pedal holds it.
  */
-export function findTakeoverBeat(onsets, onsetIndex, note, releaseBeat, isPerformed) {
+export function findSuccessorBeat(onsets, onsetIndex, note, releaseBeat, isPerformed) {
   const { pitch } = note;
   const { startBeat } = onsets[onsetIndex];
-  const reach = isPerformed ? NEIGHBOUR_SEMITONES : 0;
+  const rangeSemitones = isPerformed ? NEIGHBOUR_SEMITONES : 0;
   const endIndex = Math.min(onsets.length, onsetIndex + MAX_LOOKAHEAD_COUNT);
   let arpeggioBeat = null;
   let isMelody = false;
@@ -37,7 +37,7 @@ export function findTakeoverBeat(onsets, onsetIndex, note, releaseBeat, isPerfor
       if (isPerformed && index === onsetIndex + 1 && isLegatoInto(note, later)) {
         return onset.startBeat;
       }
-      if (later.pitch > pitch + reach || later.pitch < pitch - reach) continue;
+      if (later.pitch > pitch + rangeSemitones || later.pitch < pitch - rangeSemitones) continue;
       isMelody ||= isHeldOver(note, later);
       if (!isMelody || later.pitch >= pitch) return arpeggioBeat ?? onset.startBeat;
     }
