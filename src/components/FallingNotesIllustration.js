@@ -7,14 +7,14 @@ import { BLACK_KEY_HEIGHT_RATIO, getKey, layOutKeyboard } from '../domain/practi
 
 const WIDTH = 320;
 const KEY_HEIGHT_RATIO = 0.32;
-const BEAT_HEIGHT = 25;
-const LAYOUT = layOutKeyboard({ pitchRange: [48, 69], viewportWidth: WIDTH, maxKeyWidth: WIDTH });
+const VISIBLE_BEAT_COUNT = 5.5;
+const LAYOUT = layOutKeyboard({ pitchRange: [45, 71], viewportWidth: WIDTH, maxKeyWidth: WIDTH });
 const WHITE_KEYS = LAYOUT.keys.filter((key) => !key.isBlack);
 const BLACK_KEYS = LAYOUT.keys.filter((key) => key.isBlack);
 
 // Each note is [pitch, startBeat, durationBeats]. `bothHands` is the opening of Ode to Joy.
 const NOTES_BY_PHRASE = {
-  middleC: [0, 1, 2, 3].map((beat) => [MIDDLE_C, beat, 1]),
+  middleC: [0, 1.5, 3, 4.5].map((beat) => [MIDDLE_C, beat, 1]),
   leftHand: [55, 53, 52, 50, 48].map((pitch, beat) => [pitch, beat, 1]),
   bothHands: [
     [48, 0, 4],
@@ -31,6 +31,7 @@ export default function FallingNotesIllustration({ phrase = 'bothHands', height 
   const notes = NOTES_BY_PHRASE[phrase];
   const keyHeight = height * KEY_HEIGHT_RATIO;
   const keyboardTop = height - keyHeight;
+  const beatHeight = keyboardTop / VISIBLE_BEAT_COUNT;
   const isSounding = (key) =>
     notes.some(([pitch, startBeat]) => pitch === key.pitch && startBeat === 0);
 
@@ -41,10 +42,10 @@ export default function FallingNotesIllustration({ phrase = 'bothHands', height 
           <Rect
             key={`${pitch}:${startBeat}`}
             x={getKey(LAYOUT, pitch).x + 3}
-            y={keyboardTop - (startBeat + durationBeats) * BEAT_HEIGHT}
+            y={keyboardTop - (startBeat + durationBeats) * beatHeight}
             width={LAYOUT.whiteKeyWidth - 6}
-            height={durationBeats * BEAT_HEIGHT - 3}
-            rx={6}
+            height={durationBeats * beatHeight - 3}
+            rx={4}
             fill={getHandColor(pitch)}
           />
         ))}

@@ -37,20 +37,17 @@ export default function SongDetailScreen({ navigation, route }) {
   const { isLandscape, isNarrow } = useLayout();
   const isFocused = useIsFocused();
   const history = useStore(takes.store, (state) => state.summaries[songId]);
-  const level = route.params.level ?? history?.lastLevel ?? 'easy';
+  const [level, setLevel] = useState(route.params.level ?? history?.lastLevel ?? 'easy');
   const [openDialog, setOpenDialog] = useState(null);
 
   useEffect(() => {
     if (!song && isFocused) navigation.goBack();
   }, [song, isFocused, navigation]);
 
-  // Take Result can move on to another level, which then replaces the selected one.
+  // Take Result can advance to another level, which then replaces the selected one.
   useEffect(
-    () =>
-      takes.onSaved(
-        (take) => take.songId === songId && navigation.setParams({ level: take.level })
-      ),
-    [navigation, songId, takes]
+    () => takes.onSaved((take) => take.songId === songId && setLevel(take.level)),
+    [songId, takes]
   );
 
   if (!song) return <Screen />;
@@ -111,7 +108,7 @@ export default function SongDetailScreen({ navigation, route }) {
               levels={song.levels}
               bestByLevel={history?.best}
               value={level}
-              onChange={(nextLevel) => navigation.setParams({ level: nextLevel })}
+              onChange={setLevel}
             />
             {resumeBar > 1 && (
               <ListSection>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
 import { listUnplayedClassics } from '../../domain/progress/history';
+import { useResumeTarget } from '../../hooks/useResumeTarget';
 import { useStore } from '../../hooks/useStore';
 import SongRow from '../library/SongRow';
 import SectionHeading from '../SectionHeading';
@@ -15,7 +16,10 @@ export default function SuggestedClassics() {
   const services = useServices();
   const songs = useStore(services.songs.store, (state) => state.songs);
   const summaries = useStore(services.takes.store, (state) => state.summaries);
-  const classics = listUnplayedClassics(songs, summaries).slice(0, SONG_COUNT);
+  const resumeSong = useResumeTarget().song;
+  const classics = listUnplayedClassics(songs, summaries)
+    .filter((song) => song !== resumeSong)
+    .slice(0, SONG_COUNT);
   if (classics.length === 0) return null;
 
   const handleOpen = (song) => navigation.navigate('SongDetail', { songId: song.id });
