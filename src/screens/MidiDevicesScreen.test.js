@@ -42,6 +42,13 @@ test.each([
   expect(screen.getByRole('button', { name: 'Connect Stage piano' })).toBeOnTheScreen();
 });
 
+test('denied Bluetooth leads to the system settings', async () => {
+  const { adapters } = await scanForDevices('denied');
+  const openSettings = jest.spyOn(adapters.systemSettings, 'open');
+  await press('Bluetooth isn’t allowed');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
 test('the results of a scan replace the introduction', async () => {
   await scanForDevices('ready');
   expect(screen.queryByText('Connect your keyboard')).toBeNull();

@@ -6,6 +6,7 @@ import EmptyState from '../components/EmptyState';
 import LoadingState from '../components/LoadingState';
 import PracticeView from '../components/practice/PracticeView';
 import Screen from '../components/Screen';
+import ScreenHeader from '../components/ScreenHeader';
 import { useCourse } from '../hooks/useCourse';
 import { useLesson } from '../hooks/useLesson';
 import { useKeepAwake } from '../hooks/useKeepAwake';
@@ -40,7 +41,7 @@ export default function PracticeScreen({ navigation, route }) {
   }
   if (!lesson || !options) {
     return (
-      <Screen>
+      <Screen isWide header={<ScreenHeader title={song.title} onBack={navigation.goBack} />}>
         <LoadingState message="Opening your lesson…" />
       </Screen>
     );

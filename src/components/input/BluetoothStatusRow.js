@@ -4,7 +4,6 @@ import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../contexts/PaletteContext';
 import { useServices } from '../../contexts/ServicesContext';
-import Button from '../Button';
 import ListRow from '../ListRow';
 
 const ROWS_BY_STATUS = {
@@ -32,7 +31,7 @@ const ROWS_BY_STATUS = {
   denied: {
     icon: BluetoothOff,
     title: 'Bluetooth isn’t allowed',
-    detail: 'Fermata needs it to find your keyboard. USB works without it.',
+    detail: 'Fermata needs it to find your keyboard. Tap to allow it in Settings, or use USB.',
   },
   unsupported: {
     icon: BluetoothOff,
@@ -44,10 +43,13 @@ const ROWS_BY_STATUS = {
 export default function BluetoothStatusRow({ status }) {
   const { colors } = useTheme();
   const { systemSettings } = useServices();
-  const trailingByStatus = {
-    scanning: <ActivityIndicator color={colors.accentText} />,
-    denied: <Button title="Settings" variant="outline" isCompact onPress={systemSettings.open} />,
-  };
 
-  return <ListRow tone="info" trailing={trailingByStatus[status]} {...ROWS_BY_STATUS[status]} />;
+  return (
+    <ListRow
+      tone="info"
+      trailing={status === 'scanning' ? <ActivityIndicator color={colors.accentText} /> : undefined}
+      onPress={status === 'denied' ? () => systemSettings.open() : undefined}
+      {...ROWS_BY_STATUS[status]}
+    />
+  );
 }

@@ -7,15 +7,18 @@ import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/tokens';
+import { MAX_FONT_SCALE, spacing } from '../../constants/tokens';
 import { getPitchName } from '../../domain/music/pitch';
 import { createAddCorrection, createPitchCorrection } from '../../domain/notation/noteEdits';
+import { useLayout } from '../../hooks/useLayout';
 import { formatBarTitle } from '../../utils/formatBars';
 import AppText from '../AppText';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import SegmentedControl from '../SegmentedControl';
 
+// With five 48 dp finger segments, this fills a 320 dp screen.
+const LABEL_WIDTH = 36;
 const PITCH_STEPS = [
   { semitones: -12, icon: ChevronsDown, label: 'Down an octave' },
   { semitones: -1, icon: ArrowDown, label: 'Down a semitone' },
@@ -34,6 +37,7 @@ const FINGER_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({
 
 /** The controls for the selected `note`. `onCorrect` receives a correction. */
 export default function NoteEditor({ song, arrangement, note, onSelect, onCorrect }) {
+  const fontScale = Math.min(MAX_FONT_SCALE, useLayout().fontScale);
   const { notes, level } = arrangement;
   const { keyFifths } = song.barTable[note.bar - 1];
   const handNotes = notes.filter(({ hand }) => hand === note.hand);
@@ -83,13 +87,13 @@ export default function NoteEditor({ song, arrangement, note, onSelect, onCorrec
         <IconButton icon={Check} label="Done" variant="primary" onPress={() => onSelect(null)} />
       </View>
       <View style={styles.row}>
-        <AppText variant="label" style={styles.rowLabel}>
+        <AppText variant="caption" color="textMuted" style={{ minWidth: LABEL_WIDTH * fontScale }}>
           Pitch
         </AppText>
         {PITCH_STEPS.map(renderPitchButton)}
       </View>
       <View style={styles.row}>
-        <AppText variant="label" style={styles.rowLabel}>
+        <AppText variant="caption" color="textMuted" style={{ minWidth: LABEL_WIDTH * fontScale }}>
           Finger
         </AppText>
         <SegmentedControl
@@ -139,7 +143,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  rowLabel: { minWidth: 46, letterSpacing: 0.5 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   grow: { flex: 1 },
 });
