@@ -1,15 +1,17 @@
-// Writes training sequences for the meter network. Arguments: OUTPUT_PATH FIRST_SEED PIECE_COUNT.
+// Writes training sequences for the meter network. Arguments: composed|classics PIECE_COUNT
+// OUTPUT_PATH.
 import { Buffer } from 'node:buffer';
 import { closeSync, openSync, writeSync } from 'node:fs';
 
 import { createRandom } from '../../bench/random';
-import { playFreely } from '../../bench/rhythm/excerpts';
+import { drawPassage, playFreely } from '../../bench/rhythm/excerpts';
 import {
   countBarBeats,
   findPulseIndex,
   hasSameBeats,
   labelPulses,
 } from '../../bench/rhythm/labelPulses';
+import { listBuiltinScores } from '../../bench/rhythm/pieces';
 import { groupOnsets } from '../../src/domain/rhythm/onsets';
 import { describePassage } from '../../src/domain/rhythm/tracking/accents';
 import { describePulses } from '../../src/domain/rhythm/tracking/describePulses';
@@ -19,10 +21,18 @@ import { listPulseTracks } from '../../src/domain/rhythm/tracking/pulseTracks';
 import { runSteps } from '../../src/domain/steps';
 import { composePiece } from './composer/composePiece';
 
+const SEED = 101;
 const MIN_NOTE_COUNT = 10;
 const FEATURE_SCALE = 32;
+const CLASSICS = listBuiltinScores('classics');
+const PIECE_SOURCES = {
+  composed: composePiece,
+  classics: (random) => drawPassage(random.drawItem(CLASSICS).score, random),
+};
 
-/** Returns 2 for a downbeat, 1 for the middle of a bar of two or four beats, and 0 for other pulses. */
+/**
+ * Returns 2 for a downbeat, 1 for the middle of a bar of two or four beats, and 0 for other pulses.
+ */
 function labelLevels(pulseTimes, excerpt) {
   const { beatsSec, downbeatsSec } = excerpt;
   const barBeatCount = countBarBeats(excerpt);
@@ -66,15 +76,17 @@ function encodeExcerpt(excerpt) {
   });
 }
 
-function generateSequences(outputPath, seed, pieceCount) {
-  const random = createRandom(seed);
+function generateSequences(drawPiece, pieceCount, outputPath) {
+  const random = createRandom(SEED);
   const file = openSync(outputPath, 'w');
   for (let index = 0; index < pieceCount; index++) {
-    const excerpt = playFreely(composePiece(random), random);
+    const excerpt = playFreely(drawPiece(random), random);
     if (excerpt.notes.length >= MIN_NOTE_COUNT) writeSync(file, encodeExcerpt(excerpt).join(''));
   }
   closeSync(file);
 }
 
-const [outputPath, seed, pieceCount] = process.argv.slice(2);
-generateSequences(outputPath, Number(seed), Number(pieceCount));
+const [sourceName, pieceCount, outputPath] = process.argv.slice(2);
+if (!PIECE_SOURCES[sourceName])
+  throw new Error(`Unknown source ${sourceName}: use composed or classics.`);
+generateSequences(PIECE_SOURCES[sourceName], Number(pieceCount), outputPath);

@@ -3,7 +3,8 @@ import { BEAT_EPSILON } from '../music/meter';
 import { getPitchClass } from '../music/pitch';
 import { findFloorIndex } from '../music/tempo';
 
-// Sequencers write C major by default. It is kept unless another key saves this share of accidentals.
+// Sequencers write C major by default. It is kept unless another key saves this share of
+// accidentals.
 const MIN_ACCIDENTAL_SAVING = 0.02;
 
 function getAccidentalShare(notes, keyFifths) {

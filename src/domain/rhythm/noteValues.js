@@ -53,14 +53,18 @@ function isOtherLine(onset, pitch, later) {
   );
 }
 
-/** The cost of ending a note at the onset `later`: free on a unit, or where its own line moves on. */
+/**
+ * The cost of ending a note at the onset `later`: free on a unit, or where its own line moves on.
+ */
 function getOnsetEndCost(onset, pitch, later, isExact) {
   if (isOnUnit(later.startBeat, onset.unit)) return 0;
   if (later.startBeat - onset.startBeat > onset.unit.unitBeats) return COSTS.endOffUnit;
   return !isExact && isOtherLine(onset, pitch, later) ? COSTS.performedRestOffUnit : 0;
 }
 
-/** Chooses the length of a note, ending it at a nearby onset of `line` or at a point of the grid. */
+/**
+ * Chooses the length of a note, ending it at a nearby onset of `line` or at a point of the grid.
+ */
 function chooseLength(line, onset, pitch, releaseBeat, maxEndBeat) {
   const { onsets, onsetBeats, isExact } = line;
   const { startBeat, unit } = onset;
@@ -102,7 +106,9 @@ function isSameChord(upper, lower) {
   );
 }
 
-/** Yields progress, and sets `startBeat` and a readable `durationBeats` on the notes of `onsets`. */
+/**
+ * Yields progress, and sets `startBeat` and a readable `durationBeats` on the notes of `onsets`.
+ */
 export function* assignNoteValues(onsets, { timeMap, isExact }) {
   const line = { onsets, onsetBeats: onsets.map((onset) => onset.startBeat), isExact };
   for (let index = 0; index < onsets.length; index++) {

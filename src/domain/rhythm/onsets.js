@@ -50,7 +50,9 @@ function groupChords(notes, windowSec) {
   return onsets;
 }
 
-/** True if a burst of onsets is one chord, spread or with the hands apart: all held, and no step. */
+/**
+ * True if a burst of onsets is one chord, spread or with the hands apart: all held, and no step.
+ */
 function isRolledChord(burst) {
   const lastSec = burst[burst.length - 1].timeSec;
   if (burst.length === 1 || lastSec - burst[0].timeSec > MAX_ROLL_SEC) return false;
@@ -81,7 +83,9 @@ function mergeRolledChords(onsets) {
   return merged;
 }
 
-/** Groups notes sorted by `onsetSec` into onsets. Unless `isExact`, a chord may be spread in time. */
+/**
+ * Groups notes sorted by `onsetSec` into onsets. Unless `isExact`, a chord may be spread in time.
+ */
 export function groupOnsets(notes, isExact) {
   if (isExact) return groupChords(notes, EXACT_CHORD_WINDOW_SEC);
   return mergeRolledChords(groupChords(notes, CHORD_WINDOW_SEC));

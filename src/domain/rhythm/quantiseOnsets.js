@@ -91,7 +91,9 @@ function chooseSlotCount(unit, tolerancePhase, emptySlotCost, previousSlotCount)
   return bestSlotCount;
 }
 
-/** Sets `startBeat` and `unit` on each onset, using the simplest subdivision that fits each unit. */
+/**
+ * Sets `startBeat` and `unit` on each onset, using the simplest subdivision that fits each unit.
+ */
 export function quantiseOnsets(onsets, timing) {
   const { timeMap } = timing;
   const tolerance = timing.isExact ? EXACT_TOLERANCE : PERFORMED_TOLERANCE;

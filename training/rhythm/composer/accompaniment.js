@@ -69,7 +69,8 @@ function playEvents(events, chords, getDegrees) {
 
 const toEvents = ({ ticks, stepTicks }) => ticks.map((tick) => ({ tick, ticks: stepTicks }));
 
-// Each texture draws its pattern once, and returns a function from a bar's chords and melody to events.
+// Each texture draws its pattern once, and returns a function from a bar's chords and melody to
+// events.
 const TEXTURES = {
   none: () => () => [],
 

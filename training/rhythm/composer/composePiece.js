@@ -184,7 +184,10 @@ function findPickupBar(random, { pickupTick, name }, bars) {
     .map((events) => events.filter((event) => event.tick >= pickupTick));
 }
 
-/** Lists `{pitch, tick, endTick, hand}` for the events of `bars`, with ties and early starts applied. */
+/**
+ * Lists `{pitch, tick, endTick, hand}` for the events of `bars`, with ties and early starts
+ * applied.
+ */
 function listNotes(bars, barTicks) {
   const notesByKey = new Map();
   const soundingByLayer = [];

@@ -2,7 +2,9 @@ import { TICKS_PER_BEAT } from './styles';
 
 const MIN_NOTE_SEC = 0.075;
 
-/** Draws the lengths, in children of the level below, into which a span of `count` children splits. */
+/**
+ * Draws the lengths, in children of the level below, into which a span of `count` children splits.
+ */
 function drawSplit(random, count, { dottedShare, anticipationShare }, isLong) {
   const unevenWeight = isLong ? 2 : 0.4;
   if (count === 2) {

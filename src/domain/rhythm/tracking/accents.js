@@ -21,7 +21,9 @@ function getSpan(onsets, onsetIndex, isSuccessor) {
 const isNextBass = (onset, later) => later.lowPitch <= onset.lowPitch + BASS_SEMITONES;
 const isNextMelody = (onset, later) => later.highPitch >= onset.highPitch - MELODY_SEMITONES;
 
-/** Measures the notes of each onset: how many, how long, how loud and how new their pitch classes. */
+/**
+ * Measures the notes of each onset: how many, how long, how loud and how new their pitch classes.
+ */
 function measureNotes(onsets) {
   const series = { noteCount: [], length: [], loudness: [], novelty: [] };
   const lastHeardSec = new Array(12).fill(-Infinity);
@@ -43,7 +45,9 @@ function measureNotes(onsets) {
   return series;
 }
 
-/** Yields between passes, and returns the cues that make each onset stand out from its neighbours. */
+/**
+ * Yields between passes, and returns the cues that make each onset stand out from its neighbours.
+ */
 export function* measureAccentCues(onsets) {
   const cues = measureNotes(onsets);
   yield 0;
@@ -52,10 +56,13 @@ export function* measureAccentCues(onsets) {
   cues.melodySpan = onsets.map((onset, index) => getSpan(onsets, index, isNextMelody));
   yield 0;
   for (const name of Object.keys(cues)) cues[name] = subtractLocalMean(cues[name], NEIGHBOUR_COUNT);
+  yield 0;
   return cues;
 }
 
-/** Yields between passes, and returns `{onsets, times, accentCues, accents}`: a passage to track. */
+/**
+ * Yields between passes, and returns `{onsets, times, accentCues, accents}`: a passage to track.
+ */
 export function* describePassage(onsets) {
   const accentCues = yield* measureAccentCues(onsets);
   const accents = mixSeries(accentCues, ACCENT_WEIGHTS, onsets.length);

@@ -12,6 +12,7 @@ const FEATURE_PROGRESS = 0.25;
  */
 export function* analyseTrack(passage, track, runModel = runMeterNetwork) {
   const { pulseTimes } = track;
+  yield 0;
   const pulses = describePulses(passage.onsets, passage.accents, pulseTimes);
   yield 0;
   const features = yield* scaleProgress(measurePulseFeatures(passage, pulses), 0, FEATURE_PROGRESS);

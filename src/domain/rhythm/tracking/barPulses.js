@@ -2,7 +2,9 @@ const MIN_RESPACED_PULSE_COUNT = 3;
 // A pulse this much longer than the track's mean may be two that the tracker read as one.
 const MIN_DOUBLE_PULSE_RATIO = 1.3;
 
-/** Players add time far more often than beats, so a surplus is read as a pause or as slowing down. */
+/**
+ * Players add time far more often than beats, so a surplus is read as a pause or as slowing down.
+ */
 function shortenBar({ pulses, pulseTimes }, startIndex, endIndex, barPulseCount) {
   const times = [];
   let surplusCount = endIndex - startIndex - barPulseCount;
@@ -15,7 +17,9 @@ function shortenBar({ pulses, pulseTimes }, startIndex, endIndex, barPulseCount)
   return Array.from({ length: barPulseCount }, (_, order) => times[0] + order * periodSec);
 }
 
-/** Halves the last pulse that is silent, as where a long note was cut short, or that is too long. */
+/**
+ * Halves the last pulse that is silent, as where a long note was cut short, or that is too long.
+ */
 function lengthenBar({ pulses, pulseTimes, periodSec }, startIndex, endIndex) {
   const times = pulseTimes.slice(startIndex, endIndex);
   for (let index = endIndex - 1; index >= startIndex; index--) {

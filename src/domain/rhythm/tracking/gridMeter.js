@@ -9,7 +9,7 @@ import { findBestCandidate, scoreMeters } from './scoreMeters';
 const MIN_BAR_COUNT = 6;
 const MAX_PULSE_COUNT = 200;
 const MAX_ONSET_COUNT = 800;
-// How much more evidence, in log-odds, than tick 0 another downbeat needs before it overrules the file.
+// The margin in log-odds over tick 0 that another downbeat needs to overrule the file.
 const MIN_PICKUP_ADVANTAGE = 1.5;
 // The middle of a long bar is accented anyway, so it needs more.
 const MIN_HALF_BAR_ADVANTAGE = 5;

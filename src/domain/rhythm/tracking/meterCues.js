@@ -15,7 +15,9 @@ function getGroupingLogit({ groupingLogits }, grouping) {
   return groupingLogits[index] ?? 0;
 }
 
-/** Returns the cues that bars of `grouping` from `downbeatIndexes` of `track` are the written ones. */
+/**
+ * Returns the cues that bars of `grouping` from `downbeatIndexes` of `track` are the written ones.
+ */
 export function measureMeterCues(track, grouping, downbeatIndexes) {
   const { pulses, periodSec, onsetCount, expectedBarCount } = track;
   const getMeanProbability = (logits) =>

@@ -35,7 +35,9 @@ function buildIntervalHistogram(times, accents) {
   );
 }
 
-/** Returns the likeliest pulse periods in seconds, at least one. `longPeriod` favours short ones. */
+/**
+ * Returns the likeliest pulse periods in seconds, at least one. `longPeriod` favours short ones.
+ */
 export function findPulsePeriods(times, accents, { longPeriod }) {
   const histogram = buildIntervalHistogram(times, accents);
   const peaks = histogram

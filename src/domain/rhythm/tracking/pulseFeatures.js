@@ -12,7 +12,9 @@ const KEY_RADIUS = 24;
 // As many as `measureOnset` returns.
 const SILENT_ONSET_FEATURES = new Array(17).fill(0);
 
-/** Returns running totals of the chromas, so that any range of pulses is a difference of two rows. */
+/**
+ * Returns running totals of the chromas, so that any range of pulses is a difference of two rows.
+ */
 function accumulateChromas(pulses) {
   const sums = [pulses[0].chroma.map(() => 0)];
   pulses.forEach(({ chroma }, index) => {
@@ -134,7 +136,9 @@ function measureOnset({ onsets, accentCues }, pulses, index, previousPitch) {
   ].concat(measureBass(pulses, index, onset), measureMelody(previousPitch, onset));
 }
 
-/** Yields progress, and returns the feature vector of each of `pulses`, which describe `passage`. */
+/**
+ * Yields progress, and returns the feature vector of each of `pulses`, which describe `passage`.
+ */
 export function* measurePulseFeatures(passage, pulses) {
   const chromaSums = accumulateChromas(pulses);
   const meanPeriodSec = getMean(pulses.map((pulse) => pulse.periodSec));

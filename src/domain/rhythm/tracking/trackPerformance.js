@@ -32,7 +32,9 @@ function splitMovements(onsets) {
   return movements;
 }
 
-/** Returns the meter of a bar of `barBeats`, in the note value of `timeSig` where that divides it. */
+/**
+ * Returns the meter of a bar of `barBeats`, in the note value of `timeSig` where that divides it.
+ */
 function resizeTimeSig(timeSig, barBeats) {
   let { denominator } = parseTimeSig(timeSig);
   while (!Number.isInteger((barBeats * denominator) / 4)) denominator *= 2;
@@ -92,7 +94,9 @@ export function* trackPerformance(onsets, timeSig) {
     doneCount += movement.length;
     const steps = trackMovement(movement, { timeSig, previous: candidate, runModel });
     candidate = yield* scaleProgress(steps, startProgress, doneCount / onsets.length);
+    yield doneCount / onsets.length;
     appendMovement(layout, candidate, timeSig);
+    yield doneCount / onsets.length;
   }
   const { meters } = layout;
   return { timeMap: toTimeMap(layout), meters, keys: [], isExact: false, followsTimeSig: true };

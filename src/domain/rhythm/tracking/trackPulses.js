@@ -104,7 +104,9 @@ function addStep(search, startIndex, endIndex, pulseCount, isForced) {
   });
 }
 
-/** Adds every plausible step from an onset. The first is forced, so that a path always continues. */
+/**
+ * Adds every plausible step from an onset. The first is forced, so that a path always continues.
+ */
 function addStepsFrom(search, startIndex) {
   const { times, periodSec } = search;
   const lastIndex = Math.min(times.length - 1, startIndex + MAX_STEP_ONSET_COUNT);
@@ -180,7 +182,7 @@ export function* trackPulses(times, accents, periodSec, costs) {
   });
   for (let index = 0; index < times.length; index++) {
     if (search.stepsByOnset[index].length > 0) addStepsFrom(search, index);
-    if (index % 256 === 255) yield index / times.length;
+    if (index % 128 === 127) yield index / times.length;
   }
   const { step, score } = findBestFinalStep(search);
   return { pulseTimes: listPulses(step, times), score };

@@ -40,14 +40,14 @@ export const TRACKING_COSTS = {
 
 /** How much each cue of `measureMeterCues` favours a combination of pulse and grouping. */
 export const METER_WEIGHTS = {
-  trackScore: 1.86,
-  groupingLogit: 0.4,
-  expectedF1: 6.25,
-  expectedRecall: 0.71,
-  strongShare: 4.21,
-  startsOnDownbeat: 0.9,
-  barLength: 0.03,
-  barLengthSquared: 0.18,
-  barDensity: -0.3,
-  barDensitySquared: -0.83,
+  trackScore: 1.68,
+  groupingLogit: 0.43,
+  expectedF1: 5.4,
+  expectedRecall: 0.51,
+  strongShare: 3.38,
+  startsOnDownbeat: 0.89,
+  barLength: 0.34,
+  barLengthSquared: -0.2,
+  barDensity: 0.26,
+  barDensitySquared: -0.75,
 };

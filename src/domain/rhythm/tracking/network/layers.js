@@ -72,7 +72,9 @@ export function rectify(values) {
   return values;
 }
 
-/** The logistic function within 0.0001, by a Padé approximant of tanh, which needs no `Math.exp`. */
+/**
+ * The logistic function within 0.0001, by a Padé approximant of tanh, which needs no `Math.exp`.
+ */
 export function getSigmoid(logit) {
   const half = Math.max(-MAX_LOGIT, Math.min(MAX_LOGIT, logit)) / 2;
   const square = half * half;

@@ -36,7 +36,9 @@ function correlate(left, right, lag) {
   return sum / left.length;
 }
 
-/** Returns for each index the mean of `signal` at the COMB_REACH multiples of `lag` on each side. */
+/**
+ * Returns for each index the mean of `signal` at the COMB_REACH multiples of `lag` on each side.
+ */
 function applyComb(signal, lag) {
   // sums[index] adds up signal[index], signal[index - lag], and so on.
   const reach = COMB_REACH * lag;
