@@ -134,3 +134,10 @@ func TestScannedBarThatAStemDividesIsJoined(t *testing.T) {
 
 	assert.Len(t, buildScore(newSystem(0, full, half, otherHalf, full)).BarTable, 3)
 }
+
+func TestScannedBarIsNotDividedInsideABeam(t *testing.T) {
+	full, long := newDetectedBar(plainF, plainF), newDetectedBar(plainF, plainF, plainF, plainF)
+	long.Events[1].BeamGroup, long.Events[2].BeamGroup = 1, 1
+
+	assert.Len(t, buildScore(newSystem(0, full, long, full)).BarTable, 3)
+}

@@ -36,6 +36,13 @@ func joinBars(first, second bar) (joined bar, ok bool) {
 	return joined, addsUp(joined.solution, beats) && joined.solution.Cost < first.solution.Cost+second.solution.Cost
 }
 
+// isInsideBeam reports whether a beam joins an event before index to one from index on.
+func isInsideBeam(events []layout.Event, index int) bool {
+	return slices.ContainsFunc(events[:index], func(before layout.Event) bool {
+		return before.BeamGroup != 0 && slices.ContainsFunc(events[index:], func(after layout.Event) bool { return after.BeamGroup == before.BeamGroup })
+	})
+}
+
 // isDetected reports whether events come from an image, and so can be wrong.
 func isDetected(events []layout.Event) bool { return len(events) > 0 && events[0].Probability < 1 }
 
@@ -51,7 +58,8 @@ func splitMergedBars(bars []bar) []bar {
 		}
 		double := rhythm.SolveBar(b.Events, rhythm.Constraints{Beats: 2 * beats})
 		cut := slices.IndexFunc(double.Timings, func(t rhythm.Timing) bool { return t.Onset > beats-rhythm.Epsilon })
-		if math.Abs(double.Length-2*beats) > rhythm.Epsilon || cut < 0 || double.Cost+lostBarLineCost > b.solution.Cost {
+		if math.Abs(double.Length-2*beats) > rhythm.Epsilon || cut < 0 || double.Cost+lostBarLineCost > b.solution.Cost ||
+			isInsideBeam(b.Events, cut) {
 			result = append(result, b)
 			continue
 		}
