@@ -23,12 +23,22 @@ VELOCITIES = (28, 52, 80, 112)
 DRUM_PROGRAM = -1
 STRING_MODEL_COUNT = 10
 SPEECH_COUNT = 60
-SOUNDFONT_PIANOS = {
-    "musescore": ("MuseScore_General_Full.sf2", 0),
-    "fluid": ("FluidR3_GM.sf2", 0),
-    "csound": ("sf_GMbank.sf2", 0),
+PIANO_PROGRAM = 0
+# The other voices of a digital piano: bright, electric grand, honky-tonk and two electric pianos.
+KEYBOARD_PROGRAMS = (1, 2, 3, 4, 5)
+SOUNDFONT_FILE_NAMES = {
+    "musescore": "MuseScore_General_Full.sf2",
+    "fluid": "FluidR3_GM.sf2",
+    "csound": "sf_GMbank.sf2",
 }
-BAND_PROGRAMS = (18, 25, 27, 30, 33, 38, 40, 48, 52, 53, 56, 61, 65, 73, 81, DRUM_PROGRAM)
+# The General MIDI programs and the pitches of each section of a band.
+BAND_SECTIONS = {
+    "guitars": ((24, 25, 26, 27, 29, 46, 105), range(40, 86, 4)),
+    "basses": ((32, 33, 34, 35, 38), range(28, 58, 4)),
+    "leads": ((11, 18, 21, 40, 42, 56, 61, 65, 71, 73, 81), range(45, 91, 5)),
+    "pads": ((48, 52, 53, 89), range(45, 91, 5)),
+    "drums": ((DRUM_PROGRAM,), range(35, 71)),
+}
 # The benchmarks test with flite's other voices, slt and rms.
 FLITE_VOICES = ("awb", "kal16")
 SYLLABLES = "the we play a lit tle mu sic now oh no yes see you lat er what time is din ner hel lo"
@@ -129,16 +139,20 @@ def main() -> None:
         paths = sorted(arguments.package_directory.rglob(pattern))
         save_bank(output_directory / "sampled" / name, load_named_samples(paths))
     piano_notes = [(pitch, velocity) for pitch in range(21, 109, 2) for velocity in VELOCITIES]
-    for name, (file_name, program) in SOUNDFONT_PIANOS.items():
-        samples = render_soundfont(arguments.soundfont_directory / file_name, program, piano_notes)
+    keyboard_notes = [(pitch, velocity) for pitch in range(21, 109, 4) for velocity in (52, 100)]
+    for name, file_name in SOUNDFONT_FILE_NAMES.items():
+        path = arguments.soundfont_directory / file_name
+        samples = render_soundfont(path, PIANO_PROGRAM, piano_notes)
         save_bank(output_directory / "sampled" / name, samples)
+        for program in KEYBOARD_PROGRAMS:
+            samples = render_soundfont(path, program, keyboard_notes)
+            save_bank(output_directory / "keyboards" / f"{name}{program}", samples)
+        for section, (programs, pitches) in BAND_SECTIONS.items():
+            for program in programs:
+                samples = render_soundfont(path, program, [(pitch, 90) for pitch in pitches])
+                save_bank(output_directory / section / f"{name}{program}", samples)
     for seed in range(STRING_MODEL_COUNT):
         save_bank(output_directory / "modelled" / f"strings{seed}", render_string_model(seed))
-    for program in BAND_PROGRAMS:
-        is_drum = program == DRUM_PROGRAM
-        notes = [(pitch, 90) for pitch in (range(35, 60) if is_drum else range(30, 91, 5))]
-        samples = render_soundfont(arguments.soundfont_directory / "FluidR3_GM.sf2", program, notes)
-        save_bank(output_directory / ("drums" if is_drum else "band") / f"gm{program}", samples)
     rng = np.random.default_rng(0)
     speech = np.concatenate([synthesize_speech(rng) for _ in range(SPEECH_COUNT)])
     np.save(output_directory / "speech.npy", speech)

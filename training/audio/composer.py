@@ -9,6 +9,7 @@ from audio.spectrum import KEY_COUNT, LOWEST_PITCH
 
 SCALES = ((0, 2, 4, 5, 7, 9, 11), (0, 2, 3, 5, 7, 8, 11), (0, 2, 3, 5, 7, 8, 10))
 MIN_REPEAT_INTERVAL_SEC = 0.07
+STEP_COUNTS = np.array([1, 2, 4, 6, 8, 12, 16, 24])
 
 
 @dataclass
@@ -17,6 +18,18 @@ class Note:
     onset_sec: float
     release_sec: float
     """When the damper falls, so it includes the pedal."""
+    velocity: float
+
+
+@dataclass
+class Bar:
+    """What every part of one bar shares."""
+
+    start_sec: float
+    duration_sec: float
+    pedal_sec: float
+    scale: list[int]
+    chord: list[int]
     velocity: float
 
 
@@ -180,32 +193,43 @@ def remove_unplayable_notes(notes: list[Note], duration_sec: float) -> list[Note
     return playable
 
 
-def compose_piece(rng: np.random.Generator, duration_sec: float) -> list[Note]:
+def plan_bars(rng: np.random.Generator, duration_sec: float) -> list[Bar]:
     tonic = int(rng.integers(12))
-    part_centres = ([66], [73, 50], [77, 61, 44])[rng.choice(3, p=[0.12, 0.53, 0.35])]
-    register_shift = rng.normal(0, 6)
     pedal_probability = rng.choice([0, 0.5, 1], p=[0.3, 0.25, 0.45])
     velocity = rng.uniform(32, 88)
     bar_sec = rng.uniform(0.9, 3)
     start_sec = rng.exponential(0.5)
-    notes: list[Note] = []
+    bars = []
     while start_sec < duration_sec:
         scale, chord = choose_pitch_sets(rng, tonic)
         velocity = float(np.clip(velocity + rng.normal(0, 8), 32, 102))
+        pedal_sec = bar_sec * rng.choice([1, 1, 1, 2]) + rng.uniform(0, 0.08)
         is_pedalled = rng.random() < pedal_probability
-        pedal_release_sec = start_sec + bar_sec * rng.choice([1, 1, 1, 2]) + rng.uniform(0, 0.08)
-        for part_index, centre in enumerate(part_centres):
-            texture, _, step_range = TEXTURES[rng.choice(len(TEXTURES), p=[t[1] for t in TEXTURES])]
-            step_counts = np.array([1, 2, 4, 6, 8, 12, 16, 24])
-            step_count = step_counts[
-                np.abs(bar_sec / step_counts - rng.uniform(*step_range)).argmin()
-            ]
-            bar_centre = int(np.clip(centre + register_shift + rng.normal(0, 6), 28, 102))
-            steps = texture(rng, Harmony(scale, chord, bar_centre), step_count)
-            part_velocity = velocity + (rng.uniform(-14, 2) if part_index else rng.uniform(0, 12))
-            for note in perform_steps(rng, steps, start_sec, bar_sec / step_count, part_velocity):
-                if is_pedalled:
-                    note.release_sec = max(note.release_sec, pedal_release_sec)
-                notes.append(note)
+        bars.append(Bar(start_sec, bar_sec, pedal_sec * is_pedalled, scale, chord, velocity))
         start_sec += bar_sec + (rng.uniform(0.3, 1.5) if rng.random() < 0.06 else 0)
+    return bars
+
+
+def compose_part(
+    rng: np.random.Generator, bar: Bar, centre_pitch: float, velocity: float
+) -> list[Note]:
+    """Returns one part's notes in `bar`, in a random texture."""
+    texture, _, step_sec_range = TEXTURES[rng.choice(len(TEXTURES), p=[t[1] for t in TEXTURES])]
+    step_errors_sec = np.abs(bar.duration_sec / STEP_COUNTS - rng.uniform(*step_sec_range))
+    step_count = STEP_COUNTS[step_errors_sec.argmin()]
+    centre = int(np.clip(centre_pitch + rng.normal(0, 6), 28, 102))
+    steps = texture(rng, Harmony(bar.scale, bar.chord, centre), step_count)
+    return perform_steps(rng, steps, bar.start_sec, bar.duration_sec / step_count, velocity)
+
+
+def compose_piano(rng: np.random.Generator, bars: list[Bar], duration_sec: float) -> list[Note]:
+    part_centres = ([66], [73, 50], [77, 61, 44])[rng.choice(3, p=[0.12, 0.53, 0.35])]
+    register_shift = rng.normal(0, 6)
+    notes: list[Note] = []
+    for bar in bars:
+        for part_index, centre in enumerate(part_centres):
+            velocity = bar.velocity + (rng.uniform(-14, 2) if part_index else rng.uniform(0, 12))
+            for note in compose_part(rng, bar, centre + register_shift, velocity):
+                note.release_sec = max(note.release_sec, bar.start_sec + bar.pedal_sec)
+                notes.append(note)
     return remove_unplayable_notes(notes, duration_sec)

@@ -58,11 +58,13 @@ def draw_clip(rng: np.random.Generator, clips: list[StoredClip]) -> StoredClip:
     return clips[rng.integers(len(clips))].transpose(int(rng.integers(-2, 3)))
 
 
-def load_clips(shard_directory: Path) -> list[StoredClip]:
+def load_clips(shard_directory: Path, *, with_band_notes: bool) -> list[StoredClip]:
     clips = []
     for path in sorted(shard_directory.glob("*.npz")):
         with np.load(path) as shard:
             notes, interference = shard["notes"], shard["interference"]
+            if with_band_notes:
+                notes = np.concatenate([notes, shard["band_notes"]])
             clips += [
                 StoredClip(levels, notes[notes[:, 0] == index, 1:], interference[index])
                 for index, levels in enumerate(shard["levels"])

@@ -8,7 +8,7 @@ import numpy as np
 
 from audio.spectrum import SAMPLE_RATE, Floats
 
-FFMPEG = ("ffmpeg", "-v", "error", "-threads", "1")
+FFMPEG = ("ffmpeg", "-nostdin", "-v", "error", "-threads", "1")
 
 
 def decode_audio(path: Path, sample_rate: int, max_duration_sec: float = 3600) -> Floats:

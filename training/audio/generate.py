@@ -7,9 +7,10 @@ from pathlib import Path
 import numpy as np
 
 from audio import effects
-from audio.composer import Note, compose_piece
+from audio.band import Band
+from audio.composer import Bar, Note, compose_piano, plan_bars
 from audio.ffmpeg import apply_codec
-from audio.sampler import Instrument, add_sound, load_banks, resample_waveform
+from audio.sampler import Bank, Instrument, add_sound, load_banks, resample_waveform
 from audio.spectrum import FRAME_RATE, HOP_LENGTH, MIN_LEVEL_DB, Floats, compute_spectrogram
 
 CLIP_FRAME_COUNT = 500
@@ -25,6 +26,7 @@ SAMPLED_PIANO_WEIGHTS = {"salamander": 4, "musescore": 4, "tonejs": 3, "fluid": 
 class Clip:
     samples: Floats
     notes: list[Note]
+    band_notes: list[Note]
     interference: Floats
     """For each frame, the share of the surrounding second's energy that is not piano."""
 
@@ -39,17 +41,21 @@ class ClipGenerator:
         self.piano_share = piano_share
         self.sampled_pianos = load_banks(bank_directory / "sampled")
         self.modelled_pianos = list(load_banks(bank_directory / "modelled").values())
-        self.band = list(load_banks(bank_directory / "band").values())
-        (self.drums,) = load_banks(bank_directory / "drums").values()
+        self.keyboards = list(load_banks(bank_directory / "keyboards").values())
+        self.band = Band(bank_directory)
         self.speech = np.load(bank_directory / "speech.npy")
 
-    def render_piano(self, rng: np.random.Generator, notes: list[Note]) -> Floats:
-        if rng.random() < 0.25:
-            bank = self.modelled_pianos[rng.integers(len(self.modelled_pianos))]
-        else:
+    def choose_piano(self, rng: np.random.Generator) -> Bank:
+        kind = rng.choice(["sampled", "modelled", "keyboard"], p=[0.66, 0.22, 0.12])
+        if kind == "sampled":
             weights = np.array(list(SAMPLED_PIANO_WEIGHTS.values()))
             name = rng.choice(list(SAMPLED_PIANO_WEIGHTS), p=weights / weights.sum())
-            bank = self.sampled_pianos[str(name)]
+            return self.sampled_pianos[str(name)]
+        banks = self.modelled_pianos if kind == "modelled" else self.keyboards
+        return banks[rng.integers(len(banks))]
+
+    def render_piano(self, rng: np.random.Generator, notes: list[Note]) -> Floats:
+        bank = self.choose_piano(rng)
         samples = effects.normalize_level(Instrument(rng, bank).render_notes(notes, CLIP_LENGTH))
         if rng.random() < 0.75:
             # A thump grows less with velocity than a tone does, so it stands out in soft playing.
@@ -66,39 +72,33 @@ class ClipGenerator:
         start = rng.integers(len(self.speech) - 3 * CLIP_LENGTH)
         return resample_waveform(self.speech[start:], 2 ** rng.uniform(-0.25, 0.9), CLIP_LENGTH)
 
-    def render_band(self, rng: np.random.Generator) -> Floats:
-        output = np.zeros(CLIP_LENGTH, np.float32)
-        for index in rng.choice(len(self.band), rng.integers(1, 4)):
-            notes = [note for note in compose_piece(rng, CLIP_SEC) if 28 < note.pitch < 92]
-            part = Instrument(rng, self.band[index]).render_notes(notes[::2], CLIP_LENGTH)
-            output += effects.normalize_level(part) * rng.uniform(0.4, 1)
-        if rng.random() < 0.7:
-            kit = self.drums.waveforms[rng.choice(len(self.drums.waveforms), 5), ::2]
-            drums = np.zeros(CLIP_LENGTH, np.float32)
-            for start_sec in np.arange(0, CLIP_SEC, rng.uniform(0.15, 0.35)):
-                add_sound(drums, kit[rng.integers(len(kit))], start_sec)
-            output += effects.normalize_level(drums) * rng.uniform(0.4, 1.2)
-        return output
+    def render_interference(
+        self, rng: np.random.Generator, bars: list[Bar], probability: float
+    ) -> tuple[Floats, list[Note]]:
+        """Returns speech, a band, clicks, knocks or silence, for a piano at unit level.
 
-    def render_interference(self, rng: np.random.Generator, probability: float) -> Floats:
-        """Returns speech, a band, clicks, knocks or silence, for a piano at unit level."""
+        The notes are the band's.
+        """
+        notes: list[Note] = []
         if rng.random() >= probability:
-            return np.zeros(CLIP_LENGTH, np.float32)
-        kind = rng.choice(["speech", "band", "metronome", "knocks"], p=[0.6, 0.14, 0.14, 0.12])
+            return np.zeros(CLIP_LENGTH, np.float32), notes
+        kind = rng.choice(["speech", "band", "metronome", "knocks"], p=[0.42, 0.4, 0.09, 0.09])
         if kind == "speech":
             samples, level_db = self.render_speech(rng), rng.uniform(-20, 3)
         elif kind == "band":
-            samples, level_db = self.render_band(rng), rng.uniform(-5, 8)
+            samples, notes = self.band.render_bars(rng, bars, CLIP_LENGTH)
+            level_db = rng.uniform(-3, 8)
         elif kind == "metronome":
             samples, level_db = effects.synthesize_metronome(rng, CLIP_LENGTH), rng.uniform(-24, 0)
         else:
             samples, level_db = effects.synthesize_knocks(rng, CLIP_LENGTH), rng.uniform(-26, -4)
-        return effects.normalize_level(samples) * effects.convert_db_to_gain(level_db)
+        return effects.normalize_level(samples) * effects.convert_db_to_gain(level_db), notes
 
     def generate_clip(self, rng: np.random.Generator) -> Clip:
-        notes = compose_piece(rng, CLIP_SEC) if rng.random() < self.piano_share else []
+        bars = plan_bars(rng, CLIP_SEC)
+        notes = compose_piano(rng, bars, CLIP_SEC) if rng.random() < self.piano_share else []
         piano = self.render_piano(rng, notes) if notes else np.zeros(CLIP_LENGTH, np.float32)
-        other = self.render_interference(rng, 0.2 if notes else 0.9)
+        other, band_notes = self.render_interference(rng, bars, 0.25 if notes else 0.9)
         noise_db = rng.uniform(-25, 3) if rng.random() < 0.1 else rng.uniform(-66, -24)
         noise = effects.synthesize_noise(rng, CLIP_LENGTH) * effects.convert_db_to_gain(noise_db)
         other_energy = measure_energy(other + noise)
@@ -108,7 +108,16 @@ class ClipGenerator:
             samples = effects.apply_room(rng, samples) if samples.any() else samples
             samples = effects.normalize_level(samples) * float((piano + other).std())
         samples = effects.apply_microphone(rng, samples + noise)
-        return Clip(samples * (0.7 / np.abs(samples).max()), notes, interference)
+        return Clip(samples * (0.7 / np.abs(samples).max()), notes, band_notes, interference)
+
+
+def tabulate_notes(notes_by_clip: list[list[Note]]) -> Floats:
+    rows = [
+        (clip_index, note.pitch, note.onset_sec, note.release_sec, note.velocity)
+        for clip_index, notes in enumerate(notes_by_clip)
+        for note in notes
+    ]
+    return np.array(rows, np.float32).reshape(-1, 5)
 
 
 def write_shard(generator: ClipGenerator, seed: int, output_directory: Path) -> None:
@@ -119,15 +128,11 @@ def write_shard(generator: ClipGenerator, seed: int, output_directory: Path) -> 
     encoded = apply_codec(audio[:CODEC_CLIP_COUNT].ravel(), extension, int(rng.integers(20, 49)))
     audio[:CODEC_CLIP_COUNT] = encoded.reshape(CODEC_CLIP_COUNT, -1)
     levels = np.stack([compute_spectrogram(samples) for samples in audio])
-    notes = [
-        (clip_index, note.pitch, note.onset_sec, note.release_sec, note.velocity)
-        for clip_index, clip in enumerate(clips)
-        for note in clip.notes
-    ]
     np.savez(
         output_directory / f"{seed:04}.npz",
         levels=np.clip(np.rint((levels - MIN_LEVEL_DB) / LEVEL_STEP_DB), 0, 255).astype(np.uint8),
-        notes=np.array(notes, np.float32).reshape(-1, 5),
+        notes=tabulate_notes([clip.notes for clip in clips]),
+        band_notes=tabulate_notes([clip.band_notes for clip in clips]),
         interference=np.stack([clip.interference for clip in clips]),
     )
 

@@ -59,6 +59,20 @@ class Instrument:
         self.extra_decay_rate = max(-0.25, rng.normal(0, 0.35))
         # A hammer that strikes a sounding string stops more or less of the earlier vibration.
         self.restrike_fade_sec = float(np.exp(rng.uniform(np.log(0.01), np.log(0.25))))
+        # A key's second string is a delayed, detuned copy. The delay changes the balance of the
+        # partials from key to key, and the detuning makes them beat.
+        self.unison_gains = rng.uniform(0, rng.uniform(0, 0.9), 128) * (rng.random() < 0.7)
+        self.unison_delays_sec = rng.uniform(0, 0.005, 128)
+        self.unison_cents = rng.normal(0, np.exp(rng.uniform(np.log(0.2), np.log(8))), 128)
+
+    def read_strings(self, sample: Floats, pitch: int, step: float, max_length: int) -> Floats:
+        waveform = resample_waveform(sample, step, max_length)
+        if self.unison_gains[pitch]:
+            unison_step = step * 2 ** (self.unison_cents[pitch] / 1200)
+            unison = resample_waveform(sample, unison_step, max_length)
+            unison *= float(self.unison_gains[pitch])
+            add_sound(waveform, unison, self.unison_delays_sec[pitch])
+        return waveform
 
     def render_note(self, note: Note, restrike_sec: float) -> Floats:
         bank, pitch = self.bank, note.pitch
@@ -72,7 +86,8 @@ class Instrument:
             held_sec += 0.3  # The damper stays up for the second strike.
         duration_sec = min(held_sec + 7 * damping_sec, restrike_sec + 6 * self.restrike_fade_sec)
         step = 2 ** (semitones / 12) * BANK_RATE / SAMPLE_RATE
-        waveform = resample_waveform(bank.waveforms[index], step, int(duration_sec * SAMPLE_RATE))
+        max_length = int(duration_sec * SAMPLE_RATE)
+        waveform = self.read_strings(bank.waveforms[index], pitch, step, max_length)
         if bank.velocities[index] - note.velocity > 20:
             cutoff_hz = get_frequency(pitch) * 1.5 + note.velocity * 14
             pole = np.exp(-2 * np.pi * cutoff_hz / SAMPLE_RATE)

@@ -79,8 +79,8 @@ def estimate_whitening(clips: list[StoredClip]) -> Tensor:
 
 
 def main() -> None:
-    arguments = parse_arguments(__doc__, default_minutes=20)
-    clips = load_clips(arguments.shard_directory)
+    arguments = parse_arguments(__doc__, default_step_count=8300)
+    clips = load_clips(arguments.shard_directory, with_band_notes=False)
     torch.manual_seed(0)
     model = Detector()
     model.whitening.copy_(estimate_whitening(clips))

@@ -50,13 +50,14 @@ def compute_loss(logits: Tensor, targets: Tensor) -> Tensor:
     onsets = targets[..., 0]
     errors = binary_cross_entropy_with_logits(logits, targets, reduction="none")
     onset, sounding, velocity, interference = errors.unbind(2)
-    total = onset * (1 + onsets) + 0.15 * sounding + 0.5 * velocity * onsets + 0.004 * interference
+    total = onset * (1 + onsets) + 0.15 * sounding + 0.5 * velocity * onsets + 0.012 * interference
     return total.sum(1).mean()
 
 
 def main() -> None:
-    arguments = parse_arguments(__doc__, default_minutes=90)
-    clips = load_clips(arguments.shard_directory)
+    arguments = parse_arguments(__doc__, default_step_count=20000)
+    # A band's notes count, so that an unusual timbre lowers the confidence and loses no notes.
+    clips = load_clips(arguments.shard_directory, with_band_notes=True)
     torch.manual_seed(0)
     model = Transcriber()
     assert model.head.bias is not None

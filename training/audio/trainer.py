@@ -1,7 +1,6 @@
-"""The training loop of both networks: Muon and AdamW on a wall-clock schedule, with checkpoints."""
+"""The training loop of both networks: Muon and AdamW, with checkpoints."""
 
 import argparse
-import time
 from collections.abc import Callable, Iterable
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
@@ -12,7 +11,7 @@ from torch import Tensor, nn
 
 WARMUP_STEP_COUNT = 100
 DECAY_SHARE = 0.5
-CHECKPOINT_INTERVAL_SEC = 60
+CHECKPOINT_STEP_COUNT = 200
 MICROBATCH_COUNT = 4
 AVERAGE_DECAY = 0.995
 
@@ -42,11 +41,11 @@ class Muon:
             parameter.sub_(update.view(parameter.shape), alpha=learning_rate)
 
 
-def parse_arguments(description: str | None, default_minutes: float) -> argparse.Namespace:
+def parse_arguments(description: str | None, default_step_count: int) -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=description)
     parser.add_argument("shard_directory", type=Path)
     parser.add_argument("checkpoint_path", type=Path, help="training resumes from it if it exists")
-    parser.add_argument("--minutes", type=float, default=default_minutes, help="across resumes")
+    parser.add_argument("--step-count", type=int, default=default_step_count)
     parser.add_argument("--threads", type=int, default=1, choices=range(1, MICROBATCH_COUNT + 1))
     return parser.parse_args()
 
@@ -67,13 +66,14 @@ def train_model(
     matrices = {name for name in named if name.endswith("weight") and "head" not in name}
     muon = Muon(named[name] for name in named if name in matrices)
     adam = torch.optim.AdamW([named[name] for name in named if name not in matrices], foreach=True)
-    step, elapsed_sec = 0, 0.0
+    average = {name: tensor.clone() for name, tensor in model.state_dict().items()}
+    finished_step_count = 0
     if arguments.checkpoint_path.exists():
         checkpoint = torch.load(arguments.checkpoint_path)
         model.load_state_dict(checkpoint["model"])
         adam.load_state_dict(checkpoint["adam"])
-        step, elapsed_sec = checkpoint["step"], checkpoint["elapsed_sec"]
-    average = {name: tensor.clone() for name, tensor in model.state_dict().items()}
+        muon.momenta = dict(zip(muon.momenta, checkpoint["muon"], strict=True))
+        average, finished_step_count = checkpoint["average"], checkpoint["step"]
     losses: list[float] = []
 
     def compute_gradients(seed: tuple[int, int]) -> tuple[Tensor, ...]:
@@ -82,32 +82,27 @@ def train_model(
         losses.append(loss.item())
         return torch.autograd.grad(loss, list(named.values()))
 
-    def save_checkpoint() -> None:
+    def save_checkpoint(step: int) -> None:
         state = {"model": model.state_dict(), "average": average, "adam": adam.state_dict()}
         temporary_path = arguments.checkpoint_path.with_suffix(".tmp")
-        torch.save({**state, "step": step, "elapsed_sec": elapsed_sec}, temporary_path)
+        torch.save({**state, "muon": list(muon.momenta.values()), "step": step}, temporary_path)
         temporary_path.replace(arguments.checkpoint_path)
-        print(f"{elapsed_sec / 60:.1f} min, step {step}, loss {np.mean(losses):.4f}", flush=True)
+        print(f"step {step}, loss {np.mean(losses):.4f}", flush=True)
         losses.clear()
 
-    start_sec, saved_sec = time.monotonic() - elapsed_sec, elapsed_sec
     # One thread for each microbatch synchronises once a step, which suits a busy machine.
     with ThreadPoolExecutor(arguments.threads) as executor:
-        while (remaining_share := 1 - elapsed_sec / (60 * arguments.minutes)) > 0:
-            step += 1
+        for step in range(finished_step_count + 1, arguments.step_count + 1):
             seeds = [(step, index) for index in range(MICROBATCH_COUNT)]
             gradients = zip(*executor.map(compute_gradients, seeds), strict=True)
             for parameter, parts in zip(named.values(), gradients, strict=True):
                 parameter.grad = torch.stack(parts).mean(0)
+            remaining_share = 1 - step / arguments.step_count
             rate = learning_rate * min(1, step / WARMUP_STEP_COUNT, remaining_share / DECAY_SHARE)
             muon.step(rate, weight_decay=0.02)
             adam.param_groups[0]["lr"] = rate * 0.4
             adam.step()
             for name, tensor in model.state_dict().items():
                 average[name].lerp_(tensor, 1 - AVERAGE_DECAY)
-            elapsed_sec = time.monotonic() - start_sec
-            if elapsed_sec - saved_sec > CHECKPOINT_INTERVAL_SEC:
-                save_checkpoint()
-                saved_sec = elapsed_sec
-    if losses:
-        save_checkpoint()
+            if step % CHECKPOINT_STEP_COUNT == 0 or step == arguments.step_count:
+                save_checkpoint(step)

@@ -124,6 +124,17 @@ func TestFileHasLowConfidenceInLoudNoise(t *testing.T) {
 	assert.Less(t, result.Confidence, 0.6)
 }
 
+func TestFileHasLowConfidenceInABandMix(t *testing.T) {
+	const bass = "(mod(65.4*t,1)-0.5)*exp(-4*mod(t,0.5))"
+	const snareDrum = "(random(0)-0.5)*exp(-25*mod(t+0.25,0.5))"
+	path := writeMelody(t, "band.wav", "anull[piano];aevalsrc='"+bass+"+"+snareDrum+"'[band];[piano][band]amix=duration=first")
+
+	result, err := File(t.Context(), path, ignoreProgress)
+
+	require.NoError(t, err)
+	assert.Less(t, result.Confidence, 0.6)
+}
+
 func TestFileReportsIncreasingProgressUpToOne(t *testing.T) {
 	var progress []float64
 
