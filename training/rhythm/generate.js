@@ -1,17 +1,15 @@
-// Writes training sequences for the meter network. Arguments: composed|classics PIECE_COUNT
-// OUTPUT_PATH.
+// Writes training sequences for the meter network. Arguments: PIECE_COUNT OUTPUT_PATH.
 import { Buffer } from 'node:buffer';
 import { closeSync, openSync, writeSync } from 'node:fs';
 
 import { createRandom } from '../../bench/random';
-import { drawPassage, playFreely } from '../../bench/rhythm/excerpts';
+import { playFreely } from '../../bench/rhythm/excerpts';
 import {
   countBarBeats,
   findPulseIndex,
   hasSameBeats,
   labelPulses,
 } from '../../bench/rhythm/labelPulses';
-import { listBuiltinScores } from '../../bench/rhythm/pieces';
 import { groupOnsets } from '../../src/domain/rhythm/onsets';
 import { describePassage } from '../../src/domain/rhythm/tracking/accents';
 import { describePulses } from '../../src/domain/rhythm/tracking/describePulses';
@@ -24,11 +22,6 @@ import { composePiece } from './composer/composePiece';
 const SEED = 101;
 const MIN_NOTE_COUNT = 10;
 const FEATURE_SCALE = 32;
-const CLASSICS = listBuiltinScores('classics');
-const PIECE_SOURCES = {
-  composed: composePiece,
-  classics: (random) => drawPassage(random.drawItem(CLASSICS).score, random),
-};
 
 /**
  * Returns 2 for a downbeat, 1 for the middle of a bar of two or four beats, and 0 for other pulses.
@@ -76,17 +69,15 @@ function encodeExcerpt(excerpt) {
   });
 }
 
-function generateSequences(drawPiece, pieceCount, outputPath) {
+function generateSequences(pieceCount, outputPath) {
   const random = createRandom(SEED);
   const file = openSync(outputPath, 'w');
   for (let index = 0; index < pieceCount; index++) {
-    const excerpt = playFreely(drawPiece(random), random);
+    const excerpt = playFreely(composePiece(random), random);
     if (excerpt.notes.length >= MIN_NOTE_COUNT) writeSync(file, encodeExcerpt(excerpt).join(''));
   }
   closeSync(file);
 }
 
-const [sourceName, pieceCount, outputPath] = process.argv.slice(2);
-if (!PIECE_SOURCES[sourceName])
-  throw new Error(`Unknown source ${sourceName}: use composed or classics.`);
-generateSequences(PIECE_SOURCES[sourceName], Number(pieceCount), outputPath);
+const [pieceCount, outputPath] = process.argv.slice(2);
+generateSequences(Number(pieceCount), outputPath);

@@ -81,12 +81,12 @@ def export_network(network: MeterNetwork, output_directory: Path) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("output_directory", type=Path)
-    parser.add_argument("sequence_paths", type=Path, nargs="+")
-    parser.add_argument("--step-count", type=int, default=14000)
+    parser.add_argument("sequence_path", type=Path)
+    parser.add_argument("--step-count", type=int, default=18000)
     arguments = parser.parse_args()
     torch.manual_seed(0)
     torch.set_num_threads(1)
-    examples = [example for path in arguments.sequence_paths for example in read_examples(path)]
+    examples = read_examples(arguments.sequence_path)
     network = MeterNetwork(examples[0].features.shape[1], len(examples[0].groupings))
     train_network(network, examples, arguments.step_count)
     export_network(network, arguments.output_directory)

@@ -40,14 +40,14 @@ export const TRACKING_COSTS = {
 
 /** How much each cue of `measureMeterCues` favours a combination of pulse and grouping. */
 export const METER_WEIGHTS = {
-  trackScore: 1.68,
-  groupingLogit: 0.43,
-  expectedF1: 5.4,
-  expectedRecall: 0.51,
-  strongShare: 3.38,
-  startsOnDownbeat: 0.89,
-  barLength: 0.34,
-  barLengthSquared: -0.2,
-  barDensity: 0.26,
-  barDensitySquared: -0.75,
+  trackScore: 1.52,
+  groupingLogit: 0.46,
+  expectedF1: 5.01,
+  expectedRecall: 0.92,
+  strongShare: 3.95,
+  startsOnDownbeat: 0.96,
+  barLength: -0.01,
+  barLengthSquared: 0.35,
+  barDensity: -0.15,
+  barDensitySquared: -0.92,
 };
